@@ -1,0 +1,62 @@
+from functools import partial
+from importlib.metadata import version
+
+from apiflask import APIFlask
+from flask import Response
+from flask_jwt_extended import JWTManager
+from jwt import Key
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from gatepost.core.database import create_database_engine, create_session_factory
+from gatepost.core.modules import import_submodules
+from gatepost.core.settings import Settings
+from gatepost.integrations.container import Integrations
+from gatepost.runtime.context import Runtime, close_db
+from gatepost.runtime.error_handlers import register_error_handlers
+from gatepost.runtime.openapi import process_document
+from gatepost.runtime.request_log import log_request
+from gatepost.runtime.task_queue import create_celery
+
+MAX_JSON_BYTES = 256 * 1024
+# A token can reach an API machine whose clock is behind the issuer's.
+MAX_CLOCK_SKEW_SECONDS = 60
+
+
+def create_app(settings: Settings, integrations: Integrations) -> APIFlask:
+    app = APIFlask("gatepost", title="Gatepost API", version=version("gatepost"), docs_path=None)
+    app.config.update(
+        JWT_SECRET_KEY=Key.load(settings.secret_key.get_secret_value(), "HS256"),
+        JWT_DECODE_LEEWAY=MAX_CLOCK_SKEW_SECONDS,
+        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        # `process_document` adds the one error response that replaces these three.
+        AUTO_404_RESPONSE=False,
+        AUTO_AUTH_ERROR_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+    # Flask documents this assignment as the way to add middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    JWTManager(app)
+
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    app.extensions["gatepost"] = Runtime(settings, integrations, engine, session_factory)
+    app.teardown_appcontext(close_db)
+
+    register_error_handlers(app)
+    app.after_request(add_security_headers)
+    app.after_request(log_request)
+    app.spec_processor(partial(process_document, app))
+    for module in import_submodules("gatepost.routes"):
+        app.register_blueprint(module.blueprint)
+
+    import_submodules("gatepost.tasks")
+    app.extensions["celery"] = create_celery(app, settings)
+    return app
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

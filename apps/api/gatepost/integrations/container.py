@@ -1,0 +1,28 @@
+import pkgutil
+from dataclasses import dataclass
+from typing import Any
+
+from gatepost.core.settings import IntegrationSettings
+from gatepost.integrations.senders import EmailSender, PushSender, SmsSender
+from gatepost.integrations.smtp import SmtpEmailSender
+
+
+@dataclass(frozen=True)
+class Integrations:
+    """The outside services that an entry point passes to `create_app`. None disables one."""
+
+    email_sender: EmailSender
+    sms_sender: SmsSender | None
+    push_sender: PushSender | None
+
+
+def load_integrations(settings: IntegrationSettings) -> Integrations:
+    return Integrations(
+        email_sender=SmtpEmailSender(settings),
+        sms_sender=call_factory(settings.sms_sender),
+        push_sender=call_factory(settings.push_sender),
+    )
+
+
+def call_factory(import_path: str | None) -> Any:  # noqa: ANN401 - the operator's code is untyped
+    return pkgutil.resolve_name(import_path)() if import_path else None

@@ -1,0 +1,76 @@
+from datetime import UTC, datetime
+
+from apiflask import APIBlueprint
+from flask import request
+
+from gatepost.runtime.auth import create_session_token, get_current_session, session_auth
+from gatepost.runtime.context import get_db, get_integrations, get_secret_key
+from gatepost.schemas.auth import (
+    RegisterRequest,
+    SessionResponse,
+    SignInCodeRequest,
+    VerifyCodeRequest,
+)
+from gatepost.schemas.users import CurrentUserResponse
+from gatepost.services import auth_sessions, registration, sign_in_codes
+
+blueprint = APIBlueprint("auth", __name__)
+
+
+@blueprint.post("/auth/request-code")
+@blueprint.input(SignInCodeRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def request_sign_in_code(body: SignInCodeRequest) -> str:
+    db, now, ip_address = get_db(), datetime.now(UTC), str(request.remote_addr)
+    identifier = sign_in_codes.normalize_identifier(db, body.identifier)
+    sign_in_codes.require_channel(get_integrations(), identifier)
+    code = sign_in_codes.issue_code(db, get_secret_key(), identifier, ip_address, now)
+    db.commit()
+    sign_in_codes.send_code(get_integrations(), identifier, code)
+    return ""
+
+
+@blueprint.post("/auth/verify")
+@blueprint.input(VerifyCodeRequest, arg_name="body")
+@blueprint.output(SessionResponse)
+def verify_sign_in_code(body: VerifyCodeRequest) -> SessionResponse:
+    db, now, ip_address = get_db(), datetime.now(UTC), str(request.remote_addr)
+    identifier = sign_in_codes.normalize_identifier(db, body.identifier)
+    try:
+        sign_in_codes.consume_code(db, get_secret_key(), identifier, body.code, ip_address, now)
+    except sign_in_codes.WrongCodeError:
+        db.commit()
+        raise
+    auth_session = auth_sessions.create_session(db, identifier, body.device_id, now)
+    db.commit()
+    return SessionResponse.from_record(auth_session, token=create_session_token(auth_session))
+
+
+@blueprint.post("/auth/register")
+@blueprint.auth_required(session_auth)
+@blueprint.input(RegisterRequest, arg_name="body")
+@blueprint.output(CurrentUserResponse, status_code=201)
+def register_user(body: RegisterRequest) -> CurrentUserResponse:
+    db = get_db()
+    user = registration.register_user(db, get_current_session().id, body, datetime.now(UTC))
+    db.commit()
+    return CurrentUserResponse.model_validate(user)
+
+
+@blueprint.post("/auth/renew")
+@blueprint.auth_required(session_auth)
+@blueprint.output({}, status_code=204)
+def renew_session() -> str:
+    auth_sessions.renew_session(get_current_session(), datetime.now(UTC))
+    get_db().commit()
+    return ""
+
+
+@blueprint.post("/auth/sign-out")
+@blueprint.auth_required(session_auth)
+@blueprint.output({}, status_code=204)
+def revoke_session() -> str:
+    db = get_db()
+    auth_sessions.revoke_session(db, get_current_session().id)
+    db.commit()
+    return ""

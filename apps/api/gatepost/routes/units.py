@@ -1,0 +1,30 @@
+from datetime import UTC, datetime
+
+from apiflask import APIBlueprint
+
+from gatepost.models.users import Role
+from gatepost.runtime.auth import get_current_user, token_auth
+from gatepost.runtime.context import get_db
+from gatepost.schemas.units import CreateUnitRequest, UnitPage, UnitQuery, UnitResponse
+from gatepost.services import units
+
+blueprint = APIBlueprint("units", __name__)
+
+
+@blueprint.get("/units")
+@blueprint.auth_required(token_auth, roles=[Role.MANAGER, Role.GUARD])
+@blueprint.input(UnitQuery, location="query", arg_name="query")
+@blueprint.output(UnitPage)
+def list_units(query: UnitQuery) -> UnitPage:
+    return UnitPage.model_validate(units.list_units(get_db(), get_current_user(), query))
+
+
+@blueprint.post("/units")
+@blueprint.auth_required(token_auth, roles=[Role.MANAGER])
+@blueprint.input(CreateUnitRequest, arg_name="body")
+@blueprint.output(UnitResponse, status_code=201)
+def create_unit(body: CreateUnitRequest) -> UnitResponse:
+    db = get_db()
+    unit = units.create_unit(db, get_current_user(), body, datetime.now(UTC))
+    db.commit()
+    return units.describe_units(db, [unit])[0]

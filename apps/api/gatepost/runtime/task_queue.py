@@ -1,0 +1,89 @@
+"""Celery configuration, task registration and publishing."""
+
+import logging
+from collections.abc import Callable
+from datetime import timedelta
+from functools import wraps
+from typing import TypeVar, cast
+
+from celery import Celery
+from celery.schedules import crontab
+from flask import Flask, current_app
+from kombu.exceptions import OperationalError
+
+from gatepost.core.logs import format_redacted_traceback
+from gatepost.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+TaskFunction = Callable[..., None]
+TaskT = TypeVar("TaskT", bound=TaskFunction)
+Schedule = timedelta | crontab
+
+# A request must not wait for an unresponsive Redis.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+
+registered_tasks: dict[TaskFunction, Schedule | None] = {}
+
+
+def register_task(schedule: Schedule | None = None) -> Callable[[TaskT], TaskT]:
+    """Make the function a Celery task of the same name, which beat runs on `schedule`."""
+
+    def decorator(function: TaskT) -> TaskT:
+        registered_tasks[function] = schedule
+        return function
+
+    return decorator
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    celery = Celery("gatepost", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_prefetch_multiplier=1,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
+        },
+        beat_schedule={
+            function.__name__: {"task": function.__name__, "schedule": schedule}
+            for function, schedule in registered_tasks.items()
+            if schedule is not None
+        },
+    )
+    for function in registered_tasks:
+        celery.task(name=function.__name__, shared=False)(bind_app_context(app, function))
+    return celery
+
+
+def bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:
+    @wraps(function)
+    def wrapper(*arguments: str) -> None:
+        with app.app_context():
+            try:
+                function(*arguments)
+            # Celery would log the exception's message, which can quote user data.
+            except Exception as error:
+                logger.error(
+                    "task=%s failed\n%s", function.__name__, format_redacted_traceback(error)
+                )
+
+    return wrapper
+
+
+def get_celery(app: Flask) -> Celery:
+    return cast(Celery, app.extensions["celery"])
+
+
+def enqueue_task(name: str, *arguments: str) -> None:
+    """Publish a task after a commit. The work must be stored, so that beat can recover it."""
+    try:
+        get_celery(current_app).send_task(name, arguments)
+    except OperationalError:
+        logger.warning("task=%s was not published: Redis is unavailable", name)
+
+
+def enqueue_outbox_delivery() -> None:
+    enqueue_task("deliver_outbox")

@@ -1,0 +1,45 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from gatepost.models.entries import EntryMethod
+from gatepost.models.invites import VisitorKind
+from gatepost.schemas.base import PageQuery, PageResponse, RequestModel, ResponseModel
+from gatepost.schemas.fields import CalendarDate, Plate, SearchText
+
+
+class RecordEntryRequest(RequestModel):
+    id: UUID
+    invite_id: UUID
+    method: Literal[EntryMethod.QR, EntryMethod.CODE]
+    # Absent: the invite's plate. Empty: the visitor has no vehicle.
+    plate: Plate | None = None
+
+
+class EntryQuery(PageQuery):
+    plate: Plate = ""
+    from_date: CalendarDate | None = None
+    to_date: CalendarDate | None = None
+
+
+class OnPremisesQuery(PageQuery):
+    search: SearchText = ""
+
+
+class EntryResponse(ResponseModel):
+    id: UUID
+    unit_id: UUID
+    unit_label: str
+    invite_id: UUID | None
+    visitor_name: str
+    visitor_kind: VisitorKind
+    plate: str | None
+    method: EntryMethod
+    guard_id: UUID
+    guard_name: str
+    in_at: datetime
+    out_at: datetime | None
+
+
+class EntryPage(PageResponse[EntryResponse]):
+    pass

@@ -1,0 +1,67 @@
+"""Scoped reads, locks and idempotent creation, shared by all features."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, select, text
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import CommonErrorCode, ConflictError, NotFoundError
+from gatepost.models.base import Record
+
+RecordT = TypeVar("RecordT", bound=Record)
+
+ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
+
+
+def acquire_advisory_lock(db: Session, key: str) -> None:
+    """Serialize transactions on `key`, for state that has no row to lock yet."""
+    db.execute(ADVISORY_LOCK, {"key": key})
+
+
+def get_record(
+    db: Session, model: type[RecordT], record_id: UUID, *scope: ColumnElement[bool]
+) -> RecordT:
+    """Return the record, or raise NotFoundError when it is absent or outside `scope`."""
+    return _fetch_record(db, select(model).where(*scope), model, record_id)
+
+
+def lock_record(
+    db: Session, model: type[RecordT], record_id: UUID, *scope: ColumnElement[bool]
+) -> RecordT:
+    """Like `get_record`, and hold the row's lock until the transaction ends."""
+    statement = (
+        select(model)
+        .where(*scope)
+        # FOR NO KEY UPDATE does not block inserts that reference the row.
+        .with_for_update(of=model, key_share=True)
+        # A row that is already loaded would otherwise keep its values from before the lock.
+        .execution_options(populate_existing=True)
+    )
+    return _fetch_record(db, statement, model, record_id)
+
+
+def find_repeated_create(
+    db: Session, model: type[RecordT], record_id: UUID, *scope: ColumnElement[bool]
+) -> RecordT | None:
+    """Return the record that an earlier request stored under the client's `record_id`."""
+    # A retry can arrive while the first request is still in its transaction.
+    acquire_advisory_lock(db, str(record_id))
+    row = db.execute(select(model, and_(*scope)).where(model.id == record_id)).first()
+    if row is None:
+        return None
+    record, is_in_scope = row
+    if not is_in_scope:
+        raise ConflictError(
+            CommonErrorCode.ID_CONFLICT, f"id={record_id} belongs to another caller's record"
+        )
+    return record
+
+
+def _fetch_record(
+    db: Session, statement: Select[RecordT], model: type[RecordT], record_id: UUID
+) -> RecordT:
+    record = db.scalar(statement.where(model.id == record_id))
+    if record is None:
+        raise NotFoundError(f"{model.__name__} id={record_id} was not found")
+    return record

@@ -1,0 +1,132 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError, InvalidInputError
+from gatepost.core.identifiers import normalize_email, normalize_phone
+from gatepost.core.pagination import Page, fetch_page
+from gatepost.core.search_keys import build_search_key, build_unit_key
+from gatepost.models.units import Unit
+from gatepost.models.users import Role, SignInIdentifier, Trade, User, UserStatus
+from gatepost.schemas.users import CreateUserRequest, UpdateProfileRequest, UserErrorCode, UserQuery
+from gatepost.services import units
+from gatepost.services.records import (
+    acquire_advisory_lock,
+    find_repeated_create,
+    get_record,
+    lock_record,
+)
+
+STAFF_ROLES = [Role.GUARD, Role.MANAGER, Role.WORKER]
+
+
+def create_user(db: Session, manager: User, request: CreateUserRequest, now: datetime) -> User:
+    """Create a verified user whose phone number and e-mail address both open the account."""
+    if user := find_repeated_create(db, User, request.id, User.estate_id == manager.estate_id):
+        return user
+    phone = normalize_phone(request.phone, [manager.estate.country], field="phone")
+    user = User(
+        id=request.id,
+        estate_id=manager.estate_id,
+        role=request.role,
+        status=UserStatus.VERIFIED,
+        name=request.name,
+        phone=phone,
+        trade=resolve_trade(request.role, request.trade),
+        created_at=now,
+    )
+    if request.role is Role.RESIDENT:
+        assign_unit(db, user, request.unit_id)
+    db.add(user)
+    attach_identifier(db, user, phone, field="phone")
+    if request.email:
+        attach_identifier(db, user, normalize_email(request.email, field="email"), field="email")
+    return user
+
+
+def resolve_trade(role: Role, trade: Trade | None) -> Trade | None:
+    if role is not Role.WORKER:
+        return None
+    if trade is None:
+        raise InvalidInputError(
+            UserErrorCode.TRADE_REQUIRED, "role=worker requires trade", field="trade"
+        )
+    return trade
+
+
+def assign_unit(db: Session, resident: User, unit_id: UUID | None) -> None:
+    if unit_id is None:
+        raise InvalidInputError(
+            UserErrorCode.UNIT_REQUIRED, "role=resident requires unitId", field="unitId"
+        )
+    household = units.lock_current_household(db, resident.estate_id, unit_id)
+    resident.unit_id = unit_id
+    resident.household_id = household.id
+
+
+def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -> None:
+    db.flush()
+    acquire_advisory_lock(db, identifier)
+    if db.get(SignInIdentifier, identifier) is not None:
+        raise ConflictError(
+            UserErrorCode.IDENTIFIER_TAKEN, f"{field} already opens an account", field=field
+        )
+    db.add(SignInIdentifier(value=identifier, user_id=user.id))
+
+
+def update_profile(user: User, request: UpdateProfileRequest) -> None:
+    if request.name is not None:
+        user.name = request.name
+    if request.directory_visible is not None:
+        user.directory_visible = request.directory_visible
+
+
+def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
+    statement = select(User).where(User.estate_id == manager.estate_id)
+    if query.status:
+        statement = statement.where(User.status == query.status)
+    if query.role:
+        statement = statement.where(User.role == query.role)
+    if query.is_staff is not None:
+        statement = statement.where(
+            User.role.in_(STAFF_ROLES if query.is_staff else [Role.RESIDENT])
+        )
+    if query.search:
+        unit_id = select(Unit.id).filter_by(
+            estate_id=manager.estate_id, label_key=build_unit_key(query.search)
+        )
+        statement = statement.where(
+            or_(
+                User.name_key.contains(build_search_key(query.search), autoescape=True),
+                User.unit_id == unit_id.scalar_subquery(),
+            )
+        )
+    return fetch_page(db, statement, [User.name_key, User.id], query)
+
+
+def get_user(db: Session, manager: User, user_id: UUID) -> User:
+    return get_record(db, User, user_id, User.estate_id == manager.estate_id)
+
+
+def lock_user(db: Session, manager: User, user_id: UUID, expected_status: UserStatus) -> User:
+    user = lock_record(db, User, user_id, User.estate_id == manager.estate_id)
+    if user.status is not expected_status:
+        raise ConflictError(
+            UserErrorCode.USER_STATUS_CONFLICT,
+            f"user_id={user_id} has status={user.status}; expected {expected_status}",
+        )
+    return user
+
+
+def lock_membership(db: Session, user: User) -> None:
+    """Block a concurrent suspension or move of `user` until the transaction ends."""
+    membership = select(User.id).filter_by(
+        id=user.id, status=UserStatus.VERIFIED, household_id=user.household_id
+    )
+    if db.scalar(membership.with_for_update(read=True)) is None:
+        raise ForbiddenError(
+            CommonErrorCode.ACCOUNT_NOT_VERIFIED,
+            f"user_id={user.id} changed status or household during the request",
+        )

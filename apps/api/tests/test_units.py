@@ -1,0 +1,43 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.factories.estates import OtherEstateFactory, UnitFactory
+from tests.support.responses import get_error, get_item_values
+
+
+@pytest.mark.parametrize(
+    ("existing_label", "label", "expected"),
+    [
+        ("B12", "b 12", (409, "unitLabelTaken")),
+        ("1-11", "11-1", (201, None)),
+        ("B12", "--", (422, "unitLabelInvalid")),
+    ],
+)
+def test_create_requires_a_distinct_label(manager_client, existing_label, label, expected):
+    UnitFactory(label=existing_label)
+
+    response = manager_client.post("/units", json={"id": str(uuid4()), "label": label})
+
+    assert get_error(response) == expected
+
+
+def test_create_rejects_the_id_of_another_estates_unit(manager_client):
+    unit = UnitFactory(estate=OtherEstateFactory())
+
+    response = manager_client.post("/units", json={"id": str(unit.id), "label": "A1"})
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_list_sorts_numbers_by_value(manager_client):
+    for label in ["B1", "A10", "A2"]:
+        UnitFactory(label=label)
+
+    assert get_item_values(manager_client.get("/units"), "label") == ["A2", "A10", "B1"]
+
+
+def test_list_omits_another_estates_units(manager_client):
+    UnitFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get("/units").json["items"] == []

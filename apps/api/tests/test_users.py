@@ -1,0 +1,105 @@
+from functools import partial
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from gatepost.models.users import User, UserStatus
+from tests.factories.invites import InviteFactory
+from tests.factories.users import (
+    HouseholdMemberFactory,
+    ManagerFactory,
+    ResidentFactory,
+    SignInIdentifierFactory,
+)
+from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error, get_item_values
+from tests.support.sign_in import create_session
+
+
+def build_guard_body():
+    return {"id": str(uuid4()), "role": "guard", "name": "Peter Audu", "phone": "0803 555 0102"}
+
+
+def test_added_guard_signs_in_verified(manager_client, client, message_log):
+    manager_client.post("/users", json=build_guard_body())
+
+    user = create_session(client, message_log, "+2348035550102").json["user"]
+
+    assert (user["role"], user["status"]) == ("guard", "verified")
+
+
+def test_repeated_create_returns_the_same_user(manager_client):
+    body = build_guard_body()
+    first = manager_client.post("/users", json=body)
+
+    second = manager_client.post("/users", json=body)
+
+    assert (second.status_code, second.json) == (201, first.json)
+
+
+def test_create_rejects_a_phone_number_that_opens_an_account(manager_client, resident):
+    SignInIdentifierFactory(value="+2348035550102", user_id=resident.id)
+
+    response = manager_client.post("/users", json=build_guard_body())
+
+    assert get_error(response) == (409, "identifierTaken")
+
+
+@pytest.mark.usefixtures("resident")
+@pytest.mark.parametrize(
+    ("search", "expected"), [("okaf", ["Ada Okafor"]), ("b 12", ["Ada Okafor"]), ("%", [])]
+)
+def test_search_matches_name_or_unit(manager_client, search, expected):
+    response = manager_client.get("/users", query_string={"search": search})
+
+    assert get_item_values(response, "name") == expected
+
+
+def test_suspension_applies_to_the_next_request(manager_client, resident_client, resident):
+    manager_client.post(f"/users/{resident.id}/suspend")
+
+    assert get_error(resident_client.get("/invites")) == (403, "accountNotVerified")
+
+
+def test_suspension_cancels_only_the_users_live_invites(manager_client, create_client, resident):
+    member = HouseholdMemberFactory(resident=resident)
+    InviteFactory(resident=resident, guest_name="Active")
+    InviteFactory(resident=resident, guest_name="Upcoming", upcoming=True)
+    InviteFactory(resident=resident, guest_name="Used", used=True)
+    InviteFactory(resident=member, guest_name="Member's")
+
+    manager_client.post(f"/users/{resident.id}/suspend")
+
+    invites = create_client(member).get("/invites").json["items"]
+    assert {invite["guestName"]: invite["status"] for invite in invites} == {
+        "Active": "cancelled",
+        "Upcoming": "cancelled",
+        "Used": "used",
+        "Member's": "active",
+    }
+
+
+def test_reinstatement_restores_access(manager_client, create_client):
+    user = ResidentFactory(status=UserStatus.SUSPENDED)
+
+    manager_client.post(f"/users/{user.id}/reinstate")
+
+    assert create_client(user).get("/invites").status_code == 200
+
+
+def test_last_manager_cannot_be_suspended(manager_client, manager):
+    assert get_error(manager_client.post(f"/users/{manager.id}/suspend")) == (409, "lastManager")
+
+
+def test_managers_who_suspend_each_other_leave_one_active(create_client, db):
+    first, second = ManagerFactory.create_batch(2)
+
+    run_concurrently(
+        [
+            partial(create_client(first).post, f"/users/{second.id}/suspend"),
+            partial(create_client(second).post, f"/users/{first.id}/suspend"),
+        ]
+    )
+
+    assert sorted(db.scalars(select(User.status))) == ["suspended", "verified"]

@@ -1,0 +1,82 @@
+import pytest
+
+from tests.factories.estates import HouseholdFactory, OtherEstateFactory
+from tests.factories.users import ApplicantFactory, SignInIdentifierFactory
+from tests.support.responses import get_error, get_item_values
+
+
+@pytest.mark.usefixtures("resident")
+@pytest.mark.parametrize("typed_label", ["B12", "b-12", "Block B flat 12"])
+def test_queue_shows_the_matching_unit_and_its_members(manager_client, typed_label):
+    ApplicantFactory(requested_unit_label=typed_label)
+
+    [unit] = get_item_values(manager_client.get("/applicants"), "matchingUnit")
+
+    assert (unit["label"], unit["memberNames"]) == ("B12", ["Ada Okafor"])
+
+
+def test_queue_separates_the_proved_identifier_from_the_typed_phone(manager_client):
+    applicant = ApplicantFactory(phone="+2348035550199")
+    SignInIdentifierFactory(value="bola@example.com", user_id=applicant.id)
+
+    [item] = manager_client.get("/applicants").json["items"]
+
+    assert (item["signInIdentifiers"], item["phone"]) == (["bola@example.com"], "+2348035550199")
+
+
+def test_queue_omits_another_estates_applicants(manager_client):
+    ApplicantFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get("/applicants").json == {
+        "items": [],
+        "nextCursor": None,
+        "totalCount": 0,
+    }
+
+
+def test_verification_puts_the_resident_in_the_chosen_unit(manager_client):
+    applicant, household = ApplicantFactory(), HouseholdFactory(unit__label="C4")
+
+    response = manager_client.post(
+        f"/users/{applicant.id}/verify", json={"unitId": str(household.unit_id)}
+    )
+
+    assert (response.json["status"], response.json["unitLabel"]) == ("verified", "C4")
+
+
+def test_verification_requires_a_unit_when_none_matches(manager_client):
+    response = manager_client.post(f"/users/{ApplicantFactory().id}/verify", json={})
+
+    assert get_error(response) == (422, "unitRequired")
+
+
+def test_verification_rejects_another_estates_unit(manager_client):
+    body = {"unitId": str(HouseholdFactory(estate=OtherEstateFactory()).unit_id)}
+
+    response = manager_client.post(f"/users/{ApplicantFactory().id}/verify", json=body)
+
+    assert response.status_code == 404
+
+
+def test_rejected_applicant_reads_the_reason(manager_client, create_client):
+    applicant = ApplicantFactory()
+
+    manager_client.post(f"/users/{applicant.id}/reject", json={"reason": "Not on the lease"})
+
+    user = create_client(applicant).get("/me").json
+    assert (user["status"], user["rejectionReason"]) == ("rejected", "Not on the lease")
+
+
+def test_verified_user_cannot_be_rejected(manager_client, resident):
+    response = manager_client.post(f"/users/{resident.id}/reject", json={"reason": "Mistake"})
+
+    assert get_error(response) == (409, "userStatusConflict")
+
+
+@pytest.mark.parametrize("action", ["verify", "reject", "suspend", "reinstate"])
+def test_another_estates_user_is_not_found(manager_client, action):
+    applicant = ApplicantFactory(estate=OtherEstateFactory())
+
+    response = manager_client.post(f"/users/{applicant.id}/{action}", json={"reason": "Unknown"})
+
+    assert response.status_code == 404

@@ -1,0 +1,13 @@
+from dev.api.fakes.message_log import MessageLog
+from dev.api.fakes.senders import FakeEmailSender, FakePushSender, FakeSmsSender
+from gatepost.core.settings import Settings
+from gatepost.integrations.container import Integrations
+
+
+def create_fake_integrations(settings: Settings) -> Integrations:
+    message_log = MessageLog(settings)
+    return Integrations(
+        email_sender=FakeEmailSender(message_log),
+        sms_sender=FakeSmsSender(message_log),
+        push_sender=FakePushSender(message_log),
+    )
