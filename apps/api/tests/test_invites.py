@@ -76,7 +76,7 @@ def test_create_rejects_the_id_of_another_households_invite(resident_client):
     [
         ("2027-01-10T09:00Z", "2027-01-17T09:01Z", "inviteWindowTooLong"),
         ("2027-01-10T09:00Z", "2027-01-10T09:00Z", "inviteWindowReversed"),
-        ("2027-01-09T09:00Z", "2027-01-09T13:05Z", "inviteWindowEnded"),
+        ("2027-01-09T09:00Z", "2027-01-09T13:00Z", "inviteWindowEnded"),
         ("2027-04-09T13:06Z", "2027-04-09T15:00Z", "inviteStartsTooLate"),
         ("9999-12-31T00:00Z", "9999-12-31T01:00Z", "invalidInput"),
         ("2027-01-10T09:00", "2027-01-10T10:00", "invalidInput"),
@@ -92,7 +92,11 @@ def test_create_rejects_an_invalid_window(
 
 @pytest.mark.parametrize(
     ("valid_from", "valid_to"),
-    [("2027-01-10T09:00Z", "2027-01-17T09:00Z"), ("2027-04-09T13:05Z", "2027-04-09T15:00Z")],
+    [
+        ("2027-01-09T09:00Z", "2027-01-09T13:01Z"),
+        ("2027-01-10T09:00Z", "2027-01-17T09:00Z"),
+        ("2027-04-09T13:05Z", "2027-04-09T15:00Z"),
+    ],
 )
 def test_create_accepts_a_window_at_its_limit(resident_client, valid_from, valid_to):
     body = build_invite_body(validFrom=valid_from, validTo=valid_to)

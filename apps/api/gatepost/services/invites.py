@@ -26,6 +26,7 @@ from gatepost.services.records import (
 
 MAX_WINDOW_DAYS = 7
 MAX_LEAD_DAYS = 90
+CLIENT_CLOCK_TOLERANCE = timedelta(minutes=5)
 PASSCODE_RETENTION = timedelta(days=30)
 MAX_PASSCODE_ATTEMPTS = 50
 NEXT_INVITE_COUNT = 3
@@ -75,7 +76,7 @@ def validate_window(
     if valid_to <= valid_from:
         message = f"validTo={valid_to} is not after validFrom={valid_from}"
         raise InvalidInputError(InviteErrorCode.INVITE_WINDOW_REVERSED, message, field="validTo")
-    if valid_to <= now:
+    if valid_to <= now - CLIENT_CLOCK_TOLERANCE:
         message = f"validTo={valid_to} is in the past"
         raise InvalidInputError(InviteErrorCode.INVITE_WINDOW_ENDED, message, field="validTo")
     if valid_to > add_calendar_days(valid_from, MAX_WINDOW_DAYS, zone):

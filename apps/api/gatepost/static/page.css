@@ -34,7 +34,10 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   max-width: 430px;
@@ -42,20 +45,40 @@ body {
   padding: 20px;
   background: var(--background);
   color: var(--foreground);
-  font: 14px/20px system-ui, sans-serif;
+  font:
+    14px/20px system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
-h1, dd, .brand, .banner, .overline, .passcode {
+h1,
+dd,
+.brand,
+.banner,
+.overline,
+.passcode {
   font-family: "Nunito Sans", system-ui, sans-serif;
   font-weight: 800;
 }
 
-h1 { font-size: 28px; line-height: 34px; }
+h1 {
+  font-size: 28px;
+  line-height: 34px;
+}
 
-.brand { display: flex; align-items: center; gap: 12px; margin-bottom: 20px; font-size: 20px; }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 20px;
+  font-size: 20px;
+}
 
-.card { overflow: hidden; border-radius: 24px; background: var(--surface); }
+.card {
+  overflow: hidden;
+  border-radius: 24px;
+  background: var(--surface);
+}
 
 .banner {
   display: flex;
@@ -67,11 +90,27 @@ h1 { font-size: 28px; line-height: 34px; }
   color: #1a0e02;
 }
 
-.qr { display: block; margin: 20px auto 16px; border-radius: 20px; }
+.qr {
+  display: block;
+  margin: 20px auto 16px;
+  border-radius: 20px;
+}
 
-.overline { color: var(--foreground-muted); font-size: 12px; letter-spacing: 0.6px; text-align: center; text-transform: uppercase; }
+.overline {
+  color: var(--foreground-muted);
+  font-size: 12px;
+  letter-spacing: 0.6px;
+  text-align: center;
+  text-transform: uppercase;
+}
 
-.passcode { color: var(--accent-text); font-size: 40px; line-height: 46px; letter-spacing: 6px; text-align: center; }
+.passcode {
+  color: var(--accent-text);
+  font-size: 40px;
+  line-height: 46px;
+  letter-spacing: 6px;
+  text-align: center;
+}
 
 .details {
   position: relative;
@@ -83,7 +122,8 @@ h1 { font-size: 28px; line-height: 34px; }
   border-top: 2px dashed var(--border);
 }
 
-.details::before, .details::after {
+.details::before,
+.details::after {
   content: "";
   position: absolute;
   top: -13px;
@@ -94,18 +134,44 @@ h1 { font-size: 28px; line-height: 34px; }
   background: var(--background);
 }
 
-.details::after { right: -12px; left: auto; }
+.details::after {
+  right: -12px;
+  left: auto;
+}
 
-dt { color: var(--foreground-muted); }
+dt {
+  color: var(--foreground-muted);
+}
 
-dd { font-size: 16px; text-align: right; }
+dd {
+  font-size: 16px;
+  text-align: right;
+}
 
-.pill { padding: 4px 10px; border-radius: 99px; font-size: 12px; }
+.pill {
+  padding: 4px 10px;
+  border-radius: 99px;
+  font-size: 12px;
+}
 
-.active { background: var(--success-tint); color: var(--success); }
+.active {
+  background: var(--success-tint);
+  color: var(--success);
+}
 
-.upcoming { background: var(--info-tint); color: var(--info); }
+.upcoming {
+  background: var(--info-tint);
+  color: var(--info);
+}
 
-.hint, .message p { margin-top: 16px; color: var(--foreground-muted); text-align: center; }
+.hint,
+.message p {
+  margin-top: 16px;
+  color: var(--foreground-muted);
+  text-align: center;
+}
 
-.message { padding: 40px 20px; text-align: center; }
+.message {
+  padding: 40px 20px;
+  text-align: center;
+}

@@ -1,0 +1,69 @@
+import type { ExpoConfig } from "expo/config";
+
+import tokens from "./lib/tokens.json";
+import packageJson from "./package.json";
+
+type Plugins = NonNullable<ExpoConfig["plugins"]>;
+
+const applicationId = process.env.APPLICATION_ID ?? "app.gatepost";
+const androidServicesFile = process.env.GOOGLE_SERVICES_JSON;
+const iosServicesFile = process.env.GOOGLE_SERVICES_PLIST;
+
+const CAMERA_PERMISSION =
+  "Gatepost uses the camera to scan passes and take photos that you attach.";
+
+// These plugins fail without the Firebase services files.
+const CRASHLYTICS_PLUGINS: Plugins = [
+  "@react-native-firebase/app",
+  "@react-native-firebase/crashlytics",
+  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+];
+
+const config: ExpoConfig = {
+  name: "Gatepost",
+  slug: "gatepost",
+  scheme: "gatepost",
+  version: packageJson.version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  ios: { bundleIdentifier: applicationId, googleServicesFile: iosServicesFile },
+  android: {
+    package: applicationId,
+    googleServicesFile: androidServicesFile,
+    // The cache holds passcodes, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: tokens.dark.accent,
+    },
+  },
+  plugins: [
+    "expo-router",
+    "expo-font",
+    "@react-native-community/datetimepicker",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/logo.png",
+        imageWidth: 112,
+        backgroundColor: tokens.light.background,
+        dark: { backgroundColor: tokens.dark.background },
+      },
+    ],
+    ...(androidServicesFile || iosServicesFile ? CRASHLYTICS_PLUGINS : []),
+  ],
+};
+
+export default config;

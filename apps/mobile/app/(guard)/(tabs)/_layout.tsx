@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+
+import { RoleTabs } from "@/features/shell/role-tabs";
+
+export default function GuardTabsLayout() {
+  const { t } = useTranslation();
+  return (
+    <RoleTabs
+      tabs={[
+        { name: "gate", label: t("tabs.gate"), icon: "dialpad" },
+        { name: "on-premises", label: t("tabs.onPremises"), icon: "groups" },
+        { name: "guard-more", label: t("tabs.more"), icon: "menu" },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { GuardMoreScreen as default } from "@/features/shell/guard-more-screen";

@@ -1,0 +1,1 @@
+export { OnPremisesScreen as default } from "@/features/entries/on-premises-screen";

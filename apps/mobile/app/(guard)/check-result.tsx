@@ -1,0 +1,1 @@
+export { CheckResultScreen as default } from "@/features/gate/check-result-screen";

@@ -1,0 +1,1 @@
+export { ManagerMoreScreen as default } from "@/features/shell/manager-more-screen";

@@ -1,0 +1,1 @@
+export { InviteFormScreen as default } from "@/features/invites/invite-form-screen";

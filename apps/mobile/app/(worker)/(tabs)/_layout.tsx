@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+
+import { RoleTabs } from "@/features/shell/role-tabs";
+
+export default function WorkerTabsLayout() {
+  const { t } = useTranslation();
+  return (
+    <RoleTabs tabs={[{ name: "worker-settings", label: t("settings.title"), icon: "settings" }]} />
+  );
+}

@@ -1,0 +1,47 @@
+import { router, Stack } from "expo-router";
+import { Fragment, useEffect, useRef } from "react";
+
+import { SessionMonitor } from "@/features/auth/session-monitor";
+import { selectAccessScope, useSessionStore } from "@/stores/session-store";
+
+const ROLES = ["resident", "guard", "manager", "worker"] as const;
+
+export default function RootLayout() {
+  const { isSignedIn, user } = useSessionStore();
+  const accessScope = useSessionStore(selectAccessScope);
+  const isVerified = user?.status === "verified";
+  const previousScope = useRef(accessScope);
+
+  useEffect(() => {
+    if (previousScope.current !== accessScope) router.dismissTo("/");
+    previousScope.current = accessScope;
+  }, [accessScope]);
+
+  return (
+    // Query hooks keep the cache that they mounted with, so each scope mounts its own screens.
+    <Fragment key={accessScope}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" options={{ animation: "none" }} />
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/sign-in" options={{ animation: "fade" }} />
+          <Stack.Screen name="(auth)/verify-code" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && (!user || user.status === "rejected")}>
+          <Stack.Screen name="(auth)/register" />
+        </Stack.Protected>
+        <Stack.Protected guard={user !== null}>
+          <Stack.Screen name="(account)" />
+        </Stack.Protected>
+        {ROLES.map((role) => (
+          <Stack.Protected key={role} guard={isVerified && user.role === role}>
+            <Stack.Screen name={`(${role})`} options={{ animation: "fade" }} />
+          </Stack.Protected>
+        ))}
+        <Stack.Protected guard={isVerified}>
+          <Stack.Screen name="(shared)" />
+        </Stack.Protected>
+      </Stack>
+      {isSignedIn && <SessionMonitor />}
+    </Fragment>
+  );
+}

@@ -1,0 +1,94 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useRefreshControl } from "@/hooks/use-refresh-control";
+import { flattenPages, type PagedQuery } from "@/lib/api/paging";
+
+import { NextPageStatus } from "./next-page-status";
+import { isQueryRejected, QueryFallback } from "./query-body";
+import { ScrollBody } from "./scroll-body";
+import { Divider } from "./ui/card";
+import { GroupTitle } from "./ui/section-title";
+import { CardsSkeleton, RowsSkeleton } from "./ui/skeleton";
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Cells are recycled, so an element with its own state needs `key={item.id}`. */
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactNode;
+  /** `rows` share one card per section. `cards` draw their own. */
+  layout?: "rows" | "cards";
+  /** Consecutive items with the same title form a section. */
+  getSectionTitle?: (item: Item) => string;
+  /** Scrolls with the list, and is shown in every state. */
+  header?: ReactNode;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  layout = "rows",
+  getSectionTitle,
+  header,
+}: PagedListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  const hasData = query.data !== undefined && !isQueryRejected(query);
+  const items = flattenPages(query.data);
+
+  if (!hasData || items.length === 0) {
+    const skeleton = layout === "rows" ? <RowsSkeleton /> : <CardsSkeleton />;
+    return (
+      <ScrollBody onRefresh={query.refetch}>
+        {header}
+        {hasData ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      </ScrollBody>
+    );
+  }
+
+  /** Returns undefined beyond either end of the list. */
+  function getTitleAt(index: number): string | undefined {
+    const item = items[index];
+    return item && (getSectionTitle?.(item) ?? "");
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const title = getTitleAt(index);
+    const isFirst = title !== getTitleAt(index - 1);
+    const isLast = title !== getTitleAt(index + 1);
+    return (
+      <View className={`gap-3 px-5 ${isLast || layout === "cards" ? "pb-3" : ""}`}>
+        {isFirst && title ? <GroupTitle title={title} /> : null}
+        {layout === "cards" ? (
+          renderItem(item)
+        ) : (
+          <View
+            className={`bg-surface ${isFirst ? "rounded-t-card" : ""} ${isLast ? "rounded-b-card" : ""}`}
+          >
+            {!isFirst && <Divider />}
+            {renderItem(item)}
+          </View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderCell}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // By default a new first row is inserted above the viewport, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => {
+        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      }}
+      ListHeaderComponent={header ? <View className="gap-3 px-5 pb-3">{header}</View> : null}
+      ListFooterComponent={<NextPageStatus query={query} />}
+    />
+  );
+}

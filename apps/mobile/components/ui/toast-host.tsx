@@ -1,0 +1,49 @@
+import { useEffect, useId } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { dismissToast, registerToastHost, useToastStore } from "@/stores/toast-store";
+
+import { Button } from "./button";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+const DURATIONS_MS = { success: 3000, danger: 10_000 };
+
+/**
+ * Shows the toast at the bottom of its parent. Each screen and sheet has a host, because a native
+ * modal covers everything that the root renders.
+ */
+export function ToastHost() {
+  const { t } = useTranslation();
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => dismissToast(toast), DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      role="alert"
+      pointerEvents={toast.onRetry ? "auto" : "none"}
+      className="absolute inset-x-4 bottom-6 min-h-control flex-row items-center gap-3 rounded-2xl border border-border bg-surface-raised pl-4 pr-1"
+    >
+      <Icon
+        name={toast.tone === "success" ? "check-circle-outline" : "error-outline"}
+        color={toast.tone}
+      />
+      <Text variant="emphasis" className="flex-1 py-3 pr-2">
+        {toast.message}
+      </Text>
+      {toast.onRetry && (
+        <Button label={t("common.retry")} variant="link" size="small" onPress={toast.onRetry} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { Redirect, router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { BrandHeader } from "@/components/brand-header";
+import { Screen } from "@/components/screen";
+import { ScrollBody } from "@/components/scroll-body";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/detail-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { usePhoneCall } from "@/hooks/use-phone-call";
+import type { UserStatus } from "@/lib/api/types";
+import type { IllustrationName } from "@/lib/illustrations";
+
+import { SignOutButton } from "./sign-out-button";
+
+const STATUS_ILLUSTRATIONS: Record<Exclude<UserStatus, "verified">, IllustrationName> = {
+  pending: "hourglass",
+  rejected: "barrier",
+  suspended: "lock",
+};
+
+/** The only screen of a user who is not verified. SessionMonitor polls for a change of status. */
+export function AccountStatusScreen() {
+  const { t } = useTranslation();
+  const { status, estate, name, requestedUnitLabel, trade, rejectionReason } = useCurrentUser();
+  const { officePhone } = estate;
+  const callPhone = usePhoneCall();
+  if (status === "verified") return <Redirect href="/" />;
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        <>
+          {status === "pending" && (
+            <Button
+              label={t("accountStatus.readRules")}
+              icon="menu-book"
+              onPress={() => router.push("/rules")}
+            />
+          )}
+          {status === "rejected" && (
+            <Button
+              label={t("accountStatus.applyAgain")}
+              onPress={() => router.push("/register")}
+            />
+          )}
+          {status === "suspended" && officePhone !== null && (
+            <Button
+              label={t("accountStatus.callOffice")}
+              icon="call"
+              onPress={() => callPhone(officePhone)}
+            />
+          )}
+          <SignOutButton />
+        </>
+      }
+    >
+      <ScrollBody>
+        <EmptyState
+          illustration={STATUS_ILLUSTRATIONS[status]}
+          title={t(`accountStatus.${status}.title`)}
+          description={t(`accountStatus.${status}.description`)}
+        />
+        {rejectionReason !== null && (
+          <Card>
+            <Text variant="overline">{t("common.reason")}</Text>
+            <Text variant="emphasis">{rejectionReason}</Text>
+          </Card>
+        )}
+        <Card>
+          <DetailRow label={t("fields.estate")} value={estate.name} />
+          <DetailRow label={t("fields.fullName")} value={name} />
+          {requestedUnitLabel !== null && (
+            <DetailRow label={t("fields.unit")} value={requestedUnitLabel} />
+          )}
+          {trade && <DetailRow label={t("fields.trade")} value={t(`trades.${trade}`)} />}
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+import { create } from "zustand";
+
+import type { GateCheckResponse, RecordEntryRequest } from "@/lib/api/types";
+import { playFailureFeedback, playSuccessFeedback } from "@/lib/haptics";
+
+export interface CheckResult extends Pick<GateCheckResponse, "invite" | "insideSince"> {
+  result: GateCheckResponse["result"] | "foreignQrCode";
+  method: RecordEntryRequest["method"];
+}
+
+/** The result is not a route parameter, because a deep link could then forge a valid one. */
+export const useCheckResultStore = create<{ checkResult: CheckResult | null }>(() => ({
+  checkResult: null,
+}));
+
+export function openCheckResult(checkResult: CheckResult): void {
+  useCheckResultStore.setState({ checkResult });
+  router.push("/check-result");
+}
+
+export function playCheckFeedback({ result }: Pick<CheckResult, "result">): void {
+  if (result === "valid") {
+    playSuccessFeedback();
+  } else {
+    playFailureFeedback();
+  }
+}

@@ -1,0 +1,84 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { playKeyFeedback } from "@/lib/haptics";
+
+const DIGIT_ROWS = [
+  ["1", "2", "3"],
+  ["4", "5", "6"],
+  ["7", "8", "9"],
+];
+const COMPACT_SCREEN_HEIGHT = 760;
+
+interface KeyProps extends PropsWithChildren {
+  label: string;
+  className?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+function KeypadButton({ label, className = "", isDisabled = false, onPress, children }: KeyProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => {
+        playKeyFeedback();
+        onPress();
+      }}
+      className={`w-[76px] items-center justify-center rounded-full ${isCompact ? "h-14" : "h-[76px]"} ${isDisabled ? "opacity-40" : ""} ${className}`}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+interface KeypadProps {
+  /** Disables the digits. Scanning stays available. */
+  isDisabled: boolean;
+  onDigit: (digit: string) => void;
+  onDelete: () => void;
+  onScan: () => void;
+}
+
+export function Keypad({ isDisabled, onDigit, onDelete, onScan }: KeypadProps) {
+  const { t } = useTranslation();
+
+  function renderDigit(digit: string) {
+    return (
+      <KeypadButton
+        key={digit}
+        label={digit}
+        className="bg-surface-raised"
+        isDisabled={isDisabled}
+        onPress={() => onDigit(digit)}
+      >
+        <Text variant="title">{digit}</Text>
+      </KeypadButton>
+    );
+  }
+
+  return (
+    <View className="items-center gap-3 py-1">
+      {DIGIT_ROWS.map((digits) => (
+        <View key={digits[0]} className="flex-row gap-7">
+          {digits.map(renderDigit)}
+        </View>
+      ))}
+      <View className="flex-row gap-7">
+        <KeypadButton label={t("gate.scan")} className="bg-accent" onPress={onScan}>
+          <Icon name="qr-code-scanner" size={32} color="accent-foreground" />
+        </KeypadButton>
+        {renderDigit("0")}
+        <KeypadButton label={t("gate.deleteDigit")} isDisabled={isDisabled} onPress={onDelete}>
+          <Icon name="backspace" />
+        </KeypadButton>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { Screen } from "@/components/screen";
+import { ScrollBody } from "@/components/scroll-body";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+const APPEARANCES = {
+  valid: { backgroundClassName: "bg-success-fill", icon: "check", color: "success-fill" },
+  rejected: { backgroundClassName: "bg-danger-fill", icon: "close", color: "danger-fill" },
+} as const;
+
+interface ResultLayoutProps extends PropsWithChildren {
+  outcome: keyof typeof APPEARANCES;
+  title: string;
+  description: string;
+  footer: ReactNode;
+}
+
+/** The full-screen frame of a gate result, readable at arm's length. */
+export function ResultLayout({ outcome, title, description, footer, children }: ResultLayoutProps) {
+  const { backgroundClassName, icon, color } = APPEARANCES[outcome];
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
+  }, [title, description]);
+
+  return (
+    <Screen backgroundClassName={backgroundClassName} banner={null} footer={footer}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollBody>
+        <View className="grow justify-center gap-6 pt-4">
+          {!isKeyboardVisible && (
+            <View className="items-center gap-1">
+              <View className="mb-4 h-28 w-28 items-center justify-center rounded-full bg-fill-foreground">
+                <Icon name={icon} size={76} color={color} />
+              </View>
+              <Text
+                variant="display"
+                color="fill-foreground"
+                role="heading"
+                className="text-center"
+              >
+                {title}
+              </Text>
+              <Text variant="emphasis" color="fill-foreground" className="text-center">
+                {description}
+              </Text>
+            </View>
+          )}
+          {children}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { DetailRow } from "@/components/ui/detail-row";
+import { PLATE_FIELD } from "@/components/ui/field-presets";
+import { TextField } from "@/components/ui/text-field";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import { useRecordId } from "@/hooks/use-record-id";
+import { getApiError } from "@/lib/api/errors";
+import type { ErrorCode, GateCheckResult, InviteSummary } from "@/lib/api/types";
+import { closeScreen } from "@/lib/navigation";
+
+import { type CheckResult, useCheckResultStore } from "./check-result";
+import { GuestCard } from "./guest-card";
+import { useRecordEntryMutation } from "./queries";
+import { ResultLayout } from "./result-layout";
+
+// The invite can change between the check and Record entry.
+const RESULTS_BY_ERROR_CODE: Partial<Record<ErrorCode, GateCheckResult>> = {
+  inviteAlreadyUsed: "alreadyUsed",
+  inviteCancelled: "cancelled",
+  inviteExpired: "expired",
+  inviteNotYetValid: "notYetValid",
+};
+
+export function ValidResult({
+  checkResult,
+  invite,
+}: {
+  checkResult: CheckResult;
+  invite: InviteSummary;
+}) {
+  const { t } = useTranslation();
+  const estateTime = useEstateTime();
+  const entryId = useRecordId();
+  const [plate, setPlate] = useState(invite.plate ?? "");
+  const { method, insideSince } = checkResult;
+
+  const recordMutation = useRecordEntryMutation({
+    onSuccess: closeScreen,
+    handleError: (error) => {
+      const errorCode = getApiError(error)?.code;
+      const result = errorCode && RESULTS_BY_ERROR_CODE[errorCode];
+      if (result) useCheckResultStore.setState({ checkResult: { ...checkResult, result } });
+      return result !== undefined;
+    },
+  });
+
+  return (
+    <ResultLayout
+      outcome="valid"
+      title={t("gate.results.valid.title")}
+      description={t("gate.results.valid.description")}
+      footer={
+        <>
+          <Button
+            label={t("gate.recordEntry")}
+            variant="onSuccessFill"
+            size="large"
+            isBusy={recordMutation.isPending}
+            onPress={() =>
+              recordMutation.mutate({ id: entryId, inviteId: invite.id, method, plate })
+            }
+          />
+          <Button label={t("gate.notEntering")} variant="linkOnFill" onPress={closeScreen} />
+        </>
+      }
+    >
+      <GuestCard invite={invite}>
+        <DetailRow label={t("gate.validUntil")} value={estateTime.formatDateTime(invite.validTo)} />
+        <DetailRow label={t("invites.entries")} value={t(`invites.types.${invite.type}`)} />
+        {insideSince !== null && (
+          <Banner
+            tone="warning"
+            icon="warning-amber"
+            message={t("gate.insideSince", { time: estateTime.formatRecentTime(insideSince) })}
+          />
+        )}
+        <TextField
+          {...PLATE_FIELD}
+          label={t("fields.plate")}
+          value={plate}
+          onChangeText={setPlate}
+        />
+      </GuestCard>
+    </ResultLayout>
+  );
+}

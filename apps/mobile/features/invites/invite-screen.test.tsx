@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakeDeviceServices } from "@/testing/device-services";
+import { buildInvite, NOW } from "@/testing/factories";
+import { mockResponse } from "@/testing/mock-server";
+import { renderRoute } from "@/testing/render-route";
+
+test("shares a message with the passcode, absolute times and link", async () => {
+  mockResponse("get", "/invites/invite-1", buildInvite());
+  const deviceServices = createFakeDeviceServices();
+  const user = await renderRoute("/invites/invite-1", { role: "resident" }, deviceServices);
+
+  await user.press(await screen.findByRole("button", { name: "Share pass" }));
+  await user.press(await screen.findByText("The passcode and a link"));
+
+  expect(deviceServices.sharing.shareText).toHaveBeenCalledWith(
+    "Ada Okafor invites you to Palm Grove Estate.\nGate code: 004217\n" +
+      "Valid 9 Jan, 14:05 to 9 Jan, 18:05\nhttps://gate.example.com/p/aaaaaaaaaaaaaaaaaaaaa",
+  );
+});
+
+test("asks the host to share when the SMS limit was reached", async () => {
+  mockResponse("get", "/invites/invite-1", buildInvite({ smsStatus: "limitReached" }));
+
+  await renderRoute("/invites/invite-1", { role: "resident" });
+
+  expect(await screen.findByText(/Share this pass yourself/)).toBeOnTheScreen();
+});
+
+test("shows a stale active invite as expired once its window has ended", async () => {
+  mockResponse("get", "/invites/invite-1", buildInvite({ status: "active", validTo: NOW }));
+
+  await renderRoute("/invites/invite-1", { role: "resident" });
+
+  expect(await screen.findByText("Expired")).toBeOnTheScreen();
+});

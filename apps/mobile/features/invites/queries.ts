@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { cancelInvite, createInvite } from "@/lib/api/generated";
+import {
+  getInviteOptions,
+  listInvitesInfiniteOptions,
+} from "@/lib/api/generated/@tanstack/react-query.gen";
+import type { OperationName } from "@/lib/api/invalidation";
+import type { CreateInviteRequest, InviteResponse } from "@/lib/api/types";
+
+export const INVITE_OPERATIONS: OperationName[] = ["listInvites", "getInvite", "getHome"];
+
+export function useInvitesQuery() {
+  return usePagedQuery(listInvitesInfiniteOptions());
+}
+
+export function useInviteQuery(inviteId: string) {
+  return useQuery(getInviteOptions({ path: { invite_id: inviteId } }));
+}
+
+/** Returns a function that caches an invite, so that its screen opens at once, offline too. */
+export function useCacheInvite(): (invite: InviteResponse) => void {
+  const queryClient = useQueryClient();
+  return (invite) =>
+    queryClient.setQueryData(getInviteOptions({ path: { invite_id: invite.id } }).queryKey, invite);
+}
+
+export function useCreateInviteMutation(handlers: MutationHandlers<InviteResponse>) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: (body: CreateInviteRequest) => createInvite({ body }),
+    failureMessage: t("invites.createFailed"),
+    invalidates: INVITE_OPERATIONS,
+    ...handlers,
+  });
+}
+
+export function useCancelInviteMutation(handlers: MutationHandlers<InviteResponse>) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: (inviteId: string) => cancelInvite({ path: { invite_id: inviteId } }),
+    failureMessage: t("invites.cancelFailed"),
+    invalidates: INVITE_OPERATIONS,
+    ...handlers,
+  });
+}

@@ -1,0 +1,67 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { PagedList } from "@/components/paged-list";
+import { Screen } from "@/components/screen";
+import { FilterChips } from "@/components/ui/chip-group";
+import { EmptyState } from "@/components/ui/empty-state";
+import { TabHeader } from "@/features/shell/tab-header";
+import { UnitList } from "@/features/units/unit-list";
+import { joinDetails } from "@/lib/text-format";
+
+import { ApplicantCard } from "./applicant-card";
+import { useApplicantsQuery } from "./queries";
+import { UserList } from "./user-list";
+
+const SECTIONS = ["applicants", "residents", "staff", "units"] as const;
+
+export function PeopleScreen() {
+  const { t } = useTranslation();
+  const { section = "applicants" } = useLocalSearchParams<{
+    section?: (typeof SECTIONS)[number];
+  }>();
+  const applicantsQuery = useApplicantsQuery();
+  const applicantCount = applicantsQuery.data?.pages[0]?.totalCount ?? 0;
+  const options = SECTIONS.map((value) => ({
+    value,
+    label: joinDetails(
+      t(`people.sections.${value}`),
+      value === "applicants" && applicantCount > 0 && String(applicantCount),
+    ),
+  }));
+
+  return (
+    <Screen
+      header={<TabHeader title={t("tabs.people")} />}
+      toolbar={
+        <FilterChips
+          label={t("tabs.people")}
+          options={options}
+          value={section}
+          onChange={(value) => router.setParams({ section: value })}
+        />
+      }
+    >
+      {section === "applicants" && (
+        <PagedList
+          query={applicantsQuery}
+          layout="cards"
+          renderItem={(applicant) => <ApplicantCard key={applicant.id} applicant={applicant} />}
+          emptyState={
+            <EmptyState
+              illustration="check"
+              title={t("people.noApplicantsTitle")}
+              description={t("people.noApplicantsDescription")}
+              actionLabel={t("people.seeResidents")}
+              onAction={() => router.setParams({ section: "residents" })}
+            />
+          }
+        />
+      )}
+      {(section === "residents" || section === "staff") && (
+        <UserList key={section} group={section} />
+      )}
+      {section === "units" && <UnitList />}
+    </Screen>
+  );
+}

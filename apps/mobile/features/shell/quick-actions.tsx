@@ -1,0 +1,38 @@
+import { type Href, router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Icon } from "@/components/ui/icon";
+import { GroupTitle } from "@/components/ui/section-title";
+import { Sheet } from "@/components/ui/sheet";
+import { Touchable } from "@/components/ui/touchable";
+import { VisitorKindTiles } from "@/components/visitor-kinds";
+import { useDisclosure } from "@/hooks/use-disclosure";
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+
+  function openRoute(href: Href): void {
+    sheet.close();
+    router.push(href);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t("quickActions.title")}
+        onPress={sheet.open}
+        containerStyle={{ marginTop: -10, marginHorizontal: 12 }}
+        className="h-14 w-14 items-center justify-center rounded-full bg-accent"
+      >
+        <Icon name="add" size={30} color="accent-foreground" />
+      </Touchable>
+      {sheet.isOpen && (
+        <Sheet title={t("quickActions.title")} onClose={sheet.close}>
+          <GroupTitle title={t("quickActions.invite")} />
+          <VisitorKindTiles onSelect={(kind) => openRoute(`/invites/new?visitorKind=${kind}`)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import "./global.css";
+import "@/native/intl-polyfills";
+
+import { nativeDeviceServices } from "@/native/device-services";
+import { registerApp } from "@/providers/register-app";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error("EXPO_PUBLIC_API_URL was unset at build time; expected the server's address");
+}
+
+registerApp({ apiUrl, deviceServices: nativeDeviceServices });

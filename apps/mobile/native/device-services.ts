@@ -1,0 +1,15 @@
+import type { DeviceServices } from "@/lib/device-services";
+
+import { crashReporter } from "./crash-reporter";
+import { DateTimePicker } from "./date-time-picker";
+import { qrScanner } from "./qr-scanner";
+import { sharing } from "./sharing";
+import { tokenStorage } from "./token-storage";
+
+export const nativeDeviceServices: DeviceServices = {
+  tokenStorage,
+  qrScanner,
+  DateTimePicker,
+  sharing,
+  crashReporter,
+};

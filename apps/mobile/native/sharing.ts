@@ -1,0 +1,18 @@
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import type { Sharing } from "@/lib/device-services";
+
+export const sharing: Sharing = {
+  // expo-sharing accepts only files.
+  shareText: async (message) => {
+    await Share.share({ message });
+  },
+  shareViewImage: async (viewRef) => {
+    const location = await captureRef(viewRef, { format: "png", result: "tmpfile" });
+    // On iOS the result is a path without a scheme.
+    const uri = location.startsWith("/") ? `file://${location}` : location;
+    await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
+  },
+};

@@ -1,0 +1,12 @@
+// Firebase's native code cannot start without its services file, so it links only with one.
+const platforms = {
+  ...(process.env.GOOGLE_SERVICES_JSON ? {} : { android: null }),
+  ...(process.env.GOOGLE_SERVICES_PLIST ? {} : { ios: null }),
+};
+
+module.exports = {
+  dependencies: {
+    "@react-native-firebase/app": { platforms },
+    "@react-native-firebase/crashlytics": { platforms },
+  },
+};

@@ -1,0 +1,24 @@
+import { View } from "react-native";
+
+import type { DeviceServices } from "@/lib/device-services";
+
+/** Each fake view exposes its props, so a test can call `fireEvent(view, "scan", content)`. */
+export function createFakeDeviceServices(): DeviceServices {
+  return {
+    tokenStorage: {
+      readToken: jest.fn().mockResolvedValue("token"),
+      writeToken: jest.fn().mockResolvedValue(undefined),
+      deleteToken: jest.fn().mockResolvedValue(undefined),
+    },
+    qrScanner: {
+      requestPermission: jest.fn().mockResolvedValue(true),
+      ScannerView: (props) => <View testID="scanner" {...props} />,
+    },
+    DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareViewImage: jest.fn().mockResolvedValue(undefined),
+    },
+    crashReporter: { recordError: jest.fn() },
+  };
+}

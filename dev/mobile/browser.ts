@@ -1,0 +1,22 @@
+import type { AppConfiguration } from "@/providers/app-root";
+
+import { API_PORT } from "./api-port";
+import { fakeCrashReporter } from "./fakes/crash-reporter";
+import { FakeDateTimePicker } from "./fakes/date-time-picker";
+import { fakeQrScanner } from "./fakes/qr-scanner";
+import { fakeSharing } from "./fakes/sharing";
+import { fakeTokenStorage } from "./fakes/token-storage";
+
+// The end-to-end tests point one exported preview at their own API.
+const apiUrl = localStorage.getItem("api-url") ?? `http://127.0.0.1:${API_PORT}`;
+
+export const configuration: AppConfiguration = {
+  apiUrl,
+  deviceServices: {
+    tokenStorage: fakeTokenStorage,
+    qrScanner: fakeQrScanner,
+    DateTimePicker: FakeDateTimePicker,
+    sharing: fakeSharing,
+    crashReporter: fakeCrashReporter,
+  },
+};

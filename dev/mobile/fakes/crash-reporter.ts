@@ -1,0 +1,5 @@
+import type { CrashReporter } from "@/lib/device-services";
+
+export const fakeCrashReporter: CrashReporter = {
+  recordError: (error) => console.error("Crash report:", error),
+};
