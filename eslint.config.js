@@ -92,6 +92,6 @@ module.exports = defineConfig([
       ],
     },
   },
-  // Playwright's fixtures call a function named `use`, which is not React's.
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // Playwright's fixtures call a function named `use`, and destructure even no dependencies.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
 ]);

@@ -43,6 +43,14 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-font",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: "Gatepost attaches only the photos that you choose.",
+        microphonePermission: false,
+      },
+    ],
     "@react-native-community/datetimepicker",
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -4,8 +4,10 @@ declare module "*.webp" {
   export default moduleId;
 }
 declare module "*.png" {
-  export { default } from "*.webp";
+  const moduleId: number;
+  export default moduleId;
 }
 declare module "*.ttf" {
-  export { default } from "*.webp";
+  const moduleId: number;
+  export default moduleId;
 }

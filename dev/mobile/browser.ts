@@ -3,6 +3,7 @@ import type { AppConfiguration } from "@/providers/app-root";
 import { API_PORT } from "./api-port";
 import { fakeCrashReporter } from "./fakes/crash-reporter";
 import { FakeDateTimePicker } from "./fakes/date-time-picker";
+import { fakeFilePicker, fakePhotoPicker } from "./fakes/pickers";
 import { fakeQrScanner } from "./fakes/qr-scanner";
 import { fakeSharing } from "./fakes/sharing";
 import { fakeTokenStorage } from "./fakes/token-storage";
@@ -16,6 +17,8 @@ export const configuration: AppConfiguration = {
     tokenStorage: fakeTokenStorage,
     qrScanner: fakeQrScanner,
     DateTimePicker: FakeDateTimePicker,
+    photoPicker: fakePhotoPicker,
+    filePicker: fakeFilePicker,
     sharing: fakeSharing,
     crashReporter: fakeCrashReporter,
   },

@@ -14,8 +14,10 @@ from gatepost.integrations.container import Integrations
 from gatepost.runtime.context import Runtime, close_db
 from gatepost.runtime.error_handlers import register_error_handlers
 from gatepost.runtime.openapi import process_document
+from gatepost.runtime.realtime import create_socketio
 from gatepost.runtime.request_log import log_request
 from gatepost.runtime.task_queue import create_celery
+from gatepost.sockets.handlers import register_socket_handlers
 
 MAX_JSON_BYTES = 256 * 1024
 # A token can reach an API machine whose clock is behind the issuer's.
@@ -51,6 +53,7 @@ def create_app(settings: Settings, integrations: Integrations) -> APIFlask:
     for module in import_submodules("gatepost.routes"):
         app.register_blueprint(module.blueprint)
 
+    register_socket_handlers(create_socketio(app, settings))
     import_submodules("gatepost.tasks")
     app.extensions["celery"] = create_celery(app, settings)
     return app

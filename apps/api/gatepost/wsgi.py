@@ -10,7 +10,8 @@ from gatepost.runtime.task_queue import get_celery
 
 logging.basicConfig(level=logging.INFO)
 
-app = create_app(Settings(), load_integrations(IntegrationSettings()))
+settings = Settings()
+app = create_app(settings, load_integrations(IntegrationSettings(), settings.upload_directory))
 celery = get_celery(app)
 
 # Start-up objects live as long as the process; excluding them shortens each full collection.

@@ -1,4 +1,5 @@
 import dataclasses
+from collections import defaultdict
 
 import pytest
 import time_machine
@@ -64,6 +65,19 @@ def message_log(runtime):
     message_log = MessageLog(runtime.settings)
     message_log.clear_messages()
     return message_log
+
+
+@pytest.fixture
+def emitted_events(app, monkeypatch):
+    """The payloads that were emitted, by `(event_name, room)`."""
+    events = defaultdict(list)
+
+    def record_event(event_name, payload, to):
+        for room in to:
+            events[event_name, room].append(payload)
+
+    monkeypatch.setattr(app.extensions["socketio"], "emit", record_event)
+    return events
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { type PropsWithChildren, useState } from "react";
+import { type PropsWithChildren, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "./screen";
@@ -41,19 +40,15 @@ export function FormScreen({
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 
-  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    // A fast response navigates away before the form has rendered its pending state.
-    if (queryClient.isMutating() > 0) {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  // A fast response can navigate away before the form has rendered as saved.
+  useEffect(() => {
+    if (blockedAction && !hasUnsavedInput) navigation.dispatch(blockedAction);
+  }, [blockedAction, hasUnsavedInput, navigation]);
 
-  if (!blockedAction) return null;
+  if (!blockedAction || !hasUnsavedInput) return null;
   return (
     <ConfirmSheet
       title={t("discard.title")}

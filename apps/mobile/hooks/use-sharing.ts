@@ -17,5 +17,6 @@ export function useSharing(): Sharing {
   return {
     shareText: (message) => sharing.shareText(message).catch(reportFailure),
     shareViewImage: (viewRef) => sharing.shareViewImage(viewRef).catch(reportFailure),
+    shareFile: (...file) => sharing.shareFile(...file).catch(reportFailure),
   };
 }

@@ -32,6 +32,25 @@ export interface DateTimePickerProps {
 export interface Sharing {
   shareText: (message: string) => Promise<void>;
   shareViewImage: (viewRef: RefObject<View | null>) => Promise<void>;
+  shareFile: (fileName: string, mimeType: string, content: ArrayBuffer) => Promise<void>;
+}
+
+/** A file on the phone, in the form that FormData uploads. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+/** Each function resolves to compressed photos, or to none when the user cancels. */
+export interface PhotoPicker {
+  takePhoto: () => Promise<LocalFile[] | "denied">;
+  choosePhotos: (maxCount: number) => Promise<LocalFile[]>;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the user cancels. */
+  chooseFile: () => Promise<LocalFile | null>;
 }
 
 export interface CrashReporter {
@@ -43,6 +62,8 @@ export interface DeviceServices {
   tokenStorage: TokenStorage;
   qrScanner: QrScanner;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  photoPicker: PhotoPicker;
+  filePicker: FilePicker;
   sharing: Sharing;
   crashReporter: CrashReporter;
 }

@@ -2,6 +2,8 @@ import type { DeviceServices } from "@/lib/device-services";
 
 import { crashReporter } from "./crash-reporter";
 import { DateTimePicker } from "./date-time-picker";
+import { filePicker } from "./file-picker";
+import { photoPicker } from "./photo-picker";
 import { qrScanner } from "./qr-scanner";
 import { sharing } from "./sharing";
 import { tokenStorage } from "./token-storage";
@@ -10,6 +12,8 @@ export const nativeDeviceServices: DeviceServices = {
   tokenStorage,
   qrScanner,
   DateTimePicker,
+  photoPicker,
+  filePicker,
   sharing,
   crashReporter,
 };

@@ -1,3 +1,4 @@
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
@@ -14,5 +15,11 @@ export const sharing: Sharing = {
     // On iOS the result is a path without a scheme.
     const uri = location.startsWith("/") ? `file://${location}` : location;
     await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
+  },
+  shareFile: async (fileName, mimeType, content) => {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(new Uint8Array(content));
+    await shareAsync(file.uri, { mimeType });
   },
 };

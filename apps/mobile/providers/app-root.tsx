@@ -16,6 +16,7 @@ import { configureApiClient } from "./api-client";
 import { monitorConnectivity } from "./connectivity";
 import { CrashBoundary } from "./crash-boundary";
 import { QueryProvider } from "./query-provider";
+import { RealtimeProvider } from "./realtime-provider";
 import { ThemeProvider } from "./theme-provider";
 
 export interface AppConfiguration {
@@ -51,7 +52,9 @@ export function AppRoot({ apiUrl, deviceServices, children }: PropsWithChildren<
           <DeviceServicesContext value={deviceServices}>
             <ThemeProvider>
               <CrashBoundary crashReporter={crashReporter}>
-                <QueryProvider>{children}</QueryProvider>
+                <QueryProvider>
+                  <RealtimeProvider>{children}</RealtimeProvider>
+                </QueryProvider>
               </CrashBoundary>
             </ThemeProvider>
           </DeviceServicesContext>

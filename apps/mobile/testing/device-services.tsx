@@ -15,7 +15,13 @@ export function createFakeDeviceServices(): DeviceServices {
       ScannerView: (props) => <View testID="scanner" {...props} />,
     },
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    photoPicker: {
+      takePhoto: jest.fn().mockResolvedValue([]),
+      choosePhotos: jest.fn().mockResolvedValue([]),
+    },
+    filePicker: { chooseFile: jest.fn().mockResolvedValue(null) },
     sharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
       shareViewImage: jest.fn().mockResolvedValue(undefined),
     },

@@ -23,6 +23,10 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+jest.mock("socket.io-client", () => {
+  const { fakeSocket } = jest.requireActual("./fake-socket");
+  return { io: () => fakeSocket };
+});
 jest.mock("expo-crypto", () => ({
   randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
 }));

@@ -13,6 +13,8 @@ function downloadFile(fileName: string, url: string): void {
 export const fakeSharing: Sharing = {
   shareText: (message) =>
     Promise.resolve(downloadFile("message.txt", URL.createObjectURL(new Blob([message])))),
+  shareFile: (fileName, type, content) =>
+    Promise.resolve(downloadFile(fileName, URL.createObjectURL(new Blob([content], { type })))),
   shareViewImage: async (viewRef) =>
     downloadFile("image.png", await captureRef(viewRef, { result: "data-uri" })),
 };

@@ -1,8 +1,10 @@
 import pkgutil
 from dataclasses import dataclass
+from pathlib import Path
 from typing import Any
 
 from gatepost.core.settings import IntegrationSettings
+from gatepost.integrations.file_storage import DirectoryFileStorage, FileStorage
 from gatepost.integrations.senders import EmailSender, PushSender, SmsSender
 from gatepost.integrations.smtp import SmtpEmailSender
 
@@ -11,13 +13,15 @@ from gatepost.integrations.smtp import SmtpEmailSender
 class Integrations:
     """The outside services that an entry point passes to `create_app`. None disables one."""
 
+    file_storage: FileStorage
     email_sender: EmailSender
     sms_sender: SmsSender | None
     push_sender: PushSender | None
 
 
-def load_integrations(settings: IntegrationSettings) -> Integrations:
+def load_integrations(settings: IntegrationSettings, upload_directory: Path) -> Integrations:
     return Integrations(
+        file_storage=DirectoryFileStorage(upload_directory),
         email_sender=SmtpEmailSender(settings),
         sms_sender=call_factory(settings.sms_sender),
         push_sender=call_factory(settings.push_sender),

@@ -27,6 +27,9 @@ class AuthSession(Record):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     identifier: Mapped[str]
     device_id: Mapped[str]
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+    # The device's latest socket, which may have closed since.
+    socket_id: Mapped[str | None]
     expires_at: Mapped[datetime]
 
     user: Mapped[User | None] = relationship(lazy="raise_on_sql")

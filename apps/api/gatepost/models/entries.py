@@ -14,6 +14,7 @@ from gatepost.models.users import map_user_name
 class EntryMethod(StrEnum):
     QR = "qr"
     CODE = "code"
+    APPROVAL = "approval"
 
 
 class Entry(HouseholdRecord):
@@ -34,6 +35,7 @@ class Entry(HouseholdRecord):
     )
 
     invite_id: Mapped[UUID | None] = mapped_column(ForeignKey("invites.id"))
+    request_id: Mapped[UUID | None] = mapped_column(unique=True)
     guard_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     visitor_name: Mapped[str]
     visitor_name_key: Mapped[str]

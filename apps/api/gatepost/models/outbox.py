@@ -1,7 +1,8 @@
 from datetime import datetime
 from enum import IntEnum, StrEnum
+from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatepost.models.base import Record
@@ -10,6 +11,7 @@ from gatepost.models.base import Record
 class Channel(StrEnum):
     SMS = "sms"
     EMAIL = "email"
+    PUSH = "push"
 
 
 class Priority(IntEnum):
@@ -26,7 +28,11 @@ class OutboxMessage(Record):
     __tablename__ = "outbox_messages"
     __table_args__ = (Index(None, "priority", "next_attempt_at"),)
 
+    notification_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), index=True
+    )
     channel: Mapped[Channel]
+    # A phone number, an e-mail address or a user id, by channel.
     recipient: Mapped[str]
     title: Mapped[str] = mapped_column(default="")
     body: Mapped[str]

@@ -5,6 +5,7 @@ from flask import request
 
 from gatepost.runtime.auth import create_session_token, get_current_session, session_auth
 from gatepost.runtime.context import get_db, get_integrations, get_secret_key
+from gatepost.runtime.realtime import disconnect_sockets
 from gatepost.schemas.auth import (
     RegisterRequest,
     SessionResponse,
@@ -71,6 +72,7 @@ def renew_session() -> str:
 @blueprint.output({}, status_code=204)
 def revoke_session() -> str:
     db = get_db()
-    auth_sessions.revoke_session(db, get_current_session().id)
+    socket_ids = auth_sessions.revoke_session(db, get_current_session().id)
     db.commit()
+    disconnect_sockets(socket_ids)
     return ""

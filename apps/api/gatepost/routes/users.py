@@ -6,6 +6,7 @@ from apiflask import APIBlueprint
 from gatepost.models.users import Role
 from gatepost.runtime.auth import get_current_user, token_auth
 from gatepost.runtime.context import get_db
+from gatepost.runtime.realtime import disconnect_users
 from gatepost.schemas.users import CreateUserRequest, UserPage, UserQuery, UserResponse
 from gatepost.services import suspension, users
 
@@ -45,6 +46,7 @@ def suspend_user(user_id: UUID) -> UserResponse:
     db = get_db()
     user = suspension.suspend_user(db, get_current_user(), user_id, datetime.now(UTC))
     db.commit()
+    disconnect_users(user.id)
     return UserResponse.model_validate(user)
 
 

@@ -6,8 +6,10 @@ from typing import Any
 
 from flask import Flask
 from pydantic.alias_generators import to_camel
+from pydantic.json_schema import models_json_schema
 
 from gatepost.core.errors import ErrorCode
+from gatepost.schemas.events import RealtimeEvent
 
 # An OpenAPI document is arbitrary JSON.
 Document = dict[str, Any]
@@ -35,6 +37,7 @@ def process_document(app: Flask, document: Document) -> Document:
     error_codes = sorted(code.value for group in ErrorCode.__subclasses__() for code in group)
     document["components"]["schemas"]["ErrorCode"] = {"type": "string", "enum": error_codes}
     document["components"]["schemas"]["ErrorResponse"] = ERROR_SCHEMA
+    document["components"]["schemas"] |= build_event_schemas()
     function_names = {
         (re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule), method.lower()): rule.endpoint
         for rule in app.url_map.iter_rules()
@@ -45,6 +48,18 @@ def process_document(app: Flask, document: Document) -> Document:
             operation["operationId"] = to_camel(function_names[path, method].split(".")[-1])
             operation["responses"]["default"] = ERROR_RESPONSE
     return document
+
+
+def build_event_schemas() -> Document:
+    """Return each socket event's schema, and `RealtimeEvents`, which maps their names to them."""
+    events = {event.event_name: event for event in RealtimeEvent.__subclasses__()}
+    references, definitions = models_json_schema(
+        [(event, "serialization") for event in events.values()],
+        ref_template="#/components/schemas/{model}",
+    )
+    properties = {name: references[event, "serialization"] for name, event in events.items()}
+    event_map = {"type": "object", "required": sorted(events), "properties": properties}
+    return {**definitions["$defs"], "RealtimeEvents": event_map}
 
 
 def flatten_schema_names(document: Document) -> Document:

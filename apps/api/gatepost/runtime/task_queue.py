@@ -12,6 +12,7 @@ from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
 from gatepost.core.logs import format_redacted_traceback
+from gatepost.core.redis_options import REDIS_TIMEOUTS
 from gatepost.core.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -20,8 +21,6 @@ TaskFunction = Callable[..., None]
 TaskT = TypeVar("TaskT", bound=TaskFunction)
 Schedule = timedelta | crontab
 
-# A request must not wait for an unresponsive Redis.
-REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 registered_tasks: dict[TaskFunction, Schedule | None] = {}
 

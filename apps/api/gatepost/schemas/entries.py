@@ -31,6 +31,7 @@ class EntryResponse(ResponseModel):
     unit_id: UUID
     unit_label: str
     invite_id: UUID | None
+    request_id: UUID | None
     visitor_name: str
     visitor_kind: VisitorKind
     plate: str | None

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from gatepost.models.auth import AuthSession
 from gatepost.models.users import SignInIdentifier, User
+from gatepost.services.records import lock_record
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -44,13 +46,27 @@ def renew_session(auth_session: AuthSession, now: datetime) -> None:
     auth_session.expires_at = now + SESSION_LIFETIME
 
 
-def revoke_sessions(db: Session, *conditions: ColumnElement[bool]) -> None:
-    db.execute(delete(AuthSession).where(*conditions))
+def attach_socket(db: Session, session_id: UUID, socket_id: str) -> str | None:
+    """Make `socket_id` the session's only socket, and return the id that it replaces."""
+    auth_session = lock_record(db, AuthSession, session_id)
+    replaced_socket_id, auth_session.socket_id = auth_session.socket_id, socket_id
+    return replaced_socket_id
 
 
-def revoke_session(db: Session, session_id: UUID) -> None:
-    revoke_sessions(db, AuthSession.id == session_id)
+def list_socket_ids(db: Session, user_ids: Sequence[UUID]) -> list[str]:
+    socket_ids = db.scalars(select(AuthSession.socket_id).where(AuthSession.user_id.in_(user_ids)))
+    return [socket_id for socket_id in socket_ids if socket_id]
 
 
-def revoke_expired_sessions(db: Session, now: datetime) -> None:
-    revoke_sessions(db, AuthSession.expires_at <= now)
+def revoke_sessions(db: Session, *conditions: ColumnElement[bool]) -> list[str]:
+    """Delete the matching sessions, and return the socket ids to disconnect after the commit."""
+    socket_ids = db.scalars(delete(AuthSession).where(*conditions).returning(AuthSession.socket_id))
+    return [socket_id for socket_id in socket_ids if socket_id]
+
+
+def revoke_session(db: Session, session_id: UUID) -> list[str]:
+    return revoke_sessions(db, AuthSession.id == session_id)
+
+
+def revoke_expired_sessions(db: Session, now: datetime) -> list[str]:
+    return revoke_sessions(db, AuthSession.expires_at <= now)

@@ -24,30 +24,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_estates")),
     )
     op.create_table(
-        "outbox_messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "channel",
-            sa.Enum("sms", "email", name="channel", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("recipient", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("priority", sa.Integer(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_priority_next_attempt_at"),
-        "outbox_messages",
-        ["priority", "next_attempt_at"],
-        unique=False,
-    )
-    op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -195,15 +171,67 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_household_id"), "users", ["household_id"], unique=False)
     op.create_index(op.f("ix_users_unit_id"), "users", ["unit_id"], unique=False)
     op.create_table(
+        "audit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "userAdded",
+                "userVerified",
+                "userRejected",
+                "userSuspended",
+                "userReinstated",
+                "chargeVoided",
+                "chargeBatchVoided",
+                "paymentRecorded",
+                "paymentReversed",
+                "paymentReviewed",
+                "transferConfirmed",
+                "transferRejected",
+                "bankDetailsChanged",
+                "contentRestored",
+                "contentRemoved",
+                "householdStaffApproved",
+                "householdStaffRejected",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_events_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_audit_events_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"], ["users.id"], name=op.f("fk_audit_events_subject_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(
+        op.f("ix_audit_events_estate_id_created_at_id"),
+        "audit_events",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("identifier", sa.Text(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("socket_id", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_auth_sessions_push_token")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
@@ -295,6 +323,144 @@ def upgrade() -> None:
         postgresql_where=sa.text("code_released_at IS NULL"),
     )
     op.create_table(
+        "muted_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "entryRequests",
+                "visitors",
+                "parcels",
+                "payments",
+                "maintenance",
+                "announcements",
+                "forum",
+                "messages",
+                "bookings",
+                "account",
+                "emergency",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "category <> 'emergency'", name=op.f("ck_muted_categories_emergency_is_never_muted")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_categories_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "entryRequests",
+                "visitors",
+                "parcels",
+                "payments",
+                "maintenance",
+                "announcements",
+                "forum",
+                "messages",
+                "bookings",
+                "account",
+                "emergency",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_source_id"), "notifications", ["source_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "pending_broadcasts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "entryRequests",
+                "visitors",
+                "parcels",
+                "payments",
+                "maintenance",
+                "announcements",
+                "forum",
+                "messages",
+                "bookings",
+                "account",
+                "emergency",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_pending_broadcasts_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_pending_broadcasts_estate_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_broadcasts")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("download_name", sa.Text(), nullable=False),
+        sa.Column("owner_type", sa.Text(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_photos_estate_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        op.f("ix_photos_owner_id_position"), "photos", ["owner_id", "position"], unique=False
+    )
+    op.create_table(
         "sign_in_identifiers",
         sa.Column("value", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -310,6 +476,7 @@ def upgrade() -> None:
         "entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invite_id", sa.Uuid(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
         sa.Column("visitor_name", sa.Text(), nullable=False),
         sa.Column("visitor_name_key", sa.Text(), nullable=False),
@@ -330,7 +497,7 @@ def upgrade() -> None:
         sa.Column("plate_key", sa.Text(collation="C"), nullable=True),
         sa.Column(
             "method",
-            sa.Enum("qr", "code", name="entrymethod", native_enum=False, length=40),
+            sa.Enum("qr", "code", "approval", name="entrymethod", native_enum=False, length=40),
             nullable=False,
         ),
         sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
@@ -348,6 +515,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["invite_id"], ["invites.id"], name=op.f("fk_entries_invite_id")),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entries_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_entries_request_id")),
     )
     op.create_index(
         op.f("ix_entries_estate_id_in_at_id"), "entries", ["estate_id", "in_at", "id"], unique=False
@@ -370,5 +538,42 @@ def upgrade() -> None:
         ["estate_id", "in_at", "id"],
         unique=False,
         postgresql_where=sa.text("out_at IS NULL"),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", "push", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_outbox_messages_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_notification_id"),
+        "outbox_messages",
+        ["notification_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_priority_next_attempt_at"),
+        "outbox_messages",
+        ["priority", "next_attempt_at"],
+        unique=False,
     )
     # ### end Alembic commands ###

@@ -1,0 +1,63 @@
+"""Socket.IO output. Call these functions after the commit."""
+
+from collections.abc import Iterable
+from typing import cast
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO, disconnect
+from gevent.monkey import is_module_patched
+from socketio import RedisManager
+
+from gatepost.core.redis_options import NO_RETRY, REDIS_TIMEOUTS
+from gatepost.core.settings import Settings
+from gatepost.runtime.context import get_db
+from gatepost.runtime.task_queue import enqueue_outbox_delivery
+from gatepost.schemas.events import RealtimeEvent
+from gatepost.schemas.notifications import NotificationCreatedEvent
+from gatepost.services import auth_sessions
+
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
+
+def create_socketio(app: Flask, settings: Settings) -> SocketIO:
+    return SocketIO(  # type: ignore[call-arg]  # the stubs lack `transports`
+        app,
+        async_mode="gevent" if is_module_patched("socket") else "threading",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:socketio",
+            redis_options={**REDIS_TIMEOUTS, "retry": NO_RETRY},
+        ),
+        # Without long polling, several processes need no sticky routing.
+        transports=["websocket"],
+        # A socket authenticates with a token and never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # A client's join and leave must run in the order that it sent them.
+        async_handlers=False,
+    )
+
+
+def emit_event(event: RealtimeEvent, *rooms: str) -> None:
+    # Socket.IO treats an empty list of rooms as every socket.
+    if rooms:
+        socketio = cast(SocketIO, current_app.extensions["socketio"])
+        payload = event.model_dump(mode="json", by_alias=True)
+        socketio.emit(event.event_name, payload, to=list(rooms))  # type: ignore[arg-type]  # the stubs lack lists
+
+
+def publish_notifications(*rooms: str) -> None:
+    """Refresh the inbox of the users in `rooms`, and start the delivery of pushes and e-mails."""
+    emit_event(NotificationCreatedEvent(), *rooms)
+    enqueue_outbox_delivery()
+
+
+def disconnect_sockets(socket_ids: Iterable[str]) -> None:
+    for socket_id in socket_ids:
+        disconnect(socket_id, namespace="/")
+
+
+def disconnect_users(*user_ids: UUID) -> None:
+    """Close the users' sockets after their access changed. An app that may reconnect does."""
+    disconnect_sockets(auth_sessions.list_socket_ids(get_db(), user_ids))

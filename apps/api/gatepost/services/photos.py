@@ -1,0 +1,73 @@
+"""Photos are uploaded first, then attached to the record that decides who may see them."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from pathlib import PurePath
+from uuid import UUID, uuid4
+
+from sqlalchemy import Select, delete, update
+from sqlalchemy.orm import Session
+from werkzeug.utils import secure_filename
+
+from gatepost.integrations.file_storage import FileStorage
+from gatepost.models.photos import Photo
+from gatepost.models.users import User
+from gatepost.schemas.photos import PhotoSize
+from gatepost.services.photo_encoding import encode_photo
+from gatepost.services.records import get_record, lock_record
+
+UNATTACHED_LIFETIME = timedelta(days=1)
+MAX_STEM_LENGTH = 60
+
+
+def get_storage_name(photo_id: UUID, size: PhotoSize) -> str:
+    return f"{photo_id.hex}-{size}.jpg"
+
+
+def create_photo(
+    db: Session, storage: FileStorage, user: User, file_name: str, content: bytes, now: datetime
+) -> Photo:
+    file_stem = PurePath(secure_filename(file_name)).stem[:MAX_STEM_LENGTH] or "photo"
+    photo = Photo(
+        id=uuid4(),
+        estate_id=user.estate_id,
+        uploader_id=user.id,
+        download_name=f"{file_stem}.jpg",
+        created_at=now,
+    )
+    for size, encoding in encode_photo(content).items():
+        storage.write_file(get_storage_name(photo.id, size), encoding)
+    db.add(photo)
+    return photo
+
+
+def get_photo(db: Session, user: User, photo_id: UUID) -> Photo:
+    """Return the user's own upload, or an attached photo, whose owner the caller must check."""
+    is_candidate = Photo.owner_id.is_not(None) | (Photo.uploader_id == user.id)
+    return get_record(db, Photo, photo_id, Photo.estate_id == user.estate_id, is_candidate)
+
+
+def attach_photos(
+    db: Session, user: User, photo_ids: Sequence[UUID], owner_type: str, owner_id: UUID
+) -> None:
+    """Attach the user's own uploads. `owner_type` is a type passed to `register_record_reader`."""
+    is_available = Photo.owner_id.is_(None) | (Photo.owner_id == owner_id)
+    for position, photo_id in enumerate(photo_ids):
+        photo = lock_record(db, Photo, photo_id, Photo.uploader_id == user.id, is_available)
+        photo.owner_type, photo.owner_id, photo.position = owner_type, owner_id, position
+
+
+def detach_photos(db: Session, owner_ids: Select[UUID]) -> None:
+    """Release the photos of `owner_ids`, so that `purge_unattached_photos` deletes them."""
+    db.execute(
+        update(Photo).where(Photo.owner_id.in_(owner_ids)).values(owner_type=None, owner_id=None)
+    )
+
+
+def purge_unattached_photos(db: Session, storage: FileStorage, now: datetime) -> None:
+    purge = delete(Photo).where(
+        Photo.owner_id.is_(None), Photo.created_at <= now - UNATTACHED_LIFETIME
+    )
+    for photo_id in db.scalars(purge.returning(Photo.id)):
+        for size in PhotoSize:
+            storage.delete_file(get_storage_name(photo_id, size))

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { StackHeader } from "@/components/stack-header";
+import { FullScreenModal } from "@/components/ui/full-screen-modal";
+import { Touchable } from "@/components/ui/touchable";
+
+import { StoredPhoto } from "./stored-photo";
+
+interface ThumbnailsProps {
+  photoIds: string[];
+  onSelect: (photoId: string) => void;
+}
+
+function Thumbnails({ photoIds, onSelect }: ThumbnailsProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photoIds.map((photoId, index) => (
+        <Touchable
+          key={photoId}
+          aria-label={t("photos.photo", { number: index + 1 })}
+          onPress={() => onSelect(photoId)}
+          className="h-[84px] w-[84px] overflow-hidden rounded-input bg-surface-raised"
+        >
+          <StoredPhoto photoId={photoId} size="thumbnail" />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** Thumbnails that open a full-screen viewer. */
+export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
+  const { t } = useTranslation();
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  if (photoIds.length === 0) return null;
+
+  const title = t("photos.position", {
+    number: photoIds.indexOf(openPhotoId ?? "") + 1,
+    total: photoIds.length,
+  });
+  const closeViewer = () => setOpenPhotoId(null);
+  return (
+    <>
+      <Thumbnails photoIds={photoIds} onSelect={setOpenPhotoId} />
+      {openPhotoId !== null && (
+        <FullScreenModal label={title} onClose={closeViewer}>
+          <StackHeader title={title} navigation="close" onNavigate={closeViewer} />
+          <View className="flex-1">
+            <StoredPhoto photoId={openPhotoId} size="full" />
+          </View>
+          {photoIds.length > 1 && (
+            <View className="items-center p-4">
+              <Thumbnails photoIds={photoIds} onSelect={setOpenPhotoId} />
+            </View>
+          )}
+        </FullScreenModal>
+      )}
+    </>
+  );
+}
