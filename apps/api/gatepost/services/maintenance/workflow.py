@@ -1,0 +1,125 @@
+"""Creation of maintenance requests and their status changes."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import ConflictError
+from gatepost.models.maintenance import (
+    MAINTENANCE_RECORD_TYPE,
+    MaintenanceAction,
+    MaintenanceMessage,
+    MaintenanceRequest,
+    MaintenanceStatus,
+)
+from gatepost.models.users import User
+from gatepost.schemas.maintenance import CreateMaintenanceRequest, MaintenanceErrorCode
+from gatepost.services import photos, users, workers
+from gatepost.services.maintenance.notifications import notify_new_request, notify_status_change
+from gatepost.services.maintenance.queries import build_request_scope, lock_request
+from gatepost.services.maintenance.status_change import StatusChange
+from gatepost.services.maintenance.transitions import TRANSITIONS, list_allowed_actions
+from gatepost.services.records import find_repeated_create
+
+
+def create_request(
+    db: Session, resident: User, body: CreateMaintenanceRequest, now: datetime
+) -> MaintenanceRequest:
+    in_household = build_request_scope(resident)
+    if request := find_repeated_create(db, MaintenanceRequest, body.id, in_household):
+        return request
+    # A move-out must either see this request and close it, or prevent it.
+    users.lock_membership(db, resident)
+    photos.attach_photos(db, resident, body.photo_ids, MAINTENANCE_RECORD_TYPE, body.id)
+    request = MaintenanceRequest(
+        id=body.id,
+        estate_id=resident.estate_id,
+        household_id=resident.household_id,
+        unit_id=resident.unit_id,
+        reporter_id=resident.id,
+        category=body.category,
+        description=body.description,
+        status=MaintenanceStatus.OPEN,
+        created_at=now,
+        updated_at=now,
+    )
+    db.add(request)
+    db.flush()
+    notify_new_request(db, request, resident, now)
+    return request
+
+
+def assign_worker(
+    db: Session, manager: User, request_id: UUID, worker_id: UUID, now: datetime
+) -> StatusChange:
+    # A suspension must either see this assignment and undo it, or prevent it.
+    workers.lock_worker(db, manager.estate_id, worker_id)
+    request = lock_request(db, manager, request_id)
+    require_allowed_action(manager, request, MaintenanceAction.ASSIGN)
+    if request.worker_id == worker_id:
+        raise ConflictError(
+            MaintenanceErrorCode.MAINTENANCE_STATUS_CONFLICT,
+            f"request_id={request_id} is already assigned to worker_id={worker_id}",
+        )
+    return apply_transition(
+        db, request, MaintenanceAction.ASSIGN, manager, now, new_worker_id=worker_id
+    )
+
+
+def perform_action(
+    db: Session,
+    user: User,
+    request_id: UUID,
+    action: MaintenanceAction,
+    reason: str,
+    now: datetime,
+) -> StatusChange:
+    """Perform any action except `assign`."""
+    if action is MaintenanceAction.REOPEN:
+        # A move-out does not lock closed requests.
+        users.lock_membership(db, user)
+    request = lock_request(db, user, request_id)
+    require_allowed_action(user, request, action)
+    return apply_transition(db, request, action, user, now, reason=reason)
+
+
+def require_allowed_action(
+    user: User, request: MaintenanceRequest, action: MaintenanceAction
+) -> None:
+    if action not in list_allowed_actions(user.role, request.status):
+        raise ConflictError(
+            MaintenanceErrorCode.MAINTENANCE_STATUS_CONFLICT,
+            f"request_id={request.id} with status={request.status} does not allow action={action}",
+        )
+
+
+def apply_transition(
+    db: Session,
+    request: MaintenanceRequest,
+    action: MaintenanceAction,
+    actor: User | None,
+    now: datetime,
+    *,
+    reason: str = "",
+    new_worker_id: UUID | None = None,
+) -> StatusChange:
+    """Change the locked `request`, record that in its thread, and notify the other parties."""
+    request.status = TRANSITIONS[action].target_status
+    request.updated_at = now
+    removed_worker_id = None
+    if request.status in (MaintenanceStatus.OPEN, MaintenanceStatus.ASSIGNED):
+        removed_worker_id, request.worker_id = request.worker_id, new_worker_id
+    message = MaintenanceMessage(
+        id=uuid4(),
+        request_id=request.id,
+        author_id=actor.id if actor else None,
+        action=action,
+        body=reason,
+        worker_id=request.worker_id,
+        created_at=now,
+    )
+    db.add(message)
+    change = StatusChange(request, action, actor, message.id, removed_worker_id)
+    notify_status_change(db, change, now)
+    return change

@@ -1,0 +1,93 @@
+from functools import partial
+from unittest.mock import Mock
+from uuid import uuid4
+
+from gatepost.models.maintenance import MaintenanceStatus
+from tests.factories.maintenance import MaintenanceRequestFactory
+from tests.factories.users import AuthSessionFactory, WorkerFactory
+from tests.support.concurrency import run_concurrently
+from tests.support.maintenance import assign_worker, get_thread, post_message
+from tests.support.notifications import list_notification_titles
+from tests.support.responses import get_error, get_item_values, sort_status_codes
+
+
+def test_thread_pages_from_the_newest_message(manager_client):
+    request = MaintenanceRequestFactory()
+    for body in ["First", "Second", "Third"]:
+        post_message(manager_client, request.id, body=body)
+
+    first_page = get_thread(manager_client, request.id, limit=2)
+    second_page = get_thread(manager_client, request.id, cursor=first_page.json["nextCursor"])
+
+    assert get_item_values(first_page, "body") == ["Third", "Second"]
+    assert get_item_values(second_page, "body") == ["First"]
+
+
+def test_concurrent_retries_create_one_message(manager_client):
+    request, message_id = MaintenanceRequestFactory(), str(uuid4())
+    send_message = partial(post_message, manager_client, request.id, id=message_id)
+
+    responses = run_concurrently([send_message] * 4)
+
+    assert sort_status_codes(responses) == [201] * 4
+    assert get_item_values(get_thread(manager_client, request.id), "id") == [message_id]
+
+
+def test_message_is_emitted_to_the_requests_room(manager_client, emitted_events):
+    request = MaintenanceRequestFactory()
+
+    message = post_message(manager_client, request.id).json
+
+    assert emitted_events["message.created", f"record:maintenanceRequest:{request.id}"] == [
+        {"requestId": str(request.id), "messageId": message["id"]}
+    ]
+
+
+def test_reassignment_removes_the_previous_worker_from_the_room(
+    app, monkeypatch, manager_client, worker
+):
+    request, leave_room = MaintenanceRequestFactory(worker=worker), Mock()
+    AuthSessionFactory(user=worker, socket_id="socket-1")
+    monkeypatch.setattr(app.extensions["socketio"].server, "leave_room", leave_room)
+
+    assign_worker(manager_client, request.id, WorkerFactory())
+
+    leave_room.assert_called_once_with(
+        "socket-1", f"record:maintenanceRequest:{request.id}", namespace="/"
+    )
+
+
+def test_closed_request_rejects_messages(manager_client):
+    request = MaintenanceRequestFactory(status=MaintenanceStatus.CLOSED)
+
+    assert get_error(post_message(manager_client, request.id)) == (409, "maintenanceRequestClosed")
+
+
+def test_thread_of_another_household_is_not_found(resident_client):
+    assert get_thread(resident_client, MaintenanceRequestFactory().id).status_code == 404
+
+
+def test_message_notifies_the_managers_before_assignment(db, resident_client, resident, manager):
+    post_message(resident_client, MaintenanceRequestFactory(resident=resident).id)
+
+    assert list_notification_titles(db, manager) == ["Ada Okafor · Plumbing request"]
+
+
+def test_message_notifies_the_worker_instead_of_the_managers_after_assignment(
+    db, resident_client, resident, manager, worker
+):
+    post_message(resident_client, MaintenanceRequestFactory(resident=resident, worker=worker).id)
+
+    assert list_notification_titles(db, worker) == ["Ada Okafor · Plumbing request"]
+    assert list_notification_titles(db, manager) == []
+
+
+def test_message_notifies_a_manager_who_wrote_in_the_thread(
+    db, manager_client, worker_client, manager, worker
+):
+    request = MaintenanceRequestFactory(worker=worker)
+    post_message(manager_client, request.id)
+
+    post_message(worker_client, request.id)
+
+    assert list_notification_titles(db, manager) == ["Tunde Bakare · Plumbing request"]

@@ -1,0 +1,1 @@
+export { AssignedRequestsScreen as default } from "@/features/maintenance/assigned-requests-screen";
