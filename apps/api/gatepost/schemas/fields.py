@@ -5,6 +5,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 
+MAX_NAME_LENGTH = 80
+MAX_UNIT_LABEL_LENGTH = 40
 MIN_YEAR = 2000
 MAX_YEAR = 2200
 
@@ -24,8 +26,8 @@ def convert_to_utc(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
-Name = Annotated[str, constrain_text(1, 80)]
-UnitLabel = Annotated[str, constrain_text(1, 40)]
+Name = Annotated[str, constrain_text(1, MAX_NAME_LENGTH)]
+UnitLabel = Annotated[str, constrain_text(1, MAX_UNIT_LABEL_LENGTH)]
 Reason = Annotated[str, constrain_text(1, 500)]
 SearchText = Annotated[str, constrain_text(0, 80)]
 PhoneText = Annotated[str, constrain_text(1, 40)]

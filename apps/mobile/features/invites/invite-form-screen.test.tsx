@@ -16,8 +16,8 @@ async function submitForm(user: TestUser): Promise<void> {
 }
 
 test.each([
-  ["Next 4 hours", "2027-01-09T14:05:00.000+01:00", "2027-01-09T18:05:00.000+01:00"],
-  ["Tomorrow", "2027-01-10T07:00:00.000+01:00", "2027-01-10T22:00:00.000+01:00"],
+  ["Next 4 hours", "2027-01-09T13:05:00.000Z", "2027-01-09T17:05:00.000Z"],
+  ["Tomorrow", "2027-01-10T06:00:00.000Z", "2027-01-10T21:00:00.000Z"],
 ])("sends the %s window in the estate's zone", async (preset, validFrom, validTo) => {
   const onRequest = mockResponse("post", "/invites", buildInvite());
   const user = await renderFilledForm();

@@ -1,0 +1,120 @@
+from functools import partial
+
+import pytest
+
+from tests.factories.estates import OtherEstateFactory, UnitFactory
+from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.support.concurrency import run_concurrently
+from tests.support.roster import export_rows, list_row_codes, post_roster, post_rows
+from tests.support.sign_in import create_session
+
+PHONE = "+2348025550161"
+ROW = f"B12,Temi Afolabi,{PHONE},\n"
+
+
+def test_imported_resident_signs_in_verified_and_hidden(manager_client, client, message_log):
+    post_rows(manager_client, ROW)
+
+    user = create_session(client, message_log, PHONE).json["user"]
+
+    assert (user["status"], user["unitLabel"], user["directoryVisible"]) == (
+        "verified",
+        "B12",
+        False,
+    )
+
+
+def test_preview_counts_without_writing(manager_client):
+    response = post_rows(manager_client, ROW, dryRun=True)
+
+    assert (response.json["unitCount"], response.json["residentCount"]) == (1, 1)
+    assert export_rows(manager_client) == []
+
+
+def test_concurrent_imports_create_each_resident_once(manager_client):
+    responses = run_concurrently([partial(post_rows, manager_client, ROW)] * 3)
+
+    assert sorted(response.json["residentCount"] for response in responses) == [0, 0, 1]
+
+
+@pytest.mark.usefixtures("resident")
+def test_preview_lists_an_addition_to_an_occupied_unit(manager_client):
+    response = post_rows(manager_client, ROW, dryRun=True)
+
+    assert list_row_codes(response, "rowWarnings") == [(2, "unitOccupied")]
+
+
+def test_preview_lists_people_without_email_when_sms_is_disabled(
+    manager_client, replace_integrations
+):
+    replace_integrations(sms_sender=None)
+
+    response = post_rows(manager_client, f"{ROW}B12,Dayo,,dayo@example.com", dryRun=True)
+
+    assert list_row_codes(response, "rowWarnings") == [(2, "emailMissing")]
+
+
+def test_old_file_does_not_move_a_former_tenant_back_in(manager_client, resident):
+    SignInIdentifierFactory(value=PHONE, user_id=resident.id)
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+    response = post_rows(manager_client, ROW)
+
+    assert list_row_codes(response) == [(2, "accountExists")]
+    assert export_rows(manager_client) == ["B12,,,"]
+
+
+def test_account_in_another_estate_is_not_changed(manager_client):
+    user = ResidentFactory(estate=OtherEstateFactory(), household__unit__label="B12")
+    SignInIdentifierFactory(value=PHONE, user_id=user.id)
+
+    assert list_row_codes(post_rows(manager_client, ROW)) == [(2, "accountExists")]
+
+
+@pytest.mark.usefixtures("resident")
+def test_members_former_number_gets_no_account(manager_client):
+    assert list_row_codes(post_rows(manager_client, f"B12,Ada Okafor,{PHONE},")) == [
+        (2, "nameExists")
+    ]
+
+
+def test_contact_number_does_not_count_as_an_account(manager_client):
+    ResidentFactory(phone=PHONE)
+
+    assert post_rows(manager_client, ROW).json["residentCount"] == 1
+
+
+def test_export_omits_an_unproved_contact_number(manager_client, resident):
+    SignInIdentifierFactory(value="ada@example.com", user_id=resident.id)
+
+    assert export_rows(manager_client) == ["B12,Ada Okafor,,ada@example.com"]
+
+
+def test_export_keeps_a_formula_as_text(manager_client):
+    ResidentFactory(name="=1+1", household__unit__label="B12")
+
+    assert export_rows(manager_client) == ["B12,'=1+1,,"]
+
+
+def test_export_omits_another_estates_units(manager_client):
+    UnitFactory(estate=OtherEstateFactory())
+
+    assert export_rows(manager_client) == []
+
+
+def test_importing_an_export_changes_nothing(manager_client):
+    post_rows(manager_client, ROW)
+
+    result = post_roster(manager_client, manager_client.get("/roster/export").data).json
+
+    assert (result["residentCount"], result["existingResidentCount"], result["rowErrors"]) == (
+        0,
+        1,
+        [],
+    )
+
+
+def test_filled_template_imports(manager_client):
+    content = manager_client.get("/roster/template").data + ROW.encode()
+
+    assert post_roster(manager_client, content).json["residentCount"] == 1

@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/screen";
+import { ScrollBody } from "@/components/scroll-body";
+import { StackHeader } from "@/components/stack-header";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useDeviceServices } from "@/hooks/use-device-services";
+import { formatApiError, isTransientError } from "@/lib/api/errors";
+import { closeScreen } from "@/lib/navigation";
+import { presentToast } from "@/stores/toast-store";
+
+import { useImportRosterMutation, usePreviewRosterMutation } from "./queries";
+import { RosterIntroduction } from "./roster-introduction";
+import { RosterPreview } from "./roster-preview";
+
+export function RosterImportScreen() {
+  const { t } = useTranslation();
+  const { filePicker } = useDeviceServices();
+  const previewMutation = usePreviewRosterMutation();
+  const importMutation = useImportRosterMutation();
+  const header = <StackHeader title={t("roster.title")} navigation="close" />;
+
+  function chooseFile(): void {
+    filePicker.chooseFile().then(
+      (file) => file && previewMutation.mutate(file),
+      () => presentToast({ tone: "danger", message: t("roster.pickFailed") }),
+    );
+  }
+
+  if (importMutation.isSuccess) {
+    return (
+      <Screen header={header} footer={<Button label={t("common.done")} onPress={closeScreen} />}>
+        <ScrollBody>
+          <EmptyState
+            illustration="party"
+            title={t("roster.importedTitle")}
+            description={t("roster.importedDescription")}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  if (previewMutation.isSuccess) {
+    const { data: preview, variables: file } = previewMutation;
+    const hasNewRecords = preview.unitCount + preview.residentCount > 0;
+    return (
+      <Screen
+        header={header}
+        footer={
+          <>
+            <Button
+              label={t(hasNewRecords ? "roster.confirm" : "roster.nothingNew")}
+              isDisabled={!hasNewRecords}
+              isBusy={importMutation.isPending}
+              onPress={() => importMutation.mutate(file)}
+            />
+            <Button
+              label={t("roster.chooseAnother")}
+              variant="link"
+              size="small"
+              isDisabled={importMutation.isPending}
+              onPress={chooseFile}
+            />
+          </>
+        }
+      >
+        <RosterPreview fileName={file.name} preview={preview} />
+      </Screen>
+    );
+  }
+
+  const isRejected = previewMutation.isError && !isTransientError(previewMutation.error);
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t("roster.chooseFile")}
+          icon="upload-file"
+          isBusy={previewMutation.isPending}
+          onPress={chooseFile}
+        />
+      }
+    >
+      <RosterIntroduction errorText={isRejected ? formatApiError(previewMutation.error) : null} />
+    </Screen>
+  );
+}
