@@ -461,6 +461,27 @@ def upgrade() -> None:
         op.f("ix_photos_owner_id_position"), "photos", ["owner_id", "position"], unique=False
     )
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_shifts_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_shifts_guard_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_estate_id_created_at"), "shifts", ["estate_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "uq_shifts_open",
+        "shifts",
+        ["guard_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "sign_in_identifiers",
         sa.Column("value", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
