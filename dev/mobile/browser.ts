@@ -1,6 +1,7 @@
 import type { AppConfiguration } from "@/providers/app-root";
 
 import { API_PORT } from "./api-port";
+import { FakeCheckoutView } from "./fakes/checkout-view";
 import { fakeCrashReporter } from "./fakes/crash-reporter";
 import { FakeDateTimePicker } from "./fakes/date-time-picker";
 import { fakeFilePicker, fakePhotoPicker } from "./fakes/pickers";
@@ -17,6 +18,7 @@ export const configuration: AppConfiguration = {
     tokenStorage: fakeTokenStorage,
     qrScanner: fakeQrScanner,
     DateTimePicker: FakeDateTimePicker,
+    CheckoutView: FakeCheckoutView,
     photoPicker: fakePhotoPicker,
     filePicker: fakeFilePicker,
     sharing: fakeSharing,

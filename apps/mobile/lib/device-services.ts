@@ -29,6 +29,13 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+export interface CheckoutViewProps {
+  url: string;
+  returnUrl: string;
+  /** Called when the checkout navigates to an address that starts with `returnUrl`. */
+  onReturn: () => void;
+}
+
 export interface Sharing {
   shareText: (message: string) => Promise<void>;
   shareViewImage: (viewRef: RefObject<View | null>) => Promise<void>;
@@ -62,6 +69,7 @@ export interface DeviceServices {
   tokenStorage: TokenStorage;
   qrScanner: QrScanner;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  CheckoutView: ComponentType<CheckoutViewProps>;
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   sharing: Sharing;

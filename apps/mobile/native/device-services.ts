@@ -1,5 +1,6 @@
 import type { DeviceServices } from "@/lib/device-services";
 
+import { CheckoutView } from "./checkout-view";
 import { crashReporter } from "./crash-reporter";
 import { DateTimePicker } from "./date-time-picker";
 import { filePicker } from "./file-picker";
@@ -12,6 +13,7 @@ export const nativeDeviceServices: DeviceServices = {
   tokenStorage,
   qrScanner,
   DateTimePicker,
+  CheckoutView,
   photoPicker,
   filePicker,
   sharing,

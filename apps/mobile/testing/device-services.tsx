@@ -15,6 +15,7 @@ export function createFakeDeviceServices(): DeviceServices {
       ScannerView: (props) => <View testID="scanner" {...props} />,
     },
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    CheckoutView: (props) => <View testID="checkout" {...props} />,
     photoPicker: {
       takePhoto: jest.fn().mockResolvedValue([]),
       choosePhotos: jest.fn().mockResolvedValue([]),
