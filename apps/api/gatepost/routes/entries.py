@@ -6,6 +6,7 @@ from apiflask import APIBlueprint
 from gatepost.models.users import Role
 from gatepost.runtime.auth import get_current_user, token_auth
 from gatepost.runtime.context import get_db
+from gatepost.runtime.gate_events import emit_entry_changed
 from gatepost.schemas.entries import (
     EntryPage,
     EntryQuery,
@@ -26,6 +27,7 @@ def record_entry(body: RecordEntryRequest) -> EntryResponse:
     db = get_db()
     entry = entries.record_entry(db, get_current_user(), body, datetime.now(UTC))
     db.commit()
+    emit_entry_changed(entry)
     return EntryResponse.model_validate(entry)
 
 
@@ -36,6 +38,7 @@ def record_exit(entry_id: UUID) -> EntryResponse:
     db = get_db()
     entry = entries.record_exit(db, get_current_user(), entry_id, datetime.now(UTC))
     db.commit()
+    emit_entry_changed(entry)
     return EntryResponse.model_validate(entry)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from gatepost.models.entries import EntryMethod
 from gatepost.models.invites import VisitorKind
 from gatepost.schemas.base import PageQuery, PageResponse, RequestModel, ResponseModel
+from gatepost.schemas.events import RealtimeEvent
 from gatepost.schemas.fields import CalendarDate, Plate, SearchText
 
 
@@ -44,3 +45,7 @@ class EntryResponse(ResponseModel):
 
 class EntryPage(PageResponse[EntryResponse]):
     pass
+
+
+class EntryChangedEvent(RealtimeEvent):
+    event_name = "entry.changed"

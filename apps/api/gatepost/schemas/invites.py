@@ -5,6 +5,7 @@ from uuid import UUID
 from gatepost.core.errors import ErrorCode
 from gatepost.models.invites import Invite, InviteStatus, InviteType, SmsStatus, VisitorKind
 from gatepost.schemas.base import PageResponse, RequestModel, ResponseModel
+from gatepost.schemas.events import RealtimeEvent
 from gatepost.schemas.fields import Instant, Name, PhoneText, Plate
 
 
@@ -63,3 +64,7 @@ class InviteResponse(InviteSummary):
 
 class InvitePage(PageResponse[InviteResponse]):
     pass
+
+
+class InviteChangedEvent(RealtimeEvent):
+    event_name = "invite.changed"

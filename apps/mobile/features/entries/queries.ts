@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useRealtimeInvalidation } from "@/hooks/use-realtime";
 import { recordExit } from "@/lib/api/generated";
 import {
   listEntriesInfiniteOptions,
@@ -13,10 +14,12 @@ import type { ListEntriesData } from "@/lib/api/types";
 export const ENTRY_OPERATIONS: OperationName[] = ["listEntries", "listOnPremises"];
 
 export function useEntriesQuery(query: ListEntriesData["query"]) {
+  useRealtimeInvalidation("entry.changed", ENTRY_OPERATIONS);
   return usePagedQuery(listEntriesInfiniteOptions({ query }), { keepsPreviousData: true });
 }
 
 export function useOnPremisesQuery(search: string) {
+  useRealtimeInvalidation("entry.changed", ENTRY_OPERATIONS);
   return usePagedQuery(listOnPremisesInfiniteOptions({ query: { search } }), {
     keepsPreviousData: true,
   });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useRealtimeInvalidation } from "@/hooks/use-realtime";
 import { cancelInvite, createInvite } from "@/lib/api/generated";
 import {
   getInviteOptions,
@@ -13,11 +14,19 @@ import type { CreateInviteRequest, InviteResponse } from "@/lib/api/types";
 
 export const INVITE_OPERATIONS: OperationName[] = ["listInvites", "getInvite", "getHome"];
 
+/** Refetches invites when one changes, or when an entry uses one. */
+export function useInviteInvalidation(): void {
+  useRealtimeInvalidation("invite.changed", INVITE_OPERATIONS);
+  useRealtimeInvalidation("entry.changed", INVITE_OPERATIONS);
+}
+
 export function useInvitesQuery() {
+  useInviteInvalidation();
   return usePagedQuery(listInvitesInfiniteOptions());
 }
 
 export function useInviteQuery(inviteId: string) {
+  useInviteInvalidation();
   return useQuery(getInviteOptions({ path: { invite_id: inviteId } }));
 }
 
