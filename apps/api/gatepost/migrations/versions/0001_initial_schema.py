@@ -235,6 +235,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_users_differ")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id", "blocked_id", name=op.f("uq_blocks_blocker_id_blocked_id")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "direct_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("pair_key", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_direct_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_direct_messages_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_direct_messages_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_direct_messages")),
+    )
+    op.create_index(
+        op.f("ix_direct_messages_author_id"), "direct_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_direct_messages_pair_key_created_at_id"),
+        "direct_messages",
+        ["pair_key", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_direct_messages_unread",
+        "direct_messages",
+        ["recipient_id", "author_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("host_id", sa.Uuid(), nullable=False),
@@ -492,6 +545,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_identifiers_user_id"), "sign_in_identifiers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_conversations_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["direct_messages.id"],
+            name=op.f("fk_conversations_last_message_id"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_conversations_peer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("owner_id", "peer_id", name=op.f("uq_conversations_owner_id_peer_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_last_message_at_id"),
+        "conversations",
+        ["owner_id", "last_message_at", "id"],
+        unique=False,
     )
     op.create_table(
         "entries",
