@@ -91,7 +91,7 @@ def read_visible_sheets(content: bytes) -> Iterator[list[Row]]:
         for sheet in workbook.worksheets:
             if sheet.sheet_state == "visible":
                 # Some programs store wrong dimensions, which would cut rows off.
-                sheet.reset_dimensions()  # type: ignore[attr-defined]  # the stubs omit read-only sheets
+                sheet.reset_dimensions()
                 yield collect_rows(number_rows(sheet.iter_rows(values_only=True)))
 
 
