@@ -41,3 +41,20 @@ def test_list_omits_another_estates_units(manager_client):
     UnitFactory(estate=OtherEstateFactory())
 
     assert manager_client.get("/units").json["items"] == []
+
+
+@pytest.mark.parametrize(
+    ("label", "expected"), [("B 12", (200, None)), ("c-4", (409, "unitLabelTaken"))]
+)
+def test_rename_conflicts_only_with_another_unit(manager_client, resident, label, expected):
+    UnitFactory(label="C4")
+
+    response = manager_client.patch(f"/units/{resident.unit_id}", json={"label": label})
+
+    assert get_error(response) == expected
+
+
+def test_members_see_the_new_label(manager_client, resident_client, resident):
+    manager_client.patch(f"/units/{resident.unit_id}", json={"label": "Villa 3"})
+
+    assert resident_client.get("/me").json["unitLabel"] == "Villa 3"

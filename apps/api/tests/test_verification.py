@@ -2,6 +2,8 @@ import pytest
 
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.users import ApplicantFactory, SignInIdentifierFactory
+from tests.support.notifications import list_notification_titles
+from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 
 
@@ -80,3 +82,20 @@ def test_another_estates_user_is_not_found(manager_client, action):
     response = manager_client.post(f"/users/{applicant.id}/{action}", json={"reason": "Unknown"})
 
     assert response.status_code == 404
+
+
+def test_verified_user_is_notified(manager_client, resident, db):
+    applicant = ApplicantFactory()
+
+    manager_client.post(f"/users/{applicant.id}/verify", json={"unitId": str(resident.unit_id)})
+
+    assert list_notification_titles(db, applicant) == ["Welcome to Palm Grove Estate"]
+
+
+def test_managers_are_notified_of_an_applicant_once(create_client, manager, estate, db):
+    applicant_client = create_client(None)
+
+    for _ in range(2):
+        applicant_client.post("/auth/register", json=build_registration_body(estate))
+
+    assert list_notification_titles(db, manager) == ["Ada Okafor asked to join"]

@@ -30,6 +30,13 @@ class UserStatus(StrEnum):
     VERIFIED = "verified"
     REJECTED = "rejected"
     SUSPENDED = "suspended"
+    # A former member, who can register again.
+    REMOVED = "removed"
+    # An anonymized row that gate and payment records still reference.
+    DELETED = "deleted"
+
+
+MEMBER_STATUSES = (UserStatus.VERIFIED, UserStatus.SUSPENDED)
 
 
 class Trade(StrEnum):
@@ -71,6 +78,8 @@ class User(EstateRecord):
     requested_unit_label: Mapped[str | None]
     rejection_reason: Mapped[str | None]
     directory_visible: Mapped[bool] = mapped_column(default=False)
+    # The same person's current account, so that deleting it also erases this former one.
+    successor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
 
     estate: Mapped[Estate] = relationship(lazy="raise_on_sql")
     unit_label: Mapped[str | None] = column_property(

@@ -14,9 +14,12 @@ class UnitQuery(PageQuery):
     search: SearchText = ""
 
 
-class CreateUnitRequest(RequestModel):
-    id: UUID
+class RenameUnitRequest(RequestModel):
     label: UnitLabel
+
+
+class CreateUnitRequest(RenameUnitRequest):
+    id: UUID
 
 
 class UnitResponse(ResponseModel):

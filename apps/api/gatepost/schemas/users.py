@@ -5,6 +5,7 @@ from gatepost.core.errors import ErrorCode
 from gatepost.models.users import Role, Trade, UserStatus
 from gatepost.schemas.base import PageQuery, PageResponse, RequestModel, ResponseModel
 from gatepost.schemas.estates import EstateResponse
+from gatepost.schemas.events import RealtimeEvent
 from gatepost.schemas.fields import IdentifierText, Name, PhoneText, Reason, SearchText
 from gatepost.schemas.units import UnitResponse
 
@@ -14,7 +15,13 @@ class UserErrorCode(ErrorCode):
     UNIT_REQUIRED = "unitRequired"
     TRADE_REQUIRED = "tradeRequired"
     USER_STATUS_CONFLICT = "userStatusConflict"
+    USER_ROLE_CONFLICT = "userRoleConflict"
     LAST_MANAGER = "lastManager"
+    LAST_MANAGER_IDENTIFIER = "lastManagerIdentifier"
+
+
+class UsersChangedEvent(RealtimeEvent):
+    event_name = "users.changed"
 
 
 class UserQuery(PageQuery):
@@ -24,13 +31,26 @@ class UserQuery(PageQuery):
     search: SearchText = ""
 
 
-class CreateUserRequest(RequestModel):
+class UnitAssignment(RequestModel):
+    unit_id: UUID | None = None
+    # Whether the first resident of a vacant unit owes the charges issued during the vacancy.
+    inherits_vacancy_charges: bool = False
+
+
+class CreateUserRequest(UnitAssignment):
     id: UUID
     role: Role
     name: Name
     phone: PhoneText
     email: IdentifierText | None = None
-    unit_id: UUID | None = None
+    trade: Trade | None = None
+
+
+class UpdateUserRequest(RequestModel):
+    name: Name | None = None
+    phone: PhoneText | None = None
+    # An explicit null removes the address.
+    email: IdentifierText | None = None
     trade: Trade | None = None
 
 
@@ -39,8 +59,8 @@ class UpdateProfileRequest(RequestModel):
     directory_visible: bool | None = None
 
 
-class VerifyUserRequest(RequestModel):
-    unit_id: UUID | None = None
+class DetachIdentifierRequest(RequestModel):
+    identifier: IdentifierText
 
 
 class RejectUserRequest(RequestModel):
@@ -67,6 +87,10 @@ class UserResponse(ResponseModel):
 
 class CurrentUserResponse(UserResponse):
     estate: EstateResponse
+
+
+class UserDetailResponse(UserResponse):
+    session_count: int
 
 
 class UserPage(PageResponse[UserResponse]):

@@ -1,10 +1,20 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.audit_events import AuditAction, AuditEvent
 from gatepost.models.users import User
+from gatepost.schemas.audit_events import CATEGORY_ACTIONS, AuditEventQuery
+
+
+def list_audit_events(db: Session, manager: User, query: AuditEventQuery) -> Page[AuditEvent]:
+    statement = select(AuditEvent).where(AuditEvent.estate_id == manager.estate_id)
+    if query.category:
+        statement = statement.where(AuditEvent.action.in_(CATEGORY_ACTIONS[query.category]))
+    return fetch_page(db, statement, [AuditEvent.created_at, AuditEvent.id], query, descending=True)
 
 
 def record_audit_event(

@@ -1,38 +1,28 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from gatepost.core.errors import ConflictError
-from gatepost.models.users import Role, User, UserStatus
-from gatepost.schemas.users import UserErrorCode
-from gatepost.services import invites, users
-from gatepost.services.records import acquire_advisory_lock
+from gatepost.models.audit_events import AuditAction
+from gatepost.models.users import User, UserStatus
+from gatepost.services import users
+from gatepost.services.access_changes import AccessChange, begin_access_change, deactivate_user
+from gatepost.services.audit_events import record_audit_event
 
 
-def suspend_user(db: Session, manager: User, user_id: UUID, now: datetime) -> User:
+def suspend_user(
+    db: Session, manager: User, user_id: UUID, now: datetime
+) -> tuple[User, AccessChange]:
+    change = begin_access_change(db, manager.estate_id)
     user = users.lock_user(db, manager, user_id, UserStatus.VERIFIED)
-    if user.role is Role.MANAGER:
-        require_other_manager(db, user)
+    deactivate_user(db, change, user, now)
     user.status = UserStatus.SUSPENDED
-    invites.cancel_host_invites(db, user.id, now)
-    return user
+    record_audit_event(db, manager, AuditAction.USER_SUSPENDED, now, subject_user_id=user.id)
+    return user, change
 
 
-def reinstate_user(db: Session, manager: User, user_id: UUID) -> User:
+def reinstate_user(db: Session, manager: User, user_id: UUID, now: datetime) -> User:
     user = users.lock_user(db, manager, user_id, UserStatus.SUSPENDED)
     user.status = UserStatus.VERIFIED
+    record_audit_event(db, manager, AuditAction.USER_REINSTATED, now, subject_user_id=user.id)
     return user
-
-
-def require_other_manager(db: Session, manager: User) -> None:
-    # Without the lock, two managers who suspend each other would each see the other as active.
-    acquire_advisory_lock(db, f"managers:{manager.estate_id}")
-    active_managers = select(User.id).filter_by(
-        estate_id=manager.estate_id, role=Role.MANAGER, status=UserStatus.VERIFIED
-    )
-    if db.scalar(active_managers.where(User.id != manager.id).limit(1)) is None:
-        raise ConflictError(
-            UserErrorCode.LAST_MANAGER, f"user_id={manager.id} is the only verified manager"
-        )

@@ -8,10 +8,17 @@ from sqlalchemy.orm import Session
 from gatepost.core.errors import ConflictError, InvalidInputError
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.core.search_keys import build_unit_key
+from gatepost.models.audit_events import AuditAction
 from gatepost.models.units import Household, Unit
 from gatepost.models.users import User
 from gatepost.schemas.units import CreateUnitRequest, UnitErrorCode, UnitQuery, UnitResponse
-from gatepost.services.records import acquire_advisory_lock, find_repeated_create, lock_record
+from gatepost.services.audit_events import record_audit_event
+from gatepost.services.records import (
+    acquire_advisory_lock,
+    find_repeated_create,
+    get_record,
+    lock_record,
+)
 
 # Words that applicants put around a label, as in "Block B flat 12".
 ADDRESS_WORDS = frozenset(
@@ -27,6 +34,21 @@ def create_unit(db: Session, manager: User, request: CreateUnitRequest, now: dat
     db.add(unit)
     db.flush()
     db.add(Household(estate_id=unit.estate_id, unit_id=unit.id, created_at=now))
+    return unit
+
+
+def get_unit(db: Session, user: User, unit_id: UUID) -> Unit:
+    return get_record(db, Unit, unit_id, Unit.estate_id == user.estate_id)
+
+
+def rename_unit(db: Session, manager: User, unit_id: UUID, label: str, now: datetime) -> Unit:
+    unit = lock_record(db, Unit, unit_id, Unit.estate_id == manager.estate_id)
+    if build_unit_key(label) != unit.label_key:
+        require_available_label(db, manager.estate_id, label)
+    if label != unit.label:
+        detail = f"{unit.label} → {label}"
+        record_audit_event(db, manager, AuditAction.UNIT_RENAMED, now, detail=detail)
+        unit.label = label
     return unit
 
 
@@ -89,3 +111,16 @@ def lock_current_household(db: Session, estate_id: UUID, unit_id: UUID) -> House
     # The lock is on the unit, because a move-out replaces the household row.
     lock_record(db, Unit, unit_id, Unit.estate_id == estate_id)
     return db.scalars(select(Household).filter_by(unit_id=unit_id, ended_at=None)).one()
+
+
+def is_vacant(db: Session, household: Household) -> bool:
+    return db.scalar(select(User.id).filter_by(household_id=household.id).limit(1)) is None
+
+
+def replace_household(db: Session, household: Household, now: datetime) -> Household:
+    """End `household`, and return the unit's new, empty one. The caller holds the unit's lock."""
+    household.ended_at = now
+    successor = Household(estate_id=household.estate_id, unit_id=household.unit_id, created_at=now)
+    db.add(successor)
+    db.flush()
+    return successor

@@ -8,10 +8,18 @@ from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError,
 from gatepost.core.identifiers import normalize_email, normalize_phone
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.core.search_keys import build_search_key, build_unit_key
+from gatepost.models.audit_events import AuditAction
 from gatepost.models.units import Unit
 from gatepost.models.users import Role, SignInIdentifier, Trade, User, UserStatus
-from gatepost.schemas.users import CreateUserRequest, UpdateProfileRequest, UserErrorCode, UserQuery
+from gatepost.schemas.users import (
+    CreateUserRequest,
+    UnitAssignment,
+    UpdateProfileRequest,
+    UserErrorCode,
+    UserQuery,
+)
 from gatepost.services import units
+from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import (
     acquire_advisory_lock,
     find_repeated_create,
@@ -20,6 +28,7 @@ from gatepost.services.records import (
 )
 
 STAFF_ROLES = [Role.GUARD, Role.MANAGER, Role.WORKER]
+IS_NOT_DELETED = User.status != UserStatus.DELETED
 
 
 def create_user(db: Session, manager: User, request: CreateUserRequest, now: datetime) -> User:
@@ -38,11 +47,12 @@ def create_user(db: Session, manager: User, request: CreateUserRequest, now: dat
         created_at=now,
     )
     if request.role is Role.RESIDENT:
-        assign_unit(db, user, request.unit_id)
+        assign_unit(db, user, request)
     db.add(user)
     attach_identifier(db, user, phone, field="phone")
     if request.email:
         attach_identifier(db, user, normalize_email(request.email, field="email"), field="email")
+    record_audit_event(db, manager, AuditAction.USER_ADDED, now, subject_user_id=user.id)
     return user
 
 
@@ -56,13 +66,13 @@ def resolve_trade(role: Role, trade: Trade | None) -> Trade | None:
     return trade
 
 
-def assign_unit(db: Session, resident: User, unit_id: UUID | None) -> None:
-    if unit_id is None:
+def assign_unit(db: Session, resident: User, assignment: UnitAssignment) -> None:
+    if assignment.unit_id is None:
         raise InvalidInputError(
             UserErrorCode.UNIT_REQUIRED, "role=resident requires unitId", field="unitId"
         )
-    household = units.lock_current_household(db, resident.estate_id, unit_id)
-    resident.unit_id = unit_id
+    household = units.lock_current_household(db, resident.estate_id, assignment.unit_id)
+    resident.unit_id = household.unit_id
     resident.household_id = household.id
 
 
@@ -84,9 +94,8 @@ def update_profile(user: User, request: UpdateProfileRequest) -> None:
 
 
 def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
-    statement = select(User).where(User.estate_id == manager.estate_id)
-    if query.status:
-        statement = statement.where(User.status == query.status)
+    has_status = User.status == query.status if query.status else User.status != UserStatus.REMOVED
+    statement = select(User).where(User.estate_id == manager.estate_id, has_status, IS_NOT_DELETED)
     if query.role:
         statement = statement.where(User.role == query.role)
     if query.is_staff is not None:
@@ -107,17 +116,26 @@ def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
 
 
 def get_user(db: Session, manager: User, user_id: UUID) -> User:
-    return get_record(db, User, user_id, User.estate_id == manager.estate_id)
+    return get_record(db, User, user_id, User.estate_id == manager.estate_id, IS_NOT_DELETED)
 
 
-def lock_user(db: Session, manager: User, user_id: UUID, expected_status: UserStatus) -> User:
-    user = lock_record(db, User, user_id, User.estate_id == manager.estate_id)
-    if user.status is not expected_status:
+def lock_user(db: Session, manager: User, user_id: UUID, *expected_statuses: UserStatus) -> User:
+    user = lock_record(db, User, user_id, User.estate_id == manager.estate_id, IS_NOT_DELETED)
+    if user.status not in expected_statuses:
+        expected = " or ".join(expected_statuses)
         raise ConflictError(
             UserErrorCode.USER_STATUS_CONFLICT,
-            f"user_id={user_id} has status={user.status}; expected {expected_status}",
+            f"user_id={user_id} has status={user.status}; expected {expected}",
         )
     return user
+
+
+def validate_user_role(user: User, *expected_roles: Role) -> None:
+    if user.role not in expected_roles:
+        raise ConflictError(
+            UserErrorCode.USER_ROLE_CONFLICT,
+            f"user_id={user.id} has role={user.role}; expected {' or '.join(expected_roles)}",
+        )
 
 
 def lock_membership(db: Session, user: User) -> None:

@@ -1,0 +1,20 @@
+"""Realtime output of changes to users. Call these functions after the commit."""
+
+from gatepost.models.users import Role, User
+from gatepost.runtime.realtime import disconnect_sockets, emit_event, publish_notifications
+from gatepost.runtime.rooms import get_role_room
+from gatepost.schemas.users import UsersChangedEvent
+from gatepost.services.access_changes import AccessChange
+
+
+def publish_user_change(user: User) -> None:
+    manager_room = get_role_room(user.estate_id, Role.MANAGER)
+    emit_event(UsersChangedEvent(), manager_room)
+    publish_notifications(manager_room)
+
+
+def publish_access_change(change: AccessChange) -> None:
+    manager_room = get_role_room(change.estate_id, Role.MANAGER)
+    disconnect_sockets(set(change.socket_ids))
+    emit_event(UsersChangedEvent(), manager_room)
+    publish_notifications(manager_room)

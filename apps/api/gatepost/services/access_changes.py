@@ -1,0 +1,60 @@
+"""What each feature does when a user loses access or a household ends."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import ConflictError
+from gatepost.models.notifications import Notification
+from gatepost.models.units import Household
+from gatepost.models.users import Role, User, UserStatus
+from gatepost.schemas.users import UserErrorCode
+from gatepost.services import auth_sessions, credentials, invites, units
+from gatepost.services.records import acquire_advisory_lock
+
+
+@dataclass
+class AccessChange:
+    """Collects what `publish_access_change` sends after the commit."""
+
+    estate_id: UUID
+    socket_ids: list[str] = field(default_factory=list)
+
+
+def begin_access_change(db: Session, estate_id: UUID) -> AccessChange:
+    # Without the lock, two managers or two members who leave at once each see the other remain.
+    acquire_advisory_lock(db, f"access_changes:{estate_id}")
+    return AccessChange(estate_id)
+
+
+def deactivate_user(db: Session, change: AccessChange, user: User, now: datetime) -> None:
+    """Stop what `user` has in progress, before a suspension, move, removal or deletion."""
+    if user.role is Role.MANAGER:
+        require_other_manager(db, user)
+    credentials.delete_staff_code(db, user)
+    invites.cancel_host_invites(db, user.id, now)
+    change.socket_ids += auth_sessions.list_socket_ids(db, [user.id])
+
+
+def release_membership(db: Session, change: AccessChange, user: User, now: datetime) -> None:
+    """Deactivate `user`, and drop what a suspension would keep for their reinstatement."""
+    deactivate_user(db, change, user, now)
+    db.execute(delete(Notification).filter_by(user_id=user.id))
+
+
+def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:
+    """Stop what `household` has in progress. Its history and its debt stay with it."""
+    units.replace_household(db, household, now)
+
+
+def require_other_manager(db: Session, manager: User) -> None:
+    active_managers = select(User.id).filter_by(
+        estate_id=manager.estate_id, role=Role.MANAGER, status=UserStatus.VERIFIED
+    )
+    if db.scalar(active_managers.where(User.id != manager.id).limit(1)) is None:
+        raise ConflictError(
+            UserErrorCode.LAST_MANAGER, f"user_id={manager.id} is the only verified manager"
+        )

@@ -1,0 +1,65 @@
+"""Erasure of a person. Their users rows stay, anonymized, for gate and payment records."""
+
+from datetime import datetime
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session
+
+from gatepost.models.audit_events import AuditAction
+from gatepost.models.invites import Invite
+from gatepost.models.notifications import MutedCategory, Notification, PendingBroadcast
+from gatepost.models.outbox import OutboxMessage
+from gatepost.models.photos import Photo
+from gatepost.models.users import MEMBER_STATUSES, User, UserStatus
+from gatepost.services import credentials, memberships
+from gatepost.services.access_changes import AccessChange, begin_access_change
+from gatepost.services.audit_events import record_audit_event
+from gatepost.services.records import lock_record
+
+DELETED_USER_NAME = "Deleted account"
+ANONYMOUS_PHOTO_NAME = "photo.jpg"
+
+
+def delete_account(db: Session, user: User, now: datetime) -> AccessChange:
+    change = begin_access_change(db, user.estate_id)
+    lock_record(db, User, user.id)
+    unit_id = user.unit_id
+    if user.status in MEMBER_STATUSES:
+        record_audit_event(db, user, AuditAction.ACCOUNT_DELETED, now, detail=user.unit_label or "")
+    memberships.end_membership(db, change, user, now)
+    memberships.end_household_if_vacant(db, change, unit_id, now)
+    db.refresh(user, ["sign_in_identifiers"])
+    for identifier in user.sign_in_identifiers:
+        change.socket_ids += credentials.erase_identifier(db, user, identifier)
+    change.socket_ids += credentials.revoke_user_sessions(db, user)
+    for account in [user, *db.scalars(select(User).filter_by(successor_id=user.id))]:
+        erase_content(db, account)
+        erase_notifications(db, account)
+        anonymize_user(account)
+    return change
+
+
+def erase_content(db: Session, user: User) -> None:
+    uploads = update(Photo).filter_by(uploader_id=user.id)
+    db.execute(uploads.values(download_name=ANONYMOUS_PHOTO_NAME))
+
+
+def erase_notifications(db: Session, user: User) -> None:
+    """Delete the stored and the undelivered messages that name or quote `user`."""
+    db.execute(delete(PendingBroadcast).filter_by(actor_id=user.id))
+    db.execute(delete(Notification).filter_by(actor_id=user.id))
+    db.execute(delete(MutedCategory).filter_by(user_id=user.id))
+    db.execute(
+        delete(OutboxMessage).where(
+            Invite.host_id == user.id,
+            OutboxMessage.recipient == Invite.guest_phone,
+            OutboxMessage.body.contains(Invite.qr_token),
+        )
+    )
+
+
+def anonymize_user(user: User) -> None:
+    user.status = UserStatus.DELETED
+    user.name = DELETED_USER_NAME
+    user.phone = user.requested_unit_label = user.rejection_reason = None
+    user.successor_id = None

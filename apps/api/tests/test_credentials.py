@@ -1,0 +1,78 @@
+import pytest
+
+from tests.factories.estates import OtherEstateFactory
+from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.support.responses import get_error
+from tests.support.sign_in import create_session
+
+PHONE = "+2348035550142"
+
+
+@pytest.fixture
+def phone_owner():
+    resident = ResidentFactory(phone=PHONE)
+    SignInIdentifierFactory(value=PHONE, user_id=resident.id)
+    return resident
+
+
+def detach_phone(client, user):
+    return client.post(f"/users/{user.id}/detach-identifier", json={"identifier": PHONE})
+
+
+def test_next_holder_of_a_detached_number_is_a_new_user(
+    manager_client, client, message_log, phone_owner
+):
+    detach_phone(manager_client, phone_owner)
+
+    assert create_session(client, message_log, PHONE).json["user"] is None
+
+
+@pytest.mark.parametrize(("identifier", "expected"), [(PHONE, 401), ("ada@example.com", 200)])
+def test_detach_revokes_only_the_numbers_sessions(
+    manager_client, create_client, phone_owner, identifier, expected
+):
+    owner_client = create_client(phone_owner, identifier=identifier)
+
+    detach_phone(manager_client, phone_owner)
+
+    assert owner_client.get("/me").status_code == expected
+
+
+def test_detached_number_is_no_longer_the_contact_number(manager_client, phone_owner):
+    detach_phone(manager_client, phone_owner)
+
+    assert manager_client.get(f"/users/{phone_owner.id}").json["phone"] is None
+
+
+@pytest.mark.usefixtures("phone_owner")
+def test_detach_rejects_another_users_identifier(manager_client, guard):
+    assert detach_phone(manager_client, guard).status_code == 404
+
+
+def test_active_manager_keeps_their_only_identifier(manager_client, manager):
+    SignInIdentifierFactory(value=PHONE, user_id=manager.id)
+
+    assert get_error(detach_phone(manager_client, manager)) == (409, "lastManagerIdentifier")
+
+
+def test_sign_out_revokes_every_session(manager_client, create_client, guard):
+    guard_clients = [create_client(guard), create_client(guard)]
+
+    manager_client.post(f"/users/{guard.id}/sign-out")
+
+    assert [client.get("/me").status_code for client in guard_clients] == [401, 401]
+
+
+@pytest.mark.usefixtures("guard_client")
+def test_user_detail_counts_live_sessions(manager_client, guard):
+    assert manager_client.get(f"/users/{guard.id}").json["sessionCount"] == 1
+
+
+@pytest.mark.parametrize("action", ["detach-identifier", "sign-out", "remove", "move"])
+def test_another_estates_user_is_not_found(manager_client, action):
+    user = ResidentFactory(estate=OtherEstateFactory())
+    SignInIdentifierFactory(value=PHONE, user_id=user.id)
+
+    response = manager_client.post(f"/users/{user.id}/{action}", json={"identifier": PHONE})
+
+    assert response.status_code == 404
