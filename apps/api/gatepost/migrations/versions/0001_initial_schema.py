@@ -19,6 +19,9 @@ def upgrade() -> None:
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("gate_phone", sa.Text(), nullable=True),
         sa.Column("office_phone", sa.Text(), nullable=True),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_number", sa.Text(), nullable=True),
         sa.Column("rules_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_estates")),
@@ -80,6 +83,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "charge_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "recurrence",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "yearly",
+                name="chargerecurrence",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_day", sa.Integer(), nullable=False),
+        sa.Column("next_due_date", sa.Date(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_schedules_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_charge_schedules_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_schedules")),
+    )
+    op.create_index(
+        op.f("ix_charge_schedules_estate_id_next_due_date_id"),
+        "charge_schedules",
+        ["estate_id", "next_due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "households",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
@@ -98,6 +143,41 @@ def upgrade() -> None:
         ["unit_id"],
         unique=True,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "charge_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("charge_count", sa.Integer(), nullable=False),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_batches_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["charge_schedules.id"], name=op.f("fk_charge_batches_schedule_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charge_batches_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_batches")),
+        sa.UniqueConstraint(
+            "schedule_id", "due_date", name=op.f("uq_charge_batches_schedule_id_due_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charge_batches_estate_id_due_date_id"),
+        "charge_batches",
+        ["estate_id", "due_date", "id"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -234,6 +314,122 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_auth_sessions_push_token")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_users_differ")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id", "blocked_id", name=op.f("uq_blocks_blocker_id_blocked_id")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unpaid",
+                "pending",
+                "paid",
+                "void",
+                name="chargestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("last_reminder_date", sa.Date(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'paid') = (payment_ref IS NOT NULL)",
+            name=op.f("ck_charges_paid_has_payment"),
+        ),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_charges_amount_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_charges_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+        sa.UniqueConstraint(
+            "household_id", "batch_id", name=op.f("uq_charges_household_id_batch_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charges_batch_id_status"), "charges", ["batch_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_due_date_id"),
+        "charges",
+        ["estate_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_status"), "charges", ["estate_id", "status"], unique=False
+    )
+    op.create_table(
+        "direct_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("pair_key", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_direct_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_direct_messages_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_direct_messages_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_direct_messages")),
+    )
+    op.create_index(
+        op.f("ix_direct_messages_author_id"), "direct_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_direct_messages_pair_key_created_at_id"),
+        "direct_messages",
+        ["pair_key", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_direct_messages_unread",
+        "direct_messages",
+        ["recipient_id", "author_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -461,6 +657,27 @@ def upgrade() -> None:
         op.f("ix_photos_owner_id_position"), "photos", ["owner_id", "position"], unique=False
     )
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_shifts_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_shifts_guard_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_estate_id_created_at"), "shifts", ["estate_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "uq_shifts_open",
+        "shifts",
+        ["guard_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "sign_in_identifiers",
         sa.Column("value", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -471,6 +688,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_identifiers_user_id"), "sign_in_identifiers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_conversations_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["direct_messages.id"],
+            name=op.f("fk_conversations_last_message_id"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_conversations_peer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("owner_id", "peer_id", name=op.f("uq_conversations_owner_id_peer_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_last_message_at_id"),
+        "conversations",
+        ["owner_id", "last_message_at", "id"],
+        unique=False,
     )
     op.create_table(
         "entries",
@@ -575,5 +820,133 @@ def upgrade() -> None:
         "outbox_messages",
         ["priority", "next_attempt_at"],
         unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_title", sa.Text(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "checkout",
+                "bankTransfer",
+                "cash",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "initiated",
+                "success",
+                "failed",
+                "abandoned",
+                "reversed",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("currency_exponent", sa.Integer(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("external_reference", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("is_confirming", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column(
+            "review_reason",
+            sa.Enum(
+                "chargeAlreadyPaid",
+                "chargeVoid",
+                "wrongAmount",
+                "wrongCurrency",
+                name="paymentreviewreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("manager_note", sa.Text(), nullable=True),
+        sa.Column(
+            "needs_manager",
+            sa.Boolean(),
+            sa.Computed(
+                "(status = 'initiated' AND method = 'bankTransfer') OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'success' OR (receipt_number IS NULL) <> (review_reason IS NULL)",
+            name=op.f("ck_payments_success_has_receipt_or_review"),
+        ),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_payments_charge_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_payments_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_payments_household_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_payments_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "estate_id", "receipt_number", name=op.f("uq_payments_estate_id_receipt_number")
+        ),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+    )
+    op.create_index(op.f("ix_payments_charge_id"), "payments", ["charge_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_estate_id_created_at_id"),
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_household_id_created_at_id"),
+        "payments",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_needs_manager",
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_manager"),
+    )
+    op.create_index(
+        op.f("ix_payments_next_check_at"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_payments_initiated",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'initiated'"),
+    )
+    op.create_index(
+        "uq_payments_settling",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'success' AND review_reason IS NULL"),
     )
     # ### end Alembic commands ###
