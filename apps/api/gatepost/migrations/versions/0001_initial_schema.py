@@ -49,6 +49,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "retention_policies",
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_retention_days", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_retention_policies_estate_id")
+        ),
+        sa.PrimaryKeyConstraint("estate_id", name=op.f("pk_retention_policies")),
+    )
+    op.create_table(
         "rule_sections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -196,6 +205,8 @@ def upgrade() -> None:
                 "verified",
                 "rejected",
                 "suspended",
+                "removed",
+                "deleted",
                 name="userstatus",
                 native_enum=False,
                 length=40,
@@ -223,6 +234,7 @@ def upgrade() -> None:
         sa.Column("requested_unit_label", sa.Text(), nullable=True),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.Column("directory_visible", sa.Boolean(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -233,6 +245,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["household_id"], ["households.id"], name=op.f("fk_users_household_id")
         ),
+        sa.ForeignKeyConstraint(["successor_id"], ["users.id"], name=op.f("fk_users_successor_id")),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_users_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
@@ -249,6 +262,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_users_household_id"), "users", ["household_id"], unique=False)
+    op.create_index(op.f("ix_users_successor_id"), "users", ["successor_id"], unique=False)
     op.create_index(op.f("ix_users_unit_id"), "users", ["unit_id"], unique=False)
     op.create_table(
         "audit_events",
@@ -261,6 +275,17 @@ def upgrade() -> None:
                 "userRejected",
                 "userSuspended",
                 "userReinstated",
+                "userUpdated",
+                "userMoved",
+                "userRemoved",
+                "accountDeleted",
+                "staffCodeIssued",
+                "identifierDetached",
+                "sessionsRevoked",
+                "unitRenamed",
+                "householdMovedOut",
+                "rosterImported",
+                "retentionPolicyChanged",
                 "chargeVoided",
                 "chargeBatchVoided",
                 "paymentRecorded",
@@ -688,6 +713,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_identifiers_user_id"), "sign_in_identifiers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "staff_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff_codes")),
     )
     op.create_table(
         "conversations",
