@@ -19,6 +19,9 @@ def upgrade() -> None:
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("gate_phone", sa.Text(), nullable=True),
         sa.Column("office_phone", sa.Text(), nullable=True),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_number", sa.Text(), nullable=True),
         sa.Column("rules_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_estates")),
@@ -44,6 +47,15 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "retention_policies",
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_retention_days", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_retention_policies_estate_id")
+        ),
+        sa.PrimaryKeyConstraint("estate_id", name=op.f("pk_retention_policies")),
     )
     op.create_table(
         "rule_sections",
@@ -80,6 +92,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "charge_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "recurrence",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "yearly",
+                name="chargerecurrence",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_day", sa.Integer(), nullable=False),
+        sa.Column("next_due_date", sa.Date(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_schedules_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_charge_schedules_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_schedules")),
+    )
+    op.create_index(
+        op.f("ix_charge_schedules_estate_id_next_due_date_id"),
+        "charge_schedules",
+        ["estate_id", "next_due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "households",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
@@ -100,6 +154,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
+        "charge_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("charge_count", sa.Integer(), nullable=False),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_batches_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["charge_schedules.id"], name=op.f("fk_charge_batches_schedule_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charge_batches_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_batches")),
+        sa.UniqueConstraint(
+            "schedule_id", "due_date", name=op.f("uq_charge_batches_schedule_id_due_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charge_batches_estate_id_due_date_id"),
+        "charge_batches",
+        ["estate_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -116,6 +205,8 @@ def upgrade() -> None:
                 "verified",
                 "rejected",
                 "suspended",
+                "removed",
+                "deleted",
                 name="userstatus",
                 native_enum=False,
                 length=40,
@@ -143,6 +234,7 @@ def upgrade() -> None:
         sa.Column("requested_unit_label", sa.Text(), nullable=True),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.Column("directory_visible", sa.Boolean(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -153,6 +245,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["household_id"], ["households.id"], name=op.f("fk_users_household_id")
         ),
+        sa.ForeignKeyConstraint(["successor_id"], ["users.id"], name=op.f("fk_users_successor_id")),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_users_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
@@ -169,6 +262,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_users_household_id"), "users", ["household_id"], unique=False)
+    op.create_index(op.f("ix_users_successor_id"), "users", ["successor_id"], unique=False)
     op.create_index(op.f("ix_users_unit_id"), "users", ["unit_id"], unique=False)
     op.create_table(
         "audit_events",
@@ -181,6 +275,17 @@ def upgrade() -> None:
                 "userRejected",
                 "userSuspended",
                 "userReinstated",
+                "userUpdated",
+                "userMoved",
+                "userRemoved",
+                "accountDeleted",
+                "staffCodeIssued",
+                "identifierDetached",
+                "sessionsRevoked",
+                "unitRenamed",
+                "householdMovedOut",
+                "rosterImported",
+                "retentionPolicyChanged",
                 "chargeVoided",
                 "chargeBatchVoided",
                 "paymentRecorded",
@@ -249,6 +354,69 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unpaid",
+                "pending",
+                "paid",
+                "void",
+                name="chargestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("last_reminder_date", sa.Date(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'paid') = (payment_ref IS NOT NULL)",
+            name=op.f("ck_charges_paid_has_payment"),
+        ),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_charges_amount_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_charges_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+        sa.UniqueConstraint(
+            "household_id", "batch_id", name=op.f("uq_charges_household_id_batch_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charges_batch_id_status"), "charges", ["batch_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_due_date_id"),
+        "charges",
+        ["estate_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_status"), "charges", ["estate_id", "status"], unique=False
+    )
     op.create_table(
         "direct_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -547,6 +715,15 @@ def upgrade() -> None:
         op.f("ix_sign_in_identifiers_user_id"), "sign_in_identifiers", ["user_id"], unique=False
     )
     op.create_table(
+        "staff_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff_codes")),
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -677,5 +854,133 @@ def upgrade() -> None:
         "outbox_messages",
         ["priority", "next_attempt_at"],
         unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_title", sa.Text(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "checkout",
+                "bankTransfer",
+                "cash",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "initiated",
+                "success",
+                "failed",
+                "abandoned",
+                "reversed",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("currency_exponent", sa.Integer(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("external_reference", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("is_confirming", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column(
+            "review_reason",
+            sa.Enum(
+                "chargeAlreadyPaid",
+                "chargeVoid",
+                "wrongAmount",
+                "wrongCurrency",
+                name="paymentreviewreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("manager_note", sa.Text(), nullable=True),
+        sa.Column(
+            "needs_manager",
+            sa.Boolean(),
+            sa.Computed(
+                "(status = 'initiated' AND method = 'bankTransfer') OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'success' OR (receipt_number IS NULL) <> (review_reason IS NULL)",
+            name=op.f("ck_payments_success_has_receipt_or_review"),
+        ),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_payments_charge_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_payments_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_payments_household_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_payments_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "estate_id", "receipt_number", name=op.f("uq_payments_estate_id_receipt_number")
+        ),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+    )
+    op.create_index(op.f("ix_payments_charge_id"), "payments", ["charge_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_estate_id_created_at_id"),
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_household_id_created_at_id"),
+        "payments",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_needs_manager",
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_manager"),
+    )
+    op.create_index(
+        op.f("ix_payments_next_check_at"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_payments_initiated",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'initiated'"),
+    )
+    op.create_index(
+        "uq_payments_settling",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'success' AND review_reason IS NULL"),
     )
     # ### end Alembic commands ###
