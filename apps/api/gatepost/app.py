@@ -15,7 +15,7 @@ from gatepost.runtime.context import Runtime, close_db
 from gatepost.runtime.error_handlers import register_error_handlers
 from gatepost.runtime.openapi import process_document
 from gatepost.runtime.realtime import create_socketio
-from gatepost.runtime.request_log import log_request
+from gatepost.runtime.request_log import register_request_log
 from gatepost.runtime.task_queue import create_celery
 from gatepost.sockets.handlers import register_socket_handlers
 
@@ -48,7 +48,7 @@ def create_app(settings: Settings, integrations: Integrations) -> APIFlask:
 
     register_error_handlers(app)
     app.after_request(add_security_headers)
-    app.after_request(log_request)
+    register_request_log(app)
     app.spec_processor(partial(process_document, app))
     for module in import_submodules("gatepost.routes"):
         app.register_blueprint(module.blueprint)

@@ -4,22 +4,11 @@ from unittest.mock import Mock
 
 import pytest
 
-from gatepost.models.outbox import Channel, OutboxMessage, Priority
+from gatepost.models.outbox import Priority
 from gatepost.tasks.outbox import deliver_outbox
-from tests.factories.base import RecordFactory
+from tests.factories.outbox import OutboxMessageFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
-
-
-class OutboxMessageFactory(RecordFactory):
-    class Meta:
-        model = OutboxMessage
-
-    channel = Channel.SMS
-    recipient = "+2348055550177"
-    body = "Hello"
-    next_attempt_at = NOW
-    expires_at = NOW + timedelta(days=30)
 
 
 @pytest.fixture

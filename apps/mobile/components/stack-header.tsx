@@ -9,6 +9,7 @@ import { Text } from "./ui/text";
 
 interface StackHeaderProps {
   title: string;
+  subtitle?: string;
   /** `back` for a pushed screen, `close` for a modal. */
   navigation?: "back" | "close";
   onNavigate?: () => void;
@@ -17,6 +18,7 @@ interface StackHeaderProps {
 
 export function StackHeader({
   title,
+  subtitle,
   navigation = "back",
   onNavigate = closeScreen,
   trailing,
@@ -29,9 +31,16 @@ export function StackHeader({
         label={t(`common.${navigation}`)}
         onPress={onNavigate}
       />
-      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
+      <View className="flex-1">
+        <Text variant="heading" role="heading" numberOfLines={subtitle ? 1 : 2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {trailing}
     </View>
   );

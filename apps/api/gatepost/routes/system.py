@@ -1,9 +1,13 @@
+from datetime import UTC, datetime
+
 from apiflask import APIBlueprint
 
 from gatepost.core.database import is_migrated
 from gatepost.core.errors import CommonErrorCode, UnavailableError
 from gatepost.runtime.context import build_capabilities, get_db
+from gatepost.schemas.job_health import JobHealthResponse
 from gatepost.schemas.system import CapabilitiesResponse, HealthResponse
+from gatepost.services import job_health
 
 blueprint = APIBlueprint("system", __name__)
 
@@ -22,6 +26,12 @@ def get_readiness() -> HealthResponse:
             CommonErrorCode.SERVICE_UNAVAILABLE, "the schema is out of date; run `gatepost migrate`"
         )
     return HealthResponse()
+
+
+@blueprint.get("/health/jobs")
+@blueprint.output(JobHealthResponse)
+def check_job_health() -> JobHealthResponse:
+    return job_health.check_job_health(get_db(), datetime.now(UTC))
 
 
 @blueprint.get("/capabilities")

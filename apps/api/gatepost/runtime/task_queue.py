@@ -41,6 +41,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
+        # The entry point configures logging.
+        worker_hijack_root_logger=False,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
@@ -52,6 +54,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             if schedule is not None
         },
     )
+    # At INFO, Celery logs two lines for every run of every beat task.
+    logging.getLogger("celery").setLevel(logging.WARNING)
     for function in registered_tasks:
         celery.task(name=function.__name__, shared=False)(bind_app_context(app, function))
     return celery

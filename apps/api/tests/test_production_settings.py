@@ -1,0 +1,52 @@
+import pytest
+
+from gatepost.core.production_settings import SettingsError, load_production_settings
+
+REQUIRED_SETTINGS = {
+    "DATABASE_URL": "postgresql://gatepost:password@db.example.com/gatepost",
+    "REDIS_URL": "redis://redis.example.com:6379/0",
+    "SECRET_KEY": "0123456789abcdef" * 2,
+    "PUBLIC_URL": "https://gate.example.com",
+    "UPLOAD_DIRECTORY": "/var/lib/gatepost",
+    "SMTP_HOST": "smtp.example.com",
+    "SMTP_FROM": "Palm Grove <gate@example.com>",
+}
+
+
+@pytest.fixture(autouse=True)
+def environment(monkeypatch):
+    for name, value in REQUIRED_SETTINGS.items():
+        monkeypatch.setenv(name, value)
+
+
+def test_optional_integration_is_disabled_by_default():
+    assert load_production_settings().sms_sender is None
+
+
+@pytest.mark.parametrize("name", REQUIRED_SETTINGS)
+def test_missing_setting_is_named(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SettingsError, match=f"{name}: Field required"):
+        load_production_settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("SECRET_KEY", "0123456789abcdef"),
+        ("SECRET_KEY", "changeme" * 4),
+        ("DATABASE_URL", "sqlite:///gatepost.db"),
+        ("DATABASE_URL", "postgresql://db.example.com"),
+        ("REDIS_URL", "redis.example.com"),
+        ("PUBLIC_URL", "http://gate.example.com"),
+        ("SMTP_FROM", "nobody"),
+    ],
+)
+def test_weak_setting_is_named_without_its_value(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SettingsError, match=name) as error_info:
+        load_production_settings()
+
+    assert value not in str(error_info.value)

@@ -1,0 +1,165 @@
+import json
+import subprocess
+from datetime import UTC, datetime, timedelta
+from io import BytesIO
+from uuid import uuid4
+
+import psycopg
+import pytest
+import socketio
+from PIL import Image
+
+from dev.api.settings import REPOSITORY_ROOT
+
+
+@pytest.fixture
+def invite(clients):
+    now = datetime.now(UTC)
+    window = {"validFrom": now.isoformat(), "validTo": (now + timedelta(hours=1)).isoformat()}
+    body = {"id": str(uuid4()), "guestName": "Chidi Eze", "type": "single", **window}
+    return clients["resident"].post("/invites", json=body).json()
+
+
+def upload_photo(client, byte_count):
+    output = BytesIO()
+    Image.new("RGB", (40, 20), "orange").save(output, "JPEG")
+    return client.post(
+        "/photos", files={"file": ("photo.jpg", output.getvalue().ljust(byte_count))}
+    )
+
+
+def record_entry(guard_client, invite):
+    return guard_client.post(
+        "/entries", json={"id": str(uuid4()), "inviteId": invite["id"], "method": "code"}
+    )
+
+
+def read_tables(database_url):
+    # The running worker changes these two tables by itself.
+    names_query = (
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public' "
+        "AND tablename NOT IN ('heartbeats', 'outbox_messages')"
+    )
+    with psycopg.connect(database_url) as connection:
+        return {
+            name: connection.execute(f"SELECT item::text FROM {name} AS item ORDER BY 1").fetchall()
+            for (name,) in connection.execute(names_query).fetchall()
+        }
+
+
+def read_photos(upload_directory):
+    return {
+        path.relative_to(upload_directory): path.read_bytes()
+        for path in upload_directory.rglob("*.jpg")
+    }
+
+
+def test_guard_records_the_entry_of_an_invited_guest(clients, invite):
+    assert record_entry(clients["guard"], invite).json()["visitorName"] == "Chidi Eze"
+
+
+def test_package_includes_the_visitor_page_and_its_stylesheet(create_client, invite):
+    assert invite["code"] in create_client().get(f"/p/{invite['qrToken']}").text
+    assert create_client().get("/static/page.css").status_code == 200
+
+
+@pytest.mark.parametrize("path", ["/dev", "/dev/messages", "/dev/tokens", "/dev/estates"])
+def test_dev_route_does_not_exist(create_client, path):
+    assert create_client().get(path).status_code == 404
+
+
+def test_logs_omit_the_qr_token(create_client, invite, directory):
+    client = create_client()
+    client.get(f"/p/{invite['qrToken']}")
+    # nginx logs a request before it reads the connection's next one.
+    client.get("/health/live")
+
+    logs = "".join(path.read_text() for path in directory.glob("*.log"))
+
+    assert "/p/redacted" in logs
+    assert invite["qrToken"] not in logs
+
+
+def test_api_logs_a_request_as_json_under_its_id(create_client, directory):
+    request_id = create_client().get("/capabilities").headers["X-Request-ID"]
+
+    [line] = [
+        line for line in (directory / "api.log").read_text().splitlines() if request_id in line
+    ]
+
+    assert json.loads(line)["message"] == "GET /capabilities"
+
+
+def test_client_cannot_choose_its_forwarded_address(create_client, environment, smtp_server):
+    create_client().post(
+        "/auth/request-code",
+        json={"identifier": "nobody@example.com"},
+        headers={"X-Forwarded-For": "forged"},
+    )
+    smtp_server.handler.messages.get(timeout=30)
+
+    events = str(read_tables(environment["DATABASE_URL"])["rate_limit_events"])
+
+    assert "127.0.0.1" in events
+    assert "forged" not in events
+
+
+def test_socket_receives_an_event_through_the_proxy(clients, invite):
+    resident = clients["resident"]
+    token = resident.headers["Authorization"].removeprefix("Bearer ")
+    with socketio.SimpleClient(http_session=resident) as resident_socket:
+        resident_socket.connect(resident.base_url, auth={"token": token}, transports=["websocket"])
+
+        resident.post(f"/invites/{invite['id']}/cancel")
+
+        assert resident_socket.receive(timeout=30)[0] == "invite.changed"
+
+
+@pytest.mark.parametrize(
+    ("megabytes", "expected"), [(5, (201, None)), (7, (413, "payloadTooLarge"))]
+)
+def test_proxy_limits_the_upload_size(clients, megabytes, expected):
+    response = upload_photo(clients["resident"], megabytes * 1024 * 1024)
+
+    assert (response.status_code, response.json().get("code")) == expected
+
+
+def test_beat_and_the_worker_run_scheduled_tasks(create_client):
+    assert create_client().wait_until_healthy("/health/jobs").json()["outboxDelaySeconds"] == 0
+
+
+def test_gunicorn_exits_and_names_a_missing_setting(directory, environment):
+    result = subprocess.run(
+        ["gunicorn", "--config", REPOSITORY_ROOT / "deploy/gunicorn.conf.py"],
+        env=environment | {"SECRET_KEY": "", "BIND_ADDRESS": "127.0.0.1:0"},
+        cwd=directory,
+        capture_output=True,
+        text=True,
+        timeout=120,
+    )
+
+    assert result.returncode != 0
+    assert "SECRET_KEY: Field required" in result.stderr
+
+
+@pytest.mark.usefixtures("invite")
+def test_restored_backup_has_the_same_records_and_photos(
+    clients, directory, environment, create_empty_database, tmp_path
+):
+    upload_photo(clients["resident"], 0).raise_for_status()
+    target = {
+        "DATABASE_URL": create_empty_database(),
+        "UPLOAD_DIRECTORY": str(tmp_path / "uploads"),
+    }
+
+    subprocess.run(
+        [REPOSITORY_ROOT / "deploy/backup.sh", tmp_path / "backup"], env=environment, check=True
+    )
+    subprocess.run(
+        [REPOSITORY_ROOT / "deploy/restore.sh", tmp_path / "backup"],
+        env=environment | target,
+        check=True,
+    )
+
+    assert read_tables(target["DATABASE_URL"]) == read_tables(environment["DATABASE_URL"])
+    assert read_photos(tmp_path / "uploads") == read_photos(directory / "uploads")
