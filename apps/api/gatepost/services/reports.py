@@ -1,0 +1,102 @@
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import ConflictError
+from gatepost.models.direct_messages import DirectMessage
+from gatepost.models.notifications import NotificationCategory
+from gatepost.models.reports import TARGET_MODELS, Report, ReportTarget
+from gatepost.models.topics import Post
+from gatepost.models.users import Role, User
+from gatepost.schemas.reports import CreateReportRequest, ReportErrorCode, ReportTargetRequest
+from gatepost.services import posts, users
+from gatepost.services.notifications import Audience, NotificationDraft, notify_users
+from gatepost.services.records import find_repeated_create, lock_record
+
+HIDING_REPORT_COUNT = 3
+
+FIRST_REPORT_DRAFT = NotificationDraft(
+    NotificationCategory.FORUM,
+    "New report to review",
+    "Someone has reported a post or a message.",
+    "/moderation",
+)
+POST_HIDDEN_DRAFT = NotificationDraft(
+    NotificationCategory.FORUM,
+    "A post is hidden until you review it",
+    f"{HIDING_REPORT_COUNT} people have reported it.",
+    "/moderation",
+)
+
+
+@dataclass(frozen=True)
+class CreatedReport:
+    report: Report
+    # Set when this report was the one that hid the post.
+    hidden_post: Post | None = None
+
+
+def create_report(
+    db: Session, reporter: User, request: CreateReportRequest, now: datetime
+) -> CreatedReport:
+    """Store a report, or return the one that `reporter` already made on the same target."""
+    is_own_report = Report.reporter_id == reporter.id
+    if report := find_repeated_create(db, Report, request.id, is_own_report):
+        return CreatedReport(report)
+    users.lock_membership(db, reporter)
+    # The lock makes each of several concurrent reports count the earlier ones.
+    target = lock_target(db, reporter, request, DirectMessage.recipient_id == reporter.id)
+    if target.author_id == reporter.id:
+        message = f"targetId={target.id} is the reporter's own post"
+        raise ConflictError(ReportErrorCode.OWN_POST_REPORTED, message)
+    if report := db.scalar(select(Report).where(build_target_condition(request), is_own_report)):
+        return CreatedReport(report)
+    report = Report(
+        **request.model_dump(),
+        estate_id=reporter.estate_id,
+        reporter_id=reporter.id,
+        created_at=now,
+    )
+    db.add(report)
+    return CreatedReport(report, apply_report_count(db, request, target, now))
+
+
+def apply_report_count(
+    db: Session, request: ReportTargetRequest, target: ReportTarget, now: datetime
+) -> Post | None:
+    """Tell the managers of a first report, and hide and return a post that has enough of them."""
+    unresolved = select(func.count()).where(build_target_condition(request), ~Report.resolved)
+    report_count = db.scalars(unresolved).one()
+    managers = Audience(estate_id=target.estate_id, roles=[Role.MANAGER])
+    if report_count == 1:
+        notify_users(db, managers, FIRST_REPORT_DRAFT, now)
+    if not isinstance(target, Post) or target.hidden or report_count < HIDING_REPORT_COUNT:
+        return None
+    target.hidden = True
+    posts.withdraw_post_notifications(db, type(target), type(target).id == target.id)
+    notify_users(db, managers, POST_HIDDEN_DRAFT, now)
+    explanation = "Several people reported it. An estate manager will review it."
+    notify_author(db, target, "Your post is hidden for now", explanation, now)
+    return target
+
+
+def notify_author(db: Session, post: Post, title: str, body: str, now: datetime) -> None:
+    draft = NotificationDraft(NotificationCategory.FORUM, title, body, "/rules")
+    notify_users(db, Audience(user_ids=[post.author_id]), draft, now)
+
+
+def build_target_condition(request: ReportTargetRequest) -> ColumnElement[bool]:
+    return and_(Report.target_type == request.target_type, Report.target_id == request.target_id)
+
+
+def lock_target(
+    db: Session, user: User, request: ReportTargetRequest, message_scope: ColumnElement[bool]
+) -> ReportTarget:
+    """Lock a post of `user`'s estate, or a direct message that also matches `message_scope`."""
+    model = TARGET_MODELS[request.target_type]
+    scope = [model.estate_id == user.estate_id]
+    if model is DirectMessage:
+        scope += [DirectMessage.removed_at.is_(None), message_scope]
+    return lock_record(db, model, request.target_id, *scope)

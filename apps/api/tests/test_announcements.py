@@ -1,0 +1,127 @@
+from datetime import timedelta
+from functools import partial
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from gatepost.models.outbox import OutboxMessage, Priority
+from gatepost.services.announcements import find_latest_announcement
+from gatepost.tasks.broadcasts import expand_broadcasts
+from tests.factories.blocks import BlockFactory
+from tests.factories.estates import HouseholdFactory
+from tests.factories.forum import AnnouncementFactory, TopicFactory
+from tests.factories.users import HouseholdMemberFactory, ResidentFactory
+from tests.support.clock import NOW
+from tests.support.concurrency import run_concurrently
+from tests.support.forum import post_topic
+from tests.support.notifications import list_notification_titles
+from tests.support.responses import get_error, get_item_values
+
+
+@pytest.mark.parametrize("field", ["isAnnouncement", "pinned"])
+def test_resident_cannot_create_an_announcement_or_a_pinned_topic(resident_client, field):
+    assert get_error(post_topic(resident_client, **{field: True})) == (403, "forbidden")
+
+
+def test_resident_cannot_pin_an_announcement(resident_client):
+    announcement = AnnouncementFactory(pinned=False)
+
+    response = resident_client.patch(f"/topics/{announcement.id}", json={"pinned": True})
+
+    assert get_error(response) == (403, "forbidden")
+
+
+@pytest.mark.parametrize(("fields", "expected_pinned"), [({}, True), ({"pinned": False}, False)])
+def test_announcement_is_pinned_by_default(manager_client, fields, expected_pinned):
+    response = post_topic(manager_client, isAnnouncement=True, **fields)
+
+    assert response.json["pinned"] is expected_pinned
+
+
+def test_unpinning_does_not_mark_the_announcement_as_edited(manager_client):
+    response = manager_client.patch(f"/topics/{AnnouncementFactory().id}", json={"pinned": False})
+
+    assert (response.json["pinned"], response.json["editedAt"]) == (False, None)
+
+
+def test_edited_announcement_is_found_by_its_new_text(manager_client):
+    manager_client.patch(f"/topics/{AnnouncementFactory().id}", json={"body": "Now on Monday."})
+
+    response = manager_client.get("/topics?search=monday")
+
+    assert get_item_values(response, "editedAt") == ["2027-01-09T13:05:00Z"]
+
+
+def test_manager_cannot_edit_a_residents_topic(manager_client):
+    response = manager_client.patch(f"/topics/{TopicFactory().id}", json={"body": "Changed"})
+
+    assert response.status_code == 404
+
+
+def test_request_leaves_the_fan_out_to_the_task(db, resident, manager_client):
+    post_topic(manager_client, isAnnouncement=True)
+
+    assert list_notification_titles(db, resident) == []
+
+
+def test_repeated_announcement_notifies_each_resident_once(db, run_task, resident, manager_client):
+    fields = {"id": str(uuid4()), "title": "Water off", "isAnnouncement": True}
+    post_topic(manager_client, **fields)
+    post_topic(manager_client, **fields)
+
+    run_task(expand_broadcasts)
+
+    assert list_notification_titles(db, resident) == ["Water off"]
+
+
+@pytest.mark.usefixtures("resident")
+def test_announcement_pushes_have_the_lowest_priority(db, run_task, manager_client):
+    post_topic(manager_client, isAnnouncement=True)
+
+    run_task(expand_broadcasts)
+
+    assert db.scalars(select(OutboxMessage.priority)).all() == [Priority.BULK]
+
+
+def test_blocking_a_manager_does_not_hide_announcements(resident, manager, resident_client):
+    AnnouncementFactory(author=manager, title="Water off")
+
+    BlockFactory(blocker=resident, blocked=manager)
+
+    assert get_item_values(resident_client.get("/topics"), "title") == ["Water off"]
+
+
+def test_members_who_read_at_once_count_as_one_household(create_client, resident, manager_client):
+    path = f"/topics/{AnnouncementFactory().id}"
+    members = [resident, HouseholdMemberFactory(resident=resident)]
+
+    run_concurrently([partial(create_client(member).post, f"{path}/read") for member in members])
+
+    assert manager_client.get(path).json["readHouseholdCount"] == 1
+
+
+def test_read_count_is_out_of_the_occupied_households(resident_client, manager_client):
+    path = f"/topics/{AnnouncementFactory().id}"
+    HouseholdMemberFactory(resident=ResidentFactory())
+    HouseholdFactory()
+    resident_client.post(f"{path}/read")
+
+    response = manager_client.get(f"{path}/read-count")
+
+    assert response.json == {"readHouseholdCount": 1, "householdCount": 2}
+
+
+def test_resident_receives_no_read_count(resident_client):
+    AnnouncementFactory(read_household_count=4)
+
+    assert get_item_values(resident_client.get("/topics"), "readHouseholdCount") == [None]
+
+
+def test_latest_announcement_is_the_newest_visible_one(db, resident):
+    AnnouncementFactory(title="Older", created_at=NOW - timedelta(days=2))
+    AnnouncementFactory(title="Newer", pinned=False, created_at=NOW - timedelta(days=1))
+    AnnouncementFactory(title="Hidden", hidden=True)
+    TopicFactory()
+
+    assert find_latest_announcement(db, resident).title == "Newer"
