@@ -2,12 +2,12 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from gatepost.models.auth import AuthSession
 from gatepost.models.users import SignInIdentifier, User
-from gatepost.services.records import lock_record
+from gatepost.services.records import acquire_advisory_lock, lock_record
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -44,6 +44,13 @@ def find_live_session(db: Session, session_id: UUID, now: datetime) -> AuthSessi
 
 def renew_session(auth_session: AuthSession, now: datetime) -> None:
     auth_session.expires_at = now + SESSION_LIFETIME
+
+
+def assign_push_token(db: Session, session_id: UUID, token: str) -> None:
+    """Move `token` to this session, so that a phone gets only its current user's pushes."""
+    acquire_advisory_lock(db, token)
+    db.execute(update(AuthSession).filter_by(push_token=token).values(push_token=None))
+    db.execute(update(AuthSession).filter_by(id=session_id).values(push_token=token))
 
 
 def attach_socket(db: Session, session_id: UUID, socket_id: str) -> str | None:

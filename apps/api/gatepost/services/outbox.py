@@ -60,6 +60,8 @@ def send_message(
 
 
 def send_push(db: Session, sender: PushSender, notification: Notification, now: datetime) -> None:
+    if notification.read_at:
+        return
     is_live_session = (AuthSession.user_id == notification.user_id) & (AuthSession.expires_at > now)
     session_tokens = db.scalars(select(AuthSession.push_token).where(is_live_session)).all()
     if session_tokens:
@@ -71,6 +73,8 @@ def send_push(db: Session, sender: PushSender, notification: Notification, now: 
                 "notificationId": str(notification.id),
                 "category": notification.category,
                 "link": notification.link,
+                "userId": str(notification.user_id),
+                "sourceId": str(notification.source_id or ""),
             },
             device_tokens=[token for token in session_tokens if token],
         )
