@@ -456,6 +456,90 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "entry_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_name", sa.Text(), nullable=False),
+        sa.Column(
+            "visitor_kind",
+            sa.Enum(
+                "guest",
+                "delivery",
+                "taxi",
+                "service",
+                name="visitorkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "timedOut",
+                "cancelled",
+                name="entryrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.Column("leave_at_gate", sa.Boolean(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(outcome IN ('approved', 'declined')) = (answered_by IS NOT NULL)",
+            name=op.f("ck_entry_requests_answer_has_author"),
+        ),
+        sa.CheckConstraint(
+            "(outcome IS NULL) = (resolved_at IS NULL)",
+            name=op.f("ck_entry_requests_outcome_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["answered_by"], ["users.id"], name=op.f("fk_entry_requests_answered_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_entry_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_entry_requests_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_entry_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entry_requests_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_requests")),
+    )
+    op.create_index(
+        op.f("ix_entry_requests_estate_id_created_at_id"),
+        "entry_requests",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_entry_requests_household_id_created_at_id"),
+        "entry_requests",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entry_requests_unresolved",
+        "entry_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("host_id", sa.Uuid(), nullable=False),
