@@ -456,6 +456,90 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "entry_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_name", sa.Text(), nullable=False),
+        sa.Column(
+            "visitor_kind",
+            sa.Enum(
+                "guest",
+                "delivery",
+                "taxi",
+                "service",
+                name="visitorkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "timedOut",
+                "cancelled",
+                name="entryrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.Column("leave_at_gate", sa.Boolean(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(outcome IN ('approved', 'declined')) = (answered_by IS NOT NULL)",
+            name=op.f("ck_entry_requests_answer_has_author"),
+        ),
+        sa.CheckConstraint(
+            "(outcome IS NULL) = (resolved_at IS NULL)",
+            name=op.f("ck_entry_requests_outcome_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["answered_by"], ["users.id"], name=op.f("fk_entry_requests_answered_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_entry_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_entry_requests_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_entry_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entry_requests_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_requests")),
+    )
+    op.create_index(
+        op.f("ix_entry_requests_estate_id_created_at_id"),
+        "entry_requests",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_entry_requests_household_id_created_at_id"),
+        "entry_requests",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entry_requests_unresolved",
+        "entry_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("host_id", sa.Uuid(), nullable=False),
@@ -724,6 +808,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff_codes")),
     )
     op.create_table(
+        "topics",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("is_announcement", sa.Boolean(), nullable=False),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_household_count", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "is_announcement OR NOT pinned", name=op.f("ck_topics_only_announcement_is_pinned")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_topics_author_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_topics_estate_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
+    )
+    op.create_index(
+        "ix_topics_announcements",
+        "topics",
+        ["estate_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_announcement"),
+    )
+    op.create_index(op.f("ix_topics_author_id"), "topics", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_topics_estate_id_pinned_created_at_id"),
+        "topics",
+        ["estate_id", "pinned", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "announcement_reads",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_announcement_reads_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["topic_id"],
+            ["topics.id"],
+            name=op.f("fk_announcement_reads_topic_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("topic_id", "household_id", name=op.f("pk_announcement_reads")),
+    )
+    op.create_index(
+        op.f("ix_announcement_reads_household_id"),
+        "announcement_reads",
+        ["household_id"],
+        unique=False,
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -983,4 +1123,160 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'success' AND review_reason IS NULL"),
     )
+    op.create_table(
+        "polls",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "choice_type",
+            sa.Enum("single", "multiple", name="choicetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "voter_type",
+            sa.Enum("resident", "household", name="votertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_closed_early", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_polls_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("topic_id", name=op.f("pk_polls")),
+    )
+    op.create_table(
+        "replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_replies_author_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_replies_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_replies_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_replies")),
+    )
+    op.create_index(op.f("ix_replies_author_id"), "replies", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_replies_topic_id_created_at_id"),
+        "replies",
+        ["topic_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "topic_likes",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_topic_likes_topic_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_topic_likes_user_id")),
+        sa.PrimaryKeyConstraint("topic_id", "user_id", name=op.f("pk_topic_likes")),
+    )
+    op.create_index(op.f("ix_topic_likes_user_id"), "topic_likes", ["user_id"], unique=False)
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"],
+            ["polls.topic_id"],
+            name=op.f("fk_poll_options_topic_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+        sa.UniqueConstraint("topic_id", "position", name=op.f("uq_poll_options_topic_id_position")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "topic",
+                "reply",
+                "directMessage",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("resolved", sa.Boolean(), nullable=False),
+        sa.Column(
+            "topic_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'topic' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "reply_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'reply' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "direct_message_id",
+            sa.Uuid(),
+            sa.Computed(
+                "CASE WHEN target_type = 'directMessage' THEN target_id END", persisted=True
+            ),
+            nullable=True,
+        ),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["direct_message_id"],
+            ["direct_messages.id"],
+            name=op.f("fk_reports_direct_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_reports_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["reply_id"], ["replies.id"], name=op.f("fk_reports_reply_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_reports_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "target_id",
+            "target_type",
+            "reporter_id",
+            name=op.f("uq_reports_target_id_target_type_reporter_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_direct_message_id"), "reports", ["direct_message_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reply_id"), "reports", ["reply_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_topic_id"), "reports", ["topic_id"], unique=False)
+    op.create_index(
+        "ix_reports_unresolved",
+        "reports",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT resolved"),
+    )
+    op.create_table(
+        "votes",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("voter_id", sa.Uuid(), nullable=False),
+        sa.Column("option_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["polls.topic_id"], name=op.f("fk_votes_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("topic_id", "voter_id", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_voter_id"), "votes", ["voter_id"], unique=False)
     # ### end Alembic commands ###
