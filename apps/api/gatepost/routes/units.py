@@ -42,7 +42,7 @@ def create_unit(body: CreateUnitRequest) -> UnitResponse:
 @blueprint.auth_required(token_auth, roles=[Role.MANAGER])
 @blueprint.output(UnitDetailResponse)
 def get_unit(unit_id: UUID) -> UnitDetailResponse:
-    return unit_details.get_unit_detail(get_db(), get_current_user(), unit_id)
+    return unit_details.get_unit_detail(get_db(), get_current_user(), unit_id, datetime.now(UTC))
 
 
 @blueprint.patch("/units/<uuid:unit_id>")

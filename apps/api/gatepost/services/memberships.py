@@ -62,7 +62,7 @@ def move_resident(
     if assignment.unit_id == previous_unit_id:
         return resident, change
     release_membership(db, change, resident, now)
-    users.assign_unit(db, resident, assignment)
+    users.assign_unit(db, resident, assignment, now)
     end_household_if_vacant(db, change, previous_unit_id, now)
     detail = f"{previous_label} → {resident.unit_label}"
     record_audit_event(

@@ -110,6 +110,10 @@ def build_candidate_keys(typed_label: str) -> tuple[str, str]:
 def lock_current_household(db: Session, estate_id: UUID, unit_id: UUID) -> Household:
     # The lock is on the unit, because a move-out replaces the household row.
     lock_record(db, Unit, unit_id, Unit.estate_id == estate_id)
+    return get_current_household(db, unit_id)
+
+
+def get_current_household(db: Session, unit_id: UUID) -> Household:
     return db.scalars(select(Household).filter_by(unit_id=unit_id, ended_at=None)).one()
 
 

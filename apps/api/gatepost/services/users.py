@@ -18,7 +18,7 @@ from gatepost.schemas.users import (
     UserErrorCode,
     UserQuery,
 )
-from gatepost.services import units
+from gatepost.services import units, vacancies
 from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import (
     acquire_advisory_lock,
@@ -47,7 +47,7 @@ def create_user(db: Session, manager: User, request: CreateUserRequest, now: dat
         created_at=now,
     )
     if request.role is Role.RESIDENT:
-        assign_unit(db, user, request)
+        assign_unit(db, user, request, now)
     db.add(user)
     attach_identifier(db, user, phone, field="phone")
     if request.email:
@@ -66,12 +66,14 @@ def resolve_trade(role: Role, trade: Trade | None) -> Trade | None:
     return trade
 
 
-def assign_unit(db: Session, resident: User, assignment: UnitAssignment) -> None:
+def assign_unit(db: Session, resident: User, assignment: UnitAssignment, now: datetime) -> None:
     if assignment.unit_id is None:
         raise InvalidInputError(
             UserErrorCode.UNIT_REQUIRED, "role=resident requires unitId", field="unitId"
         )
     household = units.lock_current_household(db, resident.estate_id, assignment.unit_id)
+    if not assignment.inherits_vacancy_charges:
+        household = vacancies.separate_vacancy_charges(db, household, now)
     resident.unit_id = household.unit_id
     resident.household_id = household.id
 

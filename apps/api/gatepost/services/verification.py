@@ -43,7 +43,7 @@ def verify_user(
     user = users.lock_user(db, manager, user_id, UserStatus.PENDING)
     if user.role is Role.RESIDENT:
         unit_id = assignment.unit_id or find_requested_unit_id(db, user)
-        users.assign_unit(db, user, assignment.model_copy(update={"unit_id": unit_id}))
+        users.assign_unit(db, user, assignment.model_copy(update={"unit_id": unit_id}), now)
     user.status = UserStatus.VERIFIED
     user.requested_unit_label = None
     record_audit_event(db, manager, AuditAction.USER_VERIFIED, now, subject_user_id=user.id)

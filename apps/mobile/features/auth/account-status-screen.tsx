@@ -5,9 +5,10 @@ import { BrandHeader } from "@/components/brand-header";
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
+import { Card, RowGroup } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { MenuRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePhoneCall } from "@/hooks/use-phone-call";
@@ -16,10 +17,14 @@ import type { IllustrationName } from "@/lib/illustrations";
 
 import { SignOutButton } from "./sign-out-button";
 
-const STATUS_ILLUSTRATIONS: Record<Exclude<UserStatus, "verified">, IllustrationName> = {
+const STATUS_ILLUSTRATIONS: Record<
+  Exclude<UserStatus, "verified" | "deleted">,
+  IllustrationName
+> = {
   pending: "hourglass",
   rejected: "barrier",
   suspended: "lock",
+  removed: "key",
 };
 
 /** The only screen of a user who is not verified. SessionMonitor polls for a change of status. */
@@ -29,7 +34,10 @@ export function AccountStatusScreen() {
   const { officePhone } = estate;
   const callPhone = usePhoneCall();
   if (status === "verified") return <Redirect href="/" />;
+  // Deletion revokes every session, so the server never returns this status for the current user.
+  if (status === "deleted") return null;
 
+  const textKey = status === "removed" ? "formerMember" : (`accountStatus.${status}` as const);
   return (
     <Screen
       header={<BrandHeader />}
@@ -42,9 +50,11 @@ export function AccountStatusScreen() {
               onPress={() => router.push("/rules")}
             />
           )}
-          {status === "rejected" && (
+          {(status === "rejected" || status === "removed") && (
             <Button
-              label={t("accountStatus.applyAgain")}
+              label={t(
+                status === "rejected" ? "accountStatus.applyAgain" : "formerMember.register",
+              )}
               onPress={() => router.push("/register")}
             />
           )}
@@ -62,8 +72,8 @@ export function AccountStatusScreen() {
       <ScrollBody>
         <EmptyState
           illustration={STATUS_ILLUSTRATIONS[status]}
-          title={t(`accountStatus.${status}.title`)}
-          description={t(`accountStatus.${status}.description`)}
+          title={t(`${textKey}.title`)}
+          description={t(`${textKey}.description`)}
         />
         {rejectionReason !== null && (
           <Card>
@@ -79,6 +89,14 @@ export function AccountStatusScreen() {
           )}
           {trade && <DetailRow label={t("fields.trade")} value={t(`trades.${trade}`)} />}
         </Card>
+        <RowGroup>
+          <MenuRow
+            icon="privacy-tip"
+            title={t("privacy.title")}
+            subtitle={t("privacy.summary")}
+            onPress={() => router.push("/privacy")}
+          />
+        </RowGroup>
       </ScrollBody>
     </Screen>
   );

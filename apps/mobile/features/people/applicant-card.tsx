@@ -11,6 +11,7 @@ import { ReasonSheet } from "@/components/ui/reason-sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { UnitPickerSheet } from "@/features/units/unit-picker-sheet";
+import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { ApplicantResponse, UnitResponse } from "@/lib/api/types";
@@ -28,13 +29,16 @@ export function ApplicantCard({ applicant }: { applicant: ApplicantResponse }) {
   const verifyMutation = useVerifyUserMutation(applicant);
   const rejectMutation = useRejectUserMutation(applicant, { onSuccess: rejection.close });
   const { name, role } = applicant;
+  const assignment = useUnitAssignment(verifyMutation.mutate);
   const unit = chosenUnit ?? applicant.matchingUnit;
 
   function verifyApplicant(): void {
-    if (role === "resident" && !unit) {
-      unitPicker.open();
+    if (role !== "resident") {
+      verifyMutation.mutate({});
+    } else if (unit) {
+      assignment.assignUnit(unit.id);
     } else {
-      verifyMutation.mutate({ unitId: unit?.id });
+      unitPicker.open();
     }
   }
 
@@ -95,10 +99,11 @@ export function ApplicantCard({ applicant }: { applicant: ApplicantResponse }) {
           accessibilityLabel={t("people.verifyNamed", { name })}
           variant="success"
           size="small"
-          isBusy={verifyMutation.isPending}
+          isBusy={assignment.isPending || verifyMutation.isPending}
           onPress={verifyApplicant}
         />
       </ButtonRow>
+      {assignment.vacancySheet}
       {unitPicker.isOpen && (
         <UnitPickerSheet
           onClose={unitPicker.close}

@@ -12,7 +12,7 @@ export function ContactDetails({ user: { signInIdentifiers, phone } }: { user: U
     <>
       <DetailRow
         label={t("people.signsInWith")}
-        value={signInIdentifiers.map(formatIdentifier).join("\n")}
+        value={signInIdentifiers.map(formatIdentifier).join("\n") || t("people.noIdentifier")}
       />
       {phone !== null && !signInIdentifiers.includes(phone) && (
         <DetailRow

@@ -1,13 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { USER_OPERATIONS } from "@/features/units/queries";
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useRealtimeInvalidation } from "@/hooks/use-realtime";
 import {
   createUser,
+  detachIdentifier,
+  moveResident,
   reinstateUser,
   rejectUser,
+  removeUser,
+  signOutUser,
   suspendUser,
+  updateUser,
   verifyUser,
 } from "@/lib/api/generated";
 import {
@@ -15,22 +22,16 @@ import {
   listApplicantsInfiniteOptions,
   listUsersInfiniteOptions,
 } from "@/lib/api/generated/@tanstack/react-query.gen";
-import type { OperationName } from "@/lib/api/invalidation";
 import type {
   CreateUserRequest,
   ListUsersData,
+  UnitAssignment,
+  UpdateUserRequest,
   UserResponse,
-  VerifyUserRequest,
 } from "@/lib/api/types";
 
-export const USER_OPERATIONS: OperationName[] = [
-  "listApplicants",
-  "listUsers",
-  "getUser",
-  "listUnits",
-];
-
 export function useApplicantsQuery() {
+  useRealtimeInvalidation("users.changed", USER_OPERATIONS);
   return usePagedQuery(listApplicantsInfiniteOptions());
 }
 
@@ -56,7 +57,7 @@ export function useCreateUserMutation(handlers: MutationHandlers<UserResponse>) 
 export function useVerifyUserMutation({ id, name }: UserResponse) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (body: VerifyUserRequest) => verifyUser({ path: { user_id: id }, body }),
+    sendRequest: (body: UnitAssignment) => verifyUser({ path: { user_id: id }, body }),
     failureMessage: t("people.verifyFailed", { name }),
     successMessage: t("people.verified", { name }),
     invalidates: USER_OPERATIONS,
@@ -95,6 +96,61 @@ export function useReinstateUserMutation({ id, name }: UserResponse) {
   return useApiMutation({
     sendRequest: () => reinstateUser({ path: { user_id: id } }),
     failureMessage: t("people.reinstateFailed", { name }),
+    invalidates: USER_OPERATIONS,
+  });
+}
+
+export function useUpdateUserMutation(userId: string, handlers: MutationHandlers<UserResponse>) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: (body: UpdateUserRequest) => updateUser({ path: { user_id: userId }, body }),
+    failureMessage: t("people.updateFailed"),
+    successMessage: t("people.updated"),
+    invalidates: [...USER_OPERATIONS, "getProfile"],
+    ...handlers,
+  });
+}
+
+export function useMoveResidentMutation(
+  { id, name }: UserResponse,
+  { onSuccess }: MutationHandlers<UserResponse>,
+) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: (body: UnitAssignment) => moveResident({ path: { user_id: id }, body }),
+    failureMessage: t("people.moveFailed", { name }),
+    successMessage: t("people.moved", { name }),
+    invalidates: USER_OPERATIONS,
+    onSuccess,
+  });
+}
+
+export function useRemoveUserMutation({ id, name }: UserResponse) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: () => removeUser({ path: { user_id: id } }),
+    failureMessage: t("people.removeFailed", { name }),
+    successMessage: t("people.removed", { name }),
+    invalidates: USER_OPERATIONS,
+  });
+}
+
+export function useSignOutUserMutation({ id, name }: UserResponse) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: () => signOutUser({ path: { user_id: id } }),
+    failureMessage: t("credentials.signOutFailed", { name }),
+    successMessage: t("credentials.signedOut", { name }),
+    invalidates: USER_OPERATIONS,
+  });
+}
+
+export function useDetachIdentifierMutation(userId: string, identifier: string) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    sendRequest: () => detachIdentifier({ path: { user_id: userId }, body: { identifier } }),
+    failureMessage: t("credentials.detachFailed"),
+    successMessage: t("credentials.detached"),
     invalidates: USER_OPERATIONS,
   });
 }

@@ -27,11 +27,7 @@ export function SuspensionButton({ user }: { user: UserResponse }) {
       {confirmation.isOpen && (
         <ConfirmSheet
           title={t("people.suspendTitle", { name: user.name })}
-          description={t(
-            user.role === "resident"
-              ? "people.suspendResidentDescription"
-              : "people.suspendDescription",
-          )}
+          description={t(`people.suspendDescriptions.${user.role}`)}
           confirmLabel={t("people.suspend")}
           isBusy={suspendMutation.isPending}
           onConfirm={suspendMutation.mutate}

@@ -1,72 +1,89 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
 import { FormScreen } from "@/components/form-screen";
-import { EMAIL_FIELD, NAME_FIELD, PHONE_FIELD } from "@/components/ui/field-presets";
-import { FormTextField } from "@/components/ui/text-field";
+import { ChipGroup } from "@/components/ui/chip-group";
+import { Field } from "@/components/ui/field";
+import { UnitPickerField } from "@/features/units/unit-picker-field";
+import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import { useRecordId } from "@/hooks/use-record-id";
+import type { UnitAssignment } from "@/lib/api/types";
 import { createFieldErrorHandler } from "@/lib/form-errors";
-import { i18n } from "@/lib/i18n";
 import { closeScreen } from "@/lib/navigation";
-import {
-  buildOptionalText,
-  buildRequiredText,
-  MAX_IDENTIFIER_LENGTH,
-  MAX_NAME_LENGTH,
-  MAX_PHONE_LENGTH,
-} from "@/lib/validation";
 
 import { useCreateUserMutation } from "./queries";
-
-const userSchema = z.object({
-  name: buildRequiredText(MAX_NAME_LENGTH, i18n.t("validation.nameRequired")),
-  phone: buildRequiredText(MAX_PHONE_LENGTH, i18n.t("validation.phoneRequired")),
-  email: buildOptionalText(MAX_IDENTIFIER_LENGTH),
-});
+import { UserFields } from "./user-fields";
+import { ROLES, type UserFormValues, userSchema } from "./user-form";
 
 export function UserFormScreen() {
   const { t } = useTranslation();
+  const params = useLocalSearchParams<{ role?: string; unitId?: string; unitLabel?: string }>();
   const userId = useRecordId();
-  const form = useForm({
+  const [unitLabel, setUnitLabel] = useState(params.unitLabel ?? "");
+  const form = useForm<UserFormValues>({
     resolver: zodResolver(userSchema),
-    defaultValues: { name: "", phone: "", email: "" },
+    defaultValues: {
+      role: ROLES.find((role) => role === params.role) ?? "guard",
+      name: "",
+      phone: "",
+      email: "",
+      trade: "plumbing",
+      unitId: params.unitId ?? "",
+    },
   });
+  const role = useWatch({ control: form.control, name: "role" });
   const createMutation = useCreateUserMutation({
     onSuccess: closeScreen,
     handleError: createFieldErrorHandler(form),
   });
-  const submitForm = form.handleSubmit((values) =>
-    createMutation.mutate({ ...values, id: userId, role: "guard", email: values.email || null }),
+
+  function createUser(unitAssignment: UnitAssignment): void {
+    const { email, ...values } = form.getValues();
+    createMutation.mutate({
+      ...values,
+      ...unitAssignment,
+      id: userId,
+      email: email.trim() || null,
+    });
+  }
+
+  const assignment = useUnitAssignment(createUser);
+  const submitForm = form.handleSubmit(({ unitId }) =>
+    role === "resident" ? assignment.assignUnit(unitId) : createUser({ unitId: null }),
   );
+
   return (
     <FormScreen
-      title={t("people.addGuard")}
-      submitLabel={t("people.submitGuard")}
+      title={t(`people.addTitles.${role}`)}
+      submitLabel={t(`people.submitLabels.${role}`)}
       onSubmit={submitForm}
       isDirty={form.formState.isDirty}
-      mutation={createMutation}
+      mutation={{ ...createMutation, isPending: assignment.isPending || createMutation.isPending }}
     >
-      <FormTextField
-        {...NAME_FIELD}
-        control={form.control}
-        name="name"
-        label={t("fields.fullName")}
-      />
-      <FormTextField
-        {...PHONE_FIELD}
-        control={form.control}
-        name="phone"
-        label={t("fields.phone")}
-      />
-      <FormTextField
-        {...EMAIL_FIELD}
-        control={form.control}
-        name="email"
-        label={t("fields.optionalEmail")}
-        hint={t("people.signInHint")}
-      />
+      <Field label={t("people.role")} hint={t(`people.roleHints.${role}`)}>
+        <ChipGroup
+          label={t("people.role")}
+          options={ROLES.map((value) => ({ value, label: t(`people.roleOptions.${value}`) }))}
+          value={role}
+          onChange={(value) => form.setValue("role", value)}
+        />
+      </Field>
+      {role === "resident" && (
+        <UnitPickerField
+          label={t("fields.unit")}
+          error={form.formState.errors.unitId?.message}
+          unitLabel={unitLabel}
+          onSelect={(unit) => {
+            form.setValue("unitId", unit.id, { shouldDirty: true, shouldValidate: true });
+            setUnitLabel(unit.label);
+          }}
+        />
+      )}
+      <UserFields control={form.control} setsIdentifiers />
+      {assignment.vacancySheet}
     </FormScreen>
   );
 }

@@ -3,41 +3,32 @@ import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/paged-list";
 import { SearchToolbar } from "@/components/search-toolbar";
-import { Avatar } from "@/components/ui/avatar";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
-import { Chevron, ListRow } from "@/components/ui/list-row";
+import { RosterImportRow } from "@/features/units/roster-import-row";
 import { useSearchText } from "@/hooks/use-search-text";
-import { formatUserRole } from "@/lib/user-format";
 
 import { useUsersQuery } from "./queries";
-import { UserStatusPill } from "./user-status-pill";
+import { UserRow } from "./user-row";
 
 export function UserList({ group }: { group: "residents" | "staff" }) {
   const { t } = useTranslation();
   const search = useSearchText();
   const isStaff = group === "staff";
   const usersQuery = useUsersQuery({ isStaff, search: search.term });
+  const defaultRole = isStaff ? "guard" : "resident";
+  const openUserForm = () => router.push(`/users/new?role=${defaultRole}`);
   return (
     <>
       <SearchToolbar
         searchLabel={t(`people.search.${group}`)}
         search={search}
-        addLabel={t("people.addGuard")}
-        onAdd={isStaff ? () => router.push("/users/new") : undefined}
+        addLabel={t(`people.addTitles.${defaultRole}`)}
+        onAdd={openUserForm}
       />
       <PagedList
         query={usersQuery}
-        renderItem={(user) => (
-          <ListRow
-            leading={<Avatar name={user.name} />}
-            title={user.name}
-            subtitle={formatUserRole(user)}
-            trailing={
-              user.status === "verified" ? <Chevron /> : <UserStatusPill status={user.status} />
-            }
-            onPress={() => router.push(`/users/${user.id}`)}
-          />
-        )}
+        header={!isStaff && search.term === "" && <RosterImportRow />}
+        renderItem={(user) => <UserRow user={user} />}
         emptyState={
           search.term ? (
             <NoMatchesState onClear={() => search.setText("")} />
@@ -46,8 +37,8 @@ export function UserList({ group }: { group: "residents" | "staff" }) {
               illustration="estate"
               title={t("people.noResidentsTitle")}
               description={t("people.noResidentsDescription")}
-              actionLabel={t("people.seeApplicants")}
-              onAction={() => router.setParams({ section: "applicants" })}
+              actionLabel={t(`people.submitLabels.${defaultRole}`)}
+              onAction={openUserForm}
             />
           )
         }

@@ -1,42 +1,68 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ProfileCard } from "@/components/profile-card";
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
+import { IconButton } from "@/components/ui/icon-button";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { usePhoneCall } from "@/hooks/use-phone-call";
+import type { UserDetailResponse } from "@/lib/api/types";
 
 import { ContactDetails } from "./contact-details";
+import { CredentialActions } from "./credential-actions";
+import { MembershipActions } from "./membership-actions";
 import { useUserQuery } from "./queries";
 import { SuspensionButton } from "./suspension-button";
 import { UserStatusPill } from "./user-status-pill";
 
+function UserDetails({ user }: { user: UserDetailResponse }) {
+  const { t } = useTranslation();
+  const estateTime = useEstateTime();
+  const callPhone = usePhoneCall();
+  const { name, phone, status } = user;
+  return (
+    <>
+      <ProfileCard user={user}>
+        {phone !== null && (
+          <IconButton
+            icon="call"
+            variant="success"
+            label={t("people.call", { name })}
+            onPress={() => callPhone(phone)}
+          />
+        )}
+      </ProfileCard>
+      <Card>
+        <DetailRow label={t("common.status")} value={<UserStatusPill status={status} />} />
+        <ContactDetails user={user} />
+        <DetailRow label={t("people.joined")} value={estateTime.formatDay(user.createdAt)} />
+      </Card>
+      {status === "pending" && (
+        <Button
+          label={t("people.reviewApplication")}
+          onPress={() => router.dismissTo("/people?section=applicants")}
+        />
+      )}
+      {(status === "verified" || status === "suspended") && <MembershipActions user={user} />}
+      <CredentialActions user={user} />
+      <SuspensionButton user={user} />
+    </>
+  );
+}
+
 export function UserScreen() {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const userQuery = useUserQuery(userId);
-  const estateTime = useEstateTime();
   return (
     <Screen header={<StackHeader title={t("people.personTitle")} />}>
-      <QueryBody query={userQuery} skeleton={<CardsSkeleton heights={[96, 150]} />}>
-        {(user) => (
-          <>
-            <ProfileCard user={user} />
-            <Card>
-              <DetailRow
-                label={t("common.status")}
-                value={<UserStatusPill status={user.status} />}
-              />
-              <ContactDetails user={user} />
-              <DetailRow label={t("people.joined")} value={estateTime.formatDay(user.createdAt)} />
-            </Card>
-            <SuspensionButton user={user} />
-          </>
-        )}
+      <QueryBody query={useUserQuery(userId)} skeleton={<CardsSkeleton heights={[96, 150, 220]} />}>
+        {(user) => <UserDetails user={user} />}
       </QueryBody>
     </Screen>
   );

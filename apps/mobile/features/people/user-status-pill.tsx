@@ -9,6 +9,8 @@ const STATUS_TONES: Record<UserStatus, Tone> = {
   verified: "success",
   rejected: "neutral",
   suspended: "danger",
+  removed: "neutral",
+  deleted: "neutral",
 };
 
 export function UserStatusPill({ status }: { status: UserStatus }) {

@@ -7,6 +7,7 @@ import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { useSearchText } from "@/hooks/use-search-text";
 
 import { useUnitsQuery } from "./queries";
+import { RosterImportRow } from "./roster-import-row";
 import { UnitRow } from "./unit-row";
 
 function openUnitForm(): void {
@@ -27,7 +28,10 @@ export function UnitList() {
       />
       <PagedList
         query={unitsQuery}
-        renderItem={(unit) => <UnitRow unit={unit} />}
+        header={search.term === "" && <RosterImportRow />}
+        renderItem={(unit) => (
+          <UnitRow unit={unit} onPress={() => router.push(`/units/${unit.id}`)} />
+        )}
         emptyState={
           search.term ? (
             <NoMatchesState onClear={() => search.setText("")} />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { IconBadge } from "@/components/ui/avatar";
-import { ListRow } from "@/components/ui/list-row";
+import { Chevron, ListRow } from "@/components/ui/list-row";
 import type { UnitResponse } from "@/lib/api/types";
 
 export function UnitRow({ unit, onPress }: { unit: UnitResponse; onPress?: () => void }) {
@@ -11,6 +11,7 @@ export function UnitRow({ unit, onPress }: { unit: UnitResponse; onPress?: () =>
       leading={<IconBadge icon="home" tone={unit.memberIds.length > 0 ? "accent" : "neutral"} />}
       title={unit.label}
       subtitle={unit.memberNames.join(", ") || t("units.vacant")}
+      trailing={onPress && <Chevron />}
       onPress={onPress}
     />
   );

@@ -1,0 +1,1 @@
+export { UnitRenameScreen as default } from "@/features/units/unit-form-screen";

@@ -1,0 +1,1 @@
+export { MoveResidentScreen as default } from "@/features/people/move-resident-screen";

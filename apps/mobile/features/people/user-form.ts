@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+import { TRADES } from "@/components/trade-field";
+import type { Role } from "@/lib/api/types";
+import { i18n } from "@/lib/i18n";
+import {
+  buildOptionalText,
+  buildRequiredText,
+  MAX_IDENTIFIER_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PHONE_LENGTH,
+} from "@/lib/validation";
+
+export const ROLES = ["resident", "guard", "worker", "manager"] as const satisfies Role[];
+
+export const userSchema = z
+  .object({
+    role: z.enum(ROLES),
+    name: buildRequiredText(MAX_NAME_LENGTH, i18n.t("validation.nameRequired")),
+    phone: buildRequiredText(MAX_PHONE_LENGTH, i18n.t("validation.phoneRequired")),
+    email: buildOptionalText(MAX_IDENTIFIER_LENGTH),
+    trade: z.enum(TRADES),
+    unitId: z.string(),
+  })
+  .refine(({ role, unitId }) => role !== "resident" || unitId !== "", {
+    path: ["unitId"],
+    error: i18n.t("errors.unitRequired"),
+  });
+
+export type UserFormValues = z.infer<typeof userSchema>;
+
+/** Returns whether a manager can issue codes for accounts of `role` and change their identifiers. */
+export function isManagedRole(role: Role): boolean {
+  return role === "guard" || role === "worker";
+}
