@@ -8,6 +8,8 @@ from tests.support.responses import get_error
     ("data", "expected"),
     [
         pytest.param("{", (400, "malformedRequest"), id="truncated"),
+        pytest.param("[" * 100_000, (400, "malformedRequest"), id="deeply_nested"),
+        pytest.param(b'{"guestName": "\xff"}', (400, "malformedRequest"), id="not_utf8"),
         pytest.param("[]", (422, "invalidInput"), id="array"),
         pytest.param(" " * (256 * 1024 + 1), (413, "payloadTooLarge"), id="oversized"),
     ],

@@ -10,8 +10,11 @@ import {
 
 import type { Page } from "@/lib/api/paging";
 
-/** A cursor, or for the first page an empty set of extra request options. */
-type PageParam = string | Record<string, never>;
+/**
+ * A cursor, or for the first page an empty set of extra request options. The generated type
+ * repeats an operation's required options, although its query function reads them from the key.
+ */
+type PageParam = string | { path: never; query: never };
 
 interface GeneratedInfiniteOptions<PageData, Key extends QueryKey> {
   queryKey: Key;
@@ -34,7 +37,7 @@ export function usePagedQuery<PageData extends Page<unknown>, Key extends QueryK
   return useInfiniteQuery<PageData, unknown, InfiniteData<PageData>, Key, PageParam>({
     queryKey,
     queryFn,
-    initialPageParam: {},
+    initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...options,

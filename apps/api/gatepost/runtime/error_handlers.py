@@ -26,6 +26,7 @@ ERROR_CODES_BY_STATUS = {
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(handle_http_error)
     app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(RecursionError, handle_deep_nesting)
     app.register_error_handler(database_errors.DataError, handle_unstorable_value)
     app.register_error_handler(database_errors.OperationalError, handle_database_outage)
     app.register_error_handler(database_errors.TimeoutError, handle_database_outage)
@@ -57,6 +58,11 @@ def handle_http_error(error: HTTPError) -> Response:
     response.headers.extend(error.headers)
     response.content_type = "application/json"
     return response
+
+
+def handle_deep_nesting(_error: Exception) -> Response:
+    message = "the JSON body is nested too deeply"
+    return build_error_response(400, CommonErrorCode.MALFORMED_REQUEST, message, {})
 
 
 def handle_unstorable_value(_error: Exception) -> Response:
