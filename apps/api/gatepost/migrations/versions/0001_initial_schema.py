@@ -19,9 +19,18 @@ def upgrade() -> None:
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("gate_phone", sa.Text(), nullable=True),
         sa.Column("office_phone", sa.Text(), nullable=True),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_number", sa.Text(), nullable=True),
         sa.Column("rules_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_estates")),
+    )
+    op.create_table(
+        "heartbeats",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_heartbeats")),
     )
     op.create_table(
         "rate_limit_events",
@@ -44,6 +53,15 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "retention_policies",
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_retention_days", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_retention_policies_estate_id")
+        ),
+        sa.PrimaryKeyConstraint("estate_id", name=op.f("pk_retention_policies")),
     )
     op.create_table(
         "rule_sections",
@@ -80,6 +98,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "charge_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "recurrence",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "yearly",
+                name="chargerecurrence",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_day", sa.Integer(), nullable=False),
+        sa.Column("next_due_date", sa.Date(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_schedules_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_charge_schedules_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_schedules")),
+    )
+    op.create_index(
+        op.f("ix_charge_schedules_estate_id_next_due_date_id"),
+        "charge_schedules",
+        ["estate_id", "next_due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "households",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
@@ -100,6 +160,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
+        "charge_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("charge_count", sa.Integer(), nullable=False),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_charge_batches_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["charge_schedules.id"], name=op.f("fk_charge_batches_schedule_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charge_batches_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charge_batches")),
+        sa.UniqueConstraint(
+            "schedule_id", "due_date", name=op.f("uq_charge_batches_schedule_id_due_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charge_batches_estate_id_due_date_id"),
+        "charge_batches",
+        ["estate_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -116,6 +211,8 @@ def upgrade() -> None:
                 "verified",
                 "rejected",
                 "suspended",
+                "removed",
+                "deleted",
                 name="userstatus",
                 native_enum=False,
                 length=40,
@@ -143,6 +240,7 @@ def upgrade() -> None:
         sa.Column("requested_unit_label", sa.Text(), nullable=True),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.Column("directory_visible", sa.Boolean(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -153,6 +251,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["household_id"], ["households.id"], name=op.f("fk_users_household_id")
         ),
+        sa.ForeignKeyConstraint(["successor_id"], ["users.id"], name=op.f("fk_users_successor_id")),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_users_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
@@ -169,6 +268,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_users_household_id"), "users", ["household_id"], unique=False)
+    op.create_index(op.f("ix_users_successor_id"), "users", ["successor_id"], unique=False)
     op.create_index(op.f("ix_users_unit_id"), "users", ["unit_id"], unique=False)
     op.create_table(
         "audit_events",
@@ -181,6 +281,17 @@ def upgrade() -> None:
                 "userRejected",
                 "userSuspended",
                 "userReinstated",
+                "userUpdated",
+                "userMoved",
+                "userRemoved",
+                "accountDeleted",
+                "staffCodeIssued",
+                "identifierDetached",
+                "sessionsRevoked",
+                "unitRenamed",
+                "householdMovedOut",
+                "rosterImported",
+                "retentionPolicyChanged",
                 "chargeVoided",
                 "chargeBatchVoided",
                 "paymentRecorded",
@@ -234,6 +345,286 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_auth_sessions_push_token")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_users_differ")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id", "blocked_id", name=op.f("uq_blocks_blocker_id_blocked_id")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unpaid",
+                "pending",
+                "paid",
+                "void",
+                name="chargestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("last_reminder_date", sa.Date(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("dues", "levy", "other", name="chargekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'paid') = (payment_ref IS NOT NULL)",
+            name=op.f("ck_charges_paid_has_payment"),
+        ),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_charges_amount_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_charges_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+        sa.UniqueConstraint(
+            "household_id", "batch_id", name=op.f("uq_charges_household_id_batch_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_charges_batch_id_status"), "charges", ["batch_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_due_date_id"),
+        "charges",
+        ["estate_id", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_estate_id_status"), "charges", ["estate_id", "status"], unique=False
+    )
+    op.create_table(
+        "direct_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("pair_key", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_direct_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_direct_messages_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_direct_messages_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_direct_messages")),
+    )
+    op.create_index(
+        op.f("ix_direct_messages_author_id"), "direct_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_direct_messages_pair_key_created_at_id"),
+        "direct_messages",
+        ["pair_key", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_direct_messages_unread",
+        "direct_messages",
+        ["recipient_id", "author_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "fire", "medical", "security", name="emergencykind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "acknowledged",
+                "resolved",
+                "cancelled",
+                name="alertstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("repeat_index", sa.Integer(), nullable=False),
+        sa.Column("responder_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolver_id", sa.Uuid(), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_open",
+            sa.Boolean(),
+            sa.Computed("closed_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (status IN ('sent', 'acknowledged'))",
+            name=op.f("ck_emergency_alerts_closed_at_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_emergency_alerts_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_emergency_alerts_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolver_id"], ["users.id"], name=op.f("fk_emergency_alerts_resolver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["responder_id"], ["users.id"], name=op.f("fk_emergency_alerts_responder_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_emergency_alerts_sender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_emergency_alerts_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_estate_id_is_open_created_at_id"),
+        "emergency_alerts",
+        ["estate_id", "is_open", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_household_id"), "emergency_alerts", ["household_id"], unique=False
+    )
+    op.create_index(
+        "uq_emergency_alerts_unacknowledged",
+        "emergency_alerts",
+        ["estate_id", "household_id", "sender_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("status = 'sent'"),
+    )
+    op.create_table(
+        "entry_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_name", sa.Text(), nullable=False),
+        sa.Column(
+            "visitor_kind",
+            sa.Enum(
+                "guest",
+                "delivery",
+                "taxi",
+                "service",
+                name="visitorkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "timedOut",
+                "cancelled",
+                name="entryrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.Column("leave_at_gate", sa.Boolean(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(outcome IN ('approved', 'declined')) = (answered_by IS NOT NULL)",
+            name=op.f("ck_entry_requests_answer_has_author"),
+        ),
+        sa.CheckConstraint(
+            "(outcome IS NULL) = (resolved_at IS NULL)",
+            name=op.f("ck_entry_requests_outcome_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["answered_by"], ["users.id"], name=op.f("fk_entry_requests_answered_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_entry_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_entry_requests_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_entry_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entry_requests_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_requests")),
+    )
+    op.create_index(
+        op.f("ix_entry_requests_estate_id_created_at_id"),
+        "entry_requests",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_entry_requests_household_id_created_at_id"),
+        "entry_requests",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entry_requests_unresolved",
+        "entry_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -406,6 +797,56 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "parcels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held", "collected", "closed", name="parcelstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("releaser_id", sa.Uuid(), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closing_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "is_held",
+            sa.Boolean(),
+            sa.Computed("released_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(released_at IS NULL) = (status = 'held')", name=op.f("ck_parcels_held_until_released")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_parcels_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_parcels_guard_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_parcels_household_id")
+        ),
+        sa.ForeignKeyConstraint(["releaser_id"], ["users.id"], name=op.f("fk_parcels_releaser_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_parcels_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parcels")),
+    )
+    op.create_index(
+        op.f("ix_parcels_estate_id_is_held_created_at_id"),
+        "parcels",
+        ["estate_id", "is_held", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_parcels_household_id_is_held_created_at_id"),
+        "parcels",
+        ["household_id", "is_held", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "pending_broadcasts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
@@ -461,6 +902,27 @@ def upgrade() -> None:
         op.f("ix_photos_owner_id_position"), "photos", ["owner_id", "position"], unique=False
     )
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_shifts_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_shifts_guard_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_estate_id_created_at"), "shifts", ["estate_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "uq_shifts_open",
+        "shifts",
+        ["guard_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "sign_in_identifiers",
         sa.Column("value", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -471,6 +933,132 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_identifiers_user_id"), "sign_in_identifiers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "staff_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff_codes")),
+    )
+    op.create_table(
+        "topics",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("is_announcement", sa.Boolean(), nullable=False),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_household_count", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "is_announcement OR NOT pinned", name=op.f("ck_topics_only_announcement_is_pinned")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_topics_author_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_topics_estate_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
+    )
+    op.create_index(
+        "ix_topics_announcements",
+        "topics",
+        ["estate_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_announcement"),
+    )
+    op.create_index(op.f("ix_topics_author_id"), "topics", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_topics_estate_id_pinned_created_at_id"),
+        "topics",
+        ["estate_id", "pinned", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("car", "motorcycle", "other", name="vehiclekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("plate_key", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_vehicles_creator_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_vehicles_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_vehicles_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_vehicles_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+        sa.UniqueConstraint(
+            "household_id", "plate_key", name=op.f("uq_vehicles_household_id_plate_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_vehicles_estate_id_plate_key"),
+        "vehicles",
+        ["estate_id", "plate_key"],
+        unique=False,
+    )
+    op.create_table(
+        "announcement_reads",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_announcement_reads_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["topic_id"],
+            ["topics.id"],
+            name=op.f("fk_announcement_reads_topic_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("topic_id", "household_id", name=op.f("pk_announcement_reads")),
+    )
+    op.create_index(
+        op.f("ix_announcement_reads_household_id"),
+        "announcement_reads",
+        ["household_id"],
+        unique=False,
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_conversations_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["direct_messages.id"],
+            name=op.f("fk_conversations_last_message_id"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_conversations_peer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("owner_id", "peer_id", name=op.f("uq_conversations_owner_id_peer_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_last_message_at_id"),
+        "conversations",
+        ["owner_id", "last_message_at", "id"],
+        unique=False,
     )
     op.create_table(
         "entries",
@@ -576,4 +1164,288 @@ def upgrade() -> None:
         ["priority", "next_attempt_at"],
         unique=False,
     )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("charge_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_title", sa.Text(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "checkout",
+                "bankTransfer",
+                "cash",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "initiated",
+                "success",
+                "failed",
+                "abandoned",
+                "reversed",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("currency_exponent", sa.Integer(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("external_reference", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("is_confirming", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column(
+            "review_reason",
+            sa.Enum(
+                "chargeAlreadyPaid",
+                "chargeVoid",
+                "wrongAmount",
+                "wrongCurrency",
+                name="paymentreviewreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("manager_note", sa.Text(), nullable=True),
+        sa.Column(
+            "needs_manager",
+            sa.Boolean(),
+            sa.Computed(
+                "(status = 'initiated' AND method = 'bankTransfer') OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'success' OR (receipt_number IS NULL) <> (review_reason IS NULL)",
+            name=op.f("ck_payments_success_has_receipt_or_review"),
+        ),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_payments_charge_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_payments_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_payments_household_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_payments_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "estate_id", "receipt_number", name=op.f("uq_payments_estate_id_receipt_number")
+        ),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+    )
+    op.create_index(op.f("ix_payments_charge_id"), "payments", ["charge_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_estate_id_created_at_id"),
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_household_id_created_at_id"),
+        "payments",
+        ["household_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_needs_manager",
+        "payments",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_manager"),
+    )
+    op.create_index(
+        op.f("ix_payments_next_check_at"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_payments_initiated",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'initiated'"),
+    )
+    op.create_index(
+        "uq_payments_settling",
+        "payments",
+        ["charge_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'success' AND review_reason IS NULL"),
+    )
+    op.create_table(
+        "polls",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "choice_type",
+            sa.Enum("single", "multiple", name="choicetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "voter_type",
+            sa.Enum("resident", "household", name="votertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_closed_early", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_polls_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("topic_id", name=op.f("pk_polls")),
+    )
+    op.create_table(
+        "replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_replies_author_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_replies_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_replies_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_replies")),
+    )
+    op.create_index(op.f("ix_replies_author_id"), "replies", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_replies_topic_id_created_at_id"),
+        "replies",
+        ["topic_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "topic_likes",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_topic_likes_topic_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_topic_likes_user_id")),
+        sa.PrimaryKeyConstraint("topic_id", "user_id", name=op.f("pk_topic_likes")),
+    )
+    op.create_index(op.f("ix_topic_likes_user_id"), "topic_likes", ["user_id"], unique=False)
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"],
+            ["polls.topic_id"],
+            name=op.f("fk_poll_options_topic_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+        sa.UniqueConstraint("topic_id", "position", name=op.f("uq_poll_options_topic_id_position")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "topic",
+                "reply",
+                "directMessage",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("resolved", sa.Boolean(), nullable=False),
+        sa.Column(
+            "topic_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'topic' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "reply_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'reply' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "direct_message_id",
+            sa.Uuid(),
+            sa.Computed(
+                "CASE WHEN target_type = 'directMessage' THEN target_id END", persisted=True
+            ),
+            nullable=True,
+        ),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["direct_message_id"],
+            ["direct_messages.id"],
+            name=op.f("fk_reports_direct_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_reports_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["reply_id"], ["replies.id"], name=op.f("fk_reports_reply_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["topics.id"], name=op.f("fk_reports_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "target_id",
+            "target_type",
+            "reporter_id",
+            name=op.f("uq_reports_target_id_target_type_reporter_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_direct_message_id"), "reports", ["direct_message_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reply_id"), "reports", ["reply_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_topic_id"), "reports", ["topic_id"], unique=False)
+    op.create_index(
+        "ix_reports_unresolved",
+        "reports",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT resolved"),
+    )
+    op.create_table(
+        "votes",
+        sa.Column("topic_id", sa.Uuid(), nullable=False),
+        sa.Column("voter_id", sa.Uuid(), nullable=False),
+        sa.Column("option_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["topic_id"], ["polls.topic_id"], name=op.f("fk_votes_topic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("topic_id", "voter_id", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_voter_id"), "votes", ["voter_id"], unique=False)
     # ### end Alembic commands ###
