@@ -1,12 +1,14 @@
 import type { InternalAxiosRequestConfig } from "axios";
 
-import { uploadPhoto } from "./generated";
+import type * as client from "./generated";
 import { buildUploadOptions } from "./uploads";
 
 const NodeFormData = globalThis.FormData;
 
 beforeEach(() => {
   globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
+  // axios reads the global when it loads.
+  jest.resetModules();
 });
 
 afterEach(() => {
@@ -14,6 +16,7 @@ afterEach(() => {
 });
 
 test("React Native's networking receives the file as a part with its URI", async () => {
+  const { uploadPhoto } = jest.requireActual<typeof client>("./generated");
   const file = { uri: "file:///cache/leak.jpg", name: "leak.jpg", type: "image/jpeg" };
   const adapter = jest.fn(async (config: InternalAxiosRequestConfig) => ({
     config,

@@ -1,0 +1,164 @@
+from datetime import date, timedelta
+from functools import partial
+from uuid import uuid4
+
+import pytest
+
+from gatepost.services.bookings import cancel_resident_bookings
+from tests.factories.amenities import SLOT_START, AmenityFactory, BookingFactory
+from tests.factories.estates import OtherEstateFactory
+from tests.factories.users import ResidentFactory
+from tests.support.clock import NOW
+from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error, get_item_values, sort_status_codes
+
+HOUR = timedelta(hours=1)
+SECOND = timedelta(seconds=1)
+
+
+def post_booking(client, amenity, starts_at=SLOT_START, **fields):
+    body = {"id": uuid4(), "amenityId": amenity.id, "startsAt": starts_at.isoformat()}
+    return client.post("/bookings", json=body | fields)
+
+
+def test_booking_covers_its_slot(resident_client):
+    booking = post_booking(resident_client, AmenityFactory(slot_minutes=90)).json
+
+    assert (booking["status"], booking["endsAt"]) == ("upcoming", "2027-01-10T09:30:00Z")
+
+
+def test_one_of_eight_concurrent_requests_gets_the_remaining_capacity(create_client):
+    amenity = AmenityFactory(slot_capacity=2)
+    BookingFactory(amenity=amenity)
+    clients = [create_client(resident) for resident in ResidentFactory.create_batch(8)]
+
+    responses = run_concurrently([partial(post_booking, client, amenity) for client in clients])
+
+    assert sort_status_codes(responses) == [201] + [409] * 7
+
+
+def test_concurrent_retries_book_once(resident_client):
+    send_booking = partial(post_booking, resident_client, AmenityFactory(), id=uuid4())
+
+    responses = run_concurrently([send_booking] * 4)
+
+    assert sort_status_codes(responses) == [201] * 4
+    assert len(resident_client.get("/bookings").json["items"]) == 1
+
+
+def test_concurrent_requests_respect_the_household_limit(resident_client):
+    amenity = AmenityFactory(max_upcoming_bookings=2)
+    starts = [SLOT_START + index * HOUR for index in range(3)]
+
+    responses = run_concurrently(
+        [partial(post_booking, resident_client, amenity, starts_at) for starts_at in starts]
+    )
+
+    assert sorted(map(get_error, responses)) == [(201, None)] * 2 + [(409, "bookingLimitReached")]
+
+
+def test_household_books_a_slot_once(resident_client, resident):
+    amenity = AmenityFactory(slot_capacity=5)
+    BookingFactory(amenity=amenity, resident=resident)
+
+    assert get_error(post_booking(resident_client, amenity)) == (409, "slotAlreadyBooked")
+
+
+@pytest.mark.parametrize(
+    ("now", "expected"), [(SLOT_START - SECOND, (201, None)), (SLOT_START, (409, "slotStarted"))]
+)
+def test_slot_can_be_booked_until_it_starts(resident_client, clock, now, expected):
+    clock.move_to(now)
+
+    assert get_error(post_booking(resident_client, AmenityFactory())) == expected
+
+
+@pytest.mark.parametrize(
+    ("offset", "expected"),
+    [
+        (timedelta(days=6), (201, None)),
+        (timedelta(days=7), (409, "slotNotOffered")),
+        (timedelta(days=1), (409, "slotNotOffered")),
+        (timedelta(minutes=30), (409, "slotNotOffered")),
+        (timedelta(hours=8), (409, "slotNotOffered")),
+    ],
+    ids=["last_day", "too_far_ahead", "closed_date", "between_slots", "at_closing_time"],
+)
+def test_only_an_offered_slot_can_be_booked(resident_client, offset, expected):
+    amenity = AmenityFactory(max_advance_days=7, closed_dates=[date(2027, 1, 11)])
+
+    assert get_error(post_booking(resident_client, amenity, SLOT_START + offset)) == expected
+
+
+def test_amenity_of_another_estate_cannot_be_booked(resident_client):
+    amenity = AmenityFactory(estate=OtherEstateFactory())
+
+    assert get_error(post_booking(resident_client, amenity)) == (404, "notFound")
+
+
+def test_cancelled_booking_releases_its_capacity(resident_client):
+    amenity = AmenityFactory()
+    BookingFactory(amenity=amenity, cancelled_at=NOW)
+
+    assert post_booking(resident_client, amenity).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("now", "expected"),
+    [(SLOT_START - SECOND, (200, None)), (SLOT_START, (409, "bookingNotCancellable"))],
+)
+def test_booking_can_be_cancelled_until_it_starts(resident_client, resident, clock, now, expected):
+    booking = BookingFactory(resident=resident)
+    clock.move_to(now)
+
+    assert get_error(resident_client.post(f"/bookings/{booking.id}/cancel")) == expected
+
+
+def test_booking_of_another_household_is_not_found(resident_client):
+    booking = BookingFactory()
+
+    assert resident_client.get(f"/bookings/{booking.id}").status_code == 404
+    assert resident_client.post(f"/bookings/{booking.id}/cancel").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("is_past", "expected"), [("false", ["active", "upcoming"]), ("true", ["cancelled", "ended"])]
+)
+def test_household_list_separates_past_bookings(resident_client, resident, is_past, expected):
+    BookingFactory(resident=resident, cancelled_at=NOW)
+    for starts_at in (NOW - HOUR, NOW, SLOT_START):
+        BookingFactory(resident=resident, starts_at=starts_at)
+
+    response = resident_client.get(f"/bookings?isPast={is_past}")
+
+    assert get_item_values(response, "status") == expected
+
+
+def test_schedule_lists_the_estates_uncancelled_bookings_of_a_local_day(guard_client):
+    local_midnight = SLOT_START - 9 * HOUR
+    booking = BookingFactory(starts_at=local_midnight)
+    BookingFactory(starts_at=local_midnight + 24 * HOUR)
+    BookingFactory(cancelled_at=NOW)
+    BookingFactory(estate=OtherEstateFactory())
+
+    response = guard_client.get("/bookings/schedule?date=2027-01-10")
+
+    assert get_item_values(response, "id") == [str(booking.id)]
+
+
+def test_schedule_filters_by_amenity(manager_client):
+    booking, _ = BookingFactory.create_batch(2)
+    query = {"date": "2027-01-10", "amenityId": booking.amenity_id}
+
+    response = manager_client.get("/bookings/schedule", query_string=query)
+
+    assert get_item_values(response, "id") == [str(booking.id)]
+
+
+def test_loss_of_access_cancels_the_residents_upcoming_bookings(db, guard_client, resident):
+    BookingFactory(resident=resident)
+
+    cancel_resident_bookings(db, resident.id, NOW)
+    db.commit()
+
+    assert guard_client.get("/bookings/schedule?date=2027-01-10").json["items"] == []

@@ -1,0 +1,1 @@
+export { EditAmenityScreen as default } from "@/features/amenities/amenity-form-screen";

@@ -1,0 +1,1 @@
+export { AmenityScreen as default } from "@/features/amenities/amenity-screen";

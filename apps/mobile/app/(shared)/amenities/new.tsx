@@ -1,0 +1,1 @@
+export { NewAmenityScreen as default } from "@/features/amenities/amenity-form-screen";

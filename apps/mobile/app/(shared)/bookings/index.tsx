@@ -1,0 +1,1 @@
+export { BookingScheduleScreen as default } from "@/features/amenities/booking-schedule-screen";
