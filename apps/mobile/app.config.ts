@@ -6,6 +6,7 @@ import packageJson from "./package.json";
 type Plugins = NonNullable<ExpoConfig["plugins"]>;
 
 const applicationId = process.env.APPLICATION_ID ?? "app.gatepost";
+const buildNumber = process.env.BUILD_NUMBER ?? "1";
 const androidServicesFile = process.env.GOOGLE_SERVICES_JSON;
 const iosServicesFile = process.env.GOOGLE_SERVICES_PLIST;
 
@@ -28,9 +29,10 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
-  ios: { bundleIdentifier: applicationId, googleServicesFile: iosServicesFile },
+  ios: { bundleIdentifier: applicationId, buildNumber, googleServicesFile: iosServicesFile },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     googleServicesFile: androidServicesFile,
     // The cache holds passcodes, which must not reach a cloud backup.
     allowBackup: false,
@@ -52,6 +54,10 @@ const config: ExpoConfig = {
       },
     ],
     "@react-native-community/datetimepicker",
+    [
+      "expo-notifications",
+      { icon: "./assets/images/notification-icon.png", color: tokens.dark.accent },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-camera",

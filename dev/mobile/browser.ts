@@ -1,6 +1,7 @@
 import type { AppConfiguration } from "@/providers/app-root";
 
 import { API_PORT } from "./api-port";
+import { createBrowserPushService } from "./fakes/browser-push-service";
 import { FakeCheckoutView } from "./fakes/checkout-view";
 import { fakeCrashReporter } from "./fakes/crash-reporter";
 import { FakeDateTimePicker } from "./fakes/date-time-picker";
@@ -22,6 +23,7 @@ export const configuration: AppConfiguration = {
     photoPicker: fakePhotoPicker,
     filePicker: fakeFilePicker,
     sharing: fakeSharing,
+    pushService: createBrowserPushService(apiUrl),
     crashReporter: fakeCrashReporter,
   },
 };

@@ -7,6 +7,7 @@ import type { AppConfiguration } from "@/providers/app-root";
 
 import { API_PORT } from "./api-port";
 import { fakeCrashReporter } from "./fakes/crash-reporter";
+import { createPhonePushService } from "./fakes/phone-push-service";
 
 // The API runs on the computer that serves this bundle.
 const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
@@ -14,5 +15,9 @@ const apiUrl = `http://${metroHost}:${API_PORT}`;
 
 export const configuration: AppConfiguration = {
   apiUrl,
-  deviceServices: { ...nativeDeviceServices, crashReporter: fakeCrashReporter },
+  deviceServices: {
+    ...nativeDeviceServices,
+    pushService: createPhonePushService(apiUrl),
+    crashReporter: fakeCrashReporter,
+  },
 };

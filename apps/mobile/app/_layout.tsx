@@ -2,6 +2,10 @@ import { router, Stack } from "expo-router";
 import { Fragment, useEffect, useRef } from "react";
 
 import { SessionMonitor } from "@/features/auth/session-monitor";
+import { EntryRequestMonitor } from "@/features/entry-requests/entry-request-monitor";
+import { NotificationMonitor } from "@/features/notifications/notification-monitor";
+import { PushRegistration } from "@/features/notifications/push-registration";
+import { CurrentUserProvider } from "@/providers/current-user-provider";
 import { selectAccessScope, useSessionStore } from "@/stores/session-store";
 
 const ROLES = ["resident", "guard", "manager", "worker"] as const;
@@ -26,7 +30,9 @@ export default function RootLayout() {
           <Stack.Screen name="(auth)/sign-in" options={{ animation: "fade" }} />
           <Stack.Screen name="(auth)/verify-code" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && (!user || user.status === "rejected")}>
+        <Stack.Protected
+          guard={isSignedIn && (!user || user.status === "rejected" || user.status === "removed")}
+        >
           <Stack.Screen name="(auth)/register" />
         </Stack.Protected>
         <Stack.Protected guard={user !== null}>
@@ -42,6 +48,13 @@ export default function RootLayout() {
         </Stack.Protected>
       </Stack>
       {isSignedIn && <SessionMonitor />}
+      {user && <PushRegistration />}
+      {isVerified && (
+        <CurrentUserProvider>
+          <NotificationMonitor />
+          {(user.role === "resident" || user.role === "guard") && <EntryRequestMonitor />}
+        </CurrentUserProvider>
+      )}
     </Fragment>
   );
 }

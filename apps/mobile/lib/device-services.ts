@@ -60,6 +60,25 @@ export interface FilePicker {
   chooseFile: () => Promise<LocalFile | null>;
 }
 
+/** A press on a push, or on one of its buttons. */
+export interface PushResponse {
+  action: "open" | "approve" | "decline";
+  /** The `data` that the server passed to its PushSender. */
+  data: unknown;
+}
+
+export interface PushService {
+  /** Shows the system's dialog if it may, and resolves to whether pushes are allowed. */
+  requestPermission: () => Promise<boolean>;
+  hasPermission: () => Promise<boolean>;
+  /** Resolves to `ios:<APNs token>` or `android:<FCM token>`. */
+  getToken: () => Promise<string>;
+  /** Also reports the response that started the app. Returns a function that unsubscribes. */
+  subscribeToResponses: (onResponse: (response: PushResponse) => void) => () => void;
+  /** Invalidates the token and removes the pushes that the phone shows. */
+  unregisterDevice: () => Promise<void>;
+}
+
 export interface CrashReporter {
   recordError: (error: Error) => void;
 }
@@ -73,5 +92,6 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   sharing: Sharing;
+  pushService: PushService;
   crashReporter: CrashReporter;
 }

@@ -5,6 +5,7 @@ import { crashReporter } from "./crash-reporter";
 import { DateTimePicker } from "./date-time-picker";
 import { filePicker } from "./file-picker";
 import { photoPicker } from "./photo-picker";
+import { pushService } from "./push-service";
 import { qrScanner } from "./qr-scanner";
 import { sharing } from "./sharing";
 import { tokenStorage } from "./token-storage";
@@ -17,5 +18,6 @@ export const nativeDeviceServices: DeviceServices = {
   photoPicker,
   filePicker,
   sharing,
+  pushService,
   crashReporter,
 };

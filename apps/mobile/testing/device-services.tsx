@@ -26,6 +26,13 @@ export function createFakeDeviceServices(): DeviceServices {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareViewImage: jest.fn().mockResolvedValue(undefined),
     },
+    pushService: {
+      requestPermission: jest.fn().mockResolvedValue(true),
+      hasPermission: jest.fn().mockResolvedValue(true),
+      getToken: jest.fn().mockRejectedValue(new Error("the test has not set a push token")),
+      subscribeToResponses: jest.fn().mockReturnValue(jest.fn()),
+      unregisterDevice: jest.fn().mockResolvedValue(undefined),
+    },
     crashReporter: { recordError: jest.fn() },
   };
 }

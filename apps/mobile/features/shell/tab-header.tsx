@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { NotificationBell } from "@/features/notifications/notification-bell";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { getFirstName, joinDetails } from "@/lib/text-format";
@@ -33,6 +34,7 @@ export function TabHeader({ title, caption }: TabHeaderProps) {
           {title}
         </Text>
       </View>
+      <NotificationBell />
       <Touchable aria-label={t("settings.title")} onPress={() => router.push("/settings")}>
         <Avatar name={user.name} tone="accent" />
       </Touchable>

@@ -1,0 +1,1 @@
+export { RequestsScreen as default } from "@/features/entry-requests/requests-screen";

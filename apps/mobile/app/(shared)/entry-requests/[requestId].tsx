@@ -1,0 +1,1 @@
+export { PromptScreen as default } from "@/features/entry-requests/prompt-screen";

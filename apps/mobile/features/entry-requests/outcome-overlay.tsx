@@ -1,0 +1,65 @@
+import { router, usePathname } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useNow } from "@/hooks/use-now";
+import type { EntryRequestResponse } from "@/lib/api/types";
+
+import { GuardOutcomeCard } from "./guard-outcome-card";
+import { OutcomeEffects } from "./outcome-effects";
+import {
+  COUNTDOWN_INTERVAL_MS,
+  getOutcome,
+  getResolutionTime,
+  hasNewOutcome,
+} from "./request-state";
+
+/** Shows the latest outcome of the guard's own `requests` over whichever screen is open. */
+export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] }) {
+  const { t } = useTranslation();
+  const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const insets = useSafeAreaInsets();
+  const isOnRequestsTab = usePathname() === "/requests";
+  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+
+  // A phone that was offline shows a timeout first, and can learn of an answer afterwards.
+  const getKey = (request: EntryRequestResponse) => `${request.id}:${getOutcome(request, now)}`;
+  const resolvedRequests = requests
+    .filter((request) => hasNewOutcome(request, now))
+    .sort((first, second) => getResolutionTime(second) - getResolutionTime(first));
+  const [latestRequest, ...otherRequests] = resolvedRequests.filter(
+    (request) => !dismissedKeys.includes(getKey(request)),
+  );
+
+  // The Requests tab shows these outcomes itself, so they need not follow the guard afterwards.
+  if (latestRequest && isOnRequestsTab) setDismissedKeys(resolvedRequests.map(getKey));
+
+  return (
+    <>
+      {resolvedRequests.map((request) => (
+        <OutcomeEffects
+          key={getKey(request)}
+          request={request}
+          outcome={getOutcome(request, now)}
+        />
+      ))}
+      {latestRequest && (
+        <View className="absolute inset-x-3" style={{ top: insets.top + 4 }}>
+          <GuardOutcomeCard
+            request={latestRequest}
+            now={now}
+            footnote={
+              otherRequests.length > 0
+                ? t("entryRequests.moreOutcomes", { count: otherRequests.length })
+                : undefined
+            }
+            onPress={() => router.dismissTo("/requests")}
+            onDismiss={() => setDismissedKeys([...dismissedKeys, getKey(latestRequest)])}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryBody } from "@/components/query-body";
+import { Screen } from "@/components/screen";
+import { StackHeader } from "@/components/stack-header";
+import { Button } from "@/components/ui/button";
+import { Illustration } from "@/components/ui/illustration";
+import { CardsSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { StoredPhoto } from "@/features/photos/stored-photo";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useNow } from "@/hooks/use-now";
+import { usePhoneCall } from "@/hooks/use-phone-call";
+import type { EntryRequestResponse } from "@/lib/api/types";
+import { formatCountdown } from "@/lib/estate-time";
+import { closeScreen } from "@/lib/navigation";
+
+import { AnswerButtons } from "./answer-buttons";
+import { CountdownRing } from "./countdown-ring";
+import { OutcomeCard } from "./outcome-card";
+import { useRequestQuery } from "./queries";
+import { RequestDetails } from "./request-details";
+import { COUNTDOWN_INTERVAL_MS, getOutcome, getRemainingMs, isPending } from "./request-state";
+
+const MAX_DISPLAY_NAME_LENGTH = 24;
+
+interface PromptProps {
+  request: EntryRequestResponse;
+  now: number;
+}
+
+function PromptBody({ request, now }: PromptProps) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const outcome = getOutcome(request, now);
+  const name = request.answeredBy === user.id ? t("entryRequests.you") : request.answeredByName;
+  return (
+    <>
+      <View className="items-center gap-1 py-3">
+        <CountdownRing request={request} now={now} size="large">
+          {request.photoId ? (
+            <StoredPhoto photoId={request.photoId} size="thumbnail" />
+          ) : (
+            <Illustration name={request.visitorKind} size={96} />
+          )}
+        </CountdownRing>
+        {outcome === "pending" && (
+          <Text variant="rowTitle" color="accent-text" role="timer" className="mt-3 text-center">
+            {t("entryRequests.timeLeftToAnswer", {
+              time: formatCountdown(getRemainingMs(request, now)),
+            })}
+          </Text>
+        )}
+        <Text
+          variant={request.visitorName.length > MAX_DISPLAY_NAME_LENGTH ? "heading" : "display"}
+          className="mt-1 max-w-full text-center"
+        >
+          {request.visitorName}
+        </Text>
+        <Text className="text-center">
+          {t(outcome === "pending" ? "entryRequests.wantsToVisit" : "entryRequests.askedToVisit", {
+            unit: request.unitLabel,
+          })}
+        </Text>
+      </View>
+      {outcome !== "pending" && (
+        <OutcomeCard
+          outcome={outcome}
+          description={t(`entryRequests.outcomeDescriptions.${outcome}`, { name })}
+        />
+      )}
+      <RequestDetails request={request} />
+    </>
+  );
+}
+
+function PromptActions({ request, now }: PromptProps) {
+  const { t } = useTranslation();
+  const { role, estate } = useCurrentUser();
+  const { gatePhone } = estate;
+  const callPhone = usePhoneCall();
+  if (role !== "resident") return null;
+  if (isPending(request, now))
+    return <AnswerButtons key={request.id} request={request} layout="prompt" />;
+  return (
+    <>
+      {gatePhone ? (
+        <Button
+          label={t("entryRequests.callGate")}
+          icon="call"
+          variant="link"
+          onPress={() => callPhone(gatePhone)}
+        />
+      ) : null}
+      <Button label={t("common.done")} variant="secondary" onPress={closeScreen} />
+    </>
+  );
+}
+
+export function PromptScreen() {
+  const { t } = useTranslation();
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const requestQuery = useRequestQuery(requestId);
+  return (
+    <Screen
+      header={<StackHeader title={t("entryRequests.promptTitle")} navigation="close" />}
+      footer={requestQuery.data && <PromptActions request={requestQuery.data} now={now} />}
+    >
+      <QueryBody query={requestQuery} skeleton={<CardsSkeleton heights={[300, 160]} />}>
+        {(request) => <PromptBody request={request} now={now} />}
+      </QueryBody>
+    </Screen>
+  );
+}

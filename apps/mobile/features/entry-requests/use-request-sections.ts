@@ -1,0 +1,38 @@
+import { flattenPages, type PagedQuery } from "@/lib/api/paging";
+import type { EntryRequestResponse } from "@/lib/api/types";
+
+import { useRecentRequests, useRequestHistoryQuery } from "./queries";
+import { hasNewOutcome, isPending } from "./request-state";
+
+interface RequestSections {
+  allRequests: EntryRequestResponse[];
+  /** Oldest first. */
+  pendingRequests: EntryRequestResponse[];
+  newlyResolvedRequests: EntryRequestResponse[];
+  /** The history without the two lists above. */
+  earlierQuery: PagedQuery<EntryRequestResponse>;
+}
+
+/** Splits the guard's requests into the sections of the Requests tab. */
+export function useRequestSections(now: number): RequestSections {
+  const historyQuery = useRequestHistoryQuery();
+  // Only the recent list is polled, so its version of a request replaces the history's.
+  const recentRequests = useRecentRequests();
+  const recentIds = new Set(recentRequests.map(({ id }) => id));
+  const allRequests = [
+    ...recentRequests,
+    ...flattenPages(historyQuery.data).filter(({ id }) => !recentIds.has(id)),
+  ].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  const items = allRequests.filter(
+    (request) => !isPending(request, now) && !hasNewOutcome(request, now),
+  );
+
+  return {
+    allRequests,
+    pendingRequests: allRequests.filter((request) => isPending(request, now)).reverse(),
+    newlyResolvedRequests: allRequests.filter((request) => hasNewOutcome(request, now)),
+    earlierQuery: historyQuery.data
+      ? { ...historyQuery, data: { ...historyQuery.data, pages: [{ items, nextCursor: null }] } }
+      : historyQuery,
+  };
+}

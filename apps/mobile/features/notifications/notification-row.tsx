@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Illustration } from "@/components/ui/illustration";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import type { NotificationCategory, NotificationResponse } from "@/lib/api/types";
+import type { IllustrationName } from "@/lib/illustrations";
+
+const CATEGORY_ILLUSTRATIONS: Record<NotificationCategory, IllustrationName> = {
+  entryRequests: "bell",
+  visitors: "guest",
+  parcels: "delivery",
+  payments: "card",
+  maintenance: "tools",
+  announcements: "announcement",
+  forum: "chat",
+  messages: "envelope",
+  bookings: "calendar",
+  account: "key",
+  emergency: "alarm",
+};
+
+interface NotificationRowProps {
+  notification: NotificationResponse;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const { t } = useTranslation();
+  const estateTime = useEstateTime();
+  const isUnread = notification.readAt === null;
+  return (
+    <Touchable onPress={onPress} className="flex-row items-center gap-3 px-4 py-3.5">
+      <Illustration name={CATEGORY_ILLUSTRATIONS[notification.category]} />
+      <View className="flex-1">
+        <Text variant={isUnread ? "rowTitle" : "body"} numberOfLines={2}>
+          {notification.title}
+        </Text>
+        <Text variant="secondary" numberOfLines={3}>
+          {notification.body}
+        </Text>
+      </View>
+      <View className="items-end gap-2 self-start pt-1">
+        <Text variant="caption">{estateTime.formatTime(notification.createdAt)}</Text>
+        {isUnread && (
+          <View
+            role="img"
+            aria-label={t("inbox.unread")}
+            className="h-2.5 w-2.5 rounded-full bg-accent"
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,20 @@
+import { openSettings } from "expo-linking";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/banner";
+
+import { usePushPermission } from "./push-queries";
+
+export function PushDeniedBanner() {
+  const { t } = useTranslation();
+  if (usePushPermission() !== false) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="notifications-off"
+      message={t("push.denied")}
+      actionLabel={t("push.turnOn")}
+      onAction={openSettings}
+    />
+  );
+}

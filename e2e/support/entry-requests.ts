@@ -1,0 +1,19 @@
+import { randomUUID } from "node:crypto";
+
+import type { CreateEntryRequestBody, EntryRequestResponse } from "@/lib/api/types";
+
+import type { Account } from "./api";
+
+export function createEntryRequest(
+  guard: Account,
+  resident: Account,
+  fields: Partial<CreateEntryRequestBody> = {},
+): Promise<EntryRequestResponse> {
+  return guard.api.post("/entry-requests", {
+    id: randomUUID(),
+    unitId: resident.user.unitId,
+    visitorName: "Sani Bello",
+    visitorKind: "delivery",
+    ...fields,
+  });
+}
