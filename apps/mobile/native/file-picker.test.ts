@@ -11,12 +11,10 @@ test("returns null when the picker is cancelled", async () => {
 });
 
 test("gives a file without a MIME type the one that Android needs to upload it", async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: "file:///roster", name: "roster", lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: "file:///roster", name: "roster", lastModified: 0 }],
+  });
 
   expect(await filePicker.chooseFile()).toEqual({
     uri: "file:///roster",

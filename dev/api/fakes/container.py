@@ -1,4 +1,5 @@
 from dev.api.fakes.message_log import MessageLog
+from dev.api.fakes.payment_gateway import FakePaymentGateway
 from dev.api.fakes.senders import FakeEmailSender, FakePushSender, FakeSmsSender
 from gatepost.core.settings import Settings
 from gatepost.integrations.container import Integrations
@@ -12,4 +13,5 @@ def create_fake_integrations(settings: Settings) -> Integrations:
         email_sender=FakeEmailSender(message_log),
         sms_sender=FakeSmsSender(message_log),
         push_sender=FakePushSender(message_log),
+        payment_gateway=FakePaymentGateway(settings),
     )

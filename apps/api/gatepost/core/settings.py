@@ -44,3 +44,4 @@ class IntegrationSettings(BaseSettings):
     # Each names a factory as `module:function`. An unset one disables the integration.
     sms_sender: str | None = None
     push_sender: str | None = None
+    payment_gateway: str | None = None

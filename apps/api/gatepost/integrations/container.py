@@ -5,6 +5,7 @@ from typing import Any
 
 from gatepost.core.settings import IntegrationSettings
 from gatepost.integrations.file_storage import DirectoryFileStorage, FileStorage
+from gatepost.integrations.payment_gateway import PaymentGateway
 from gatepost.integrations.senders import EmailSender, PushSender, SmsSender
 from gatepost.integrations.smtp import SmtpEmailSender
 
@@ -17,6 +18,7 @@ class Integrations:
     email_sender: EmailSender
     sms_sender: SmsSender | None
     push_sender: PushSender | None
+    payment_gateway: PaymentGateway | None
 
 
 def load_integrations(settings: IntegrationSettings, upload_directory: Path) -> Integrations:
@@ -25,6 +27,7 @@ def load_integrations(settings: IntegrationSettings, upload_directory: Path) -> 
         email_sender=SmtpEmailSender(settings),
         sms_sender=call_factory(settings.sms_sender),
         push_sender=call_factory(settings.push_sender),
+        payment_gateway=call_factory(settings.payment_gateway),
     )
 
 

@@ -13,6 +13,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
+from gatepost.core.months import add_months
 from gatepost.models.estates import EstateRecord
 from gatepost.models.payments import Payment
 from gatepost.models.units import HouseholdRecord, Unit
@@ -43,6 +44,11 @@ class ChargeRecurrence(StrEnum):
 
 
 OUTSTANDING_STATUSES = (ChargeStatus.UNPAID, ChargeStatus.PENDING)
+RECURRENCE_MONTH_COUNTS = {
+    ChargeRecurrence.MONTHLY: 1,
+    ChargeRecurrence.QUARTERLY: 3,
+    ChargeRecurrence.YEARLY: 12,
+}
 
 
 class ChargeTerms:
@@ -103,6 +109,10 @@ class ChargeTemplate(ChargeTerms, EstateRecord):
     def scope(self) -> ChargeScope:
         return ChargeScope.UNIT if self.unit_id else ChargeScope.ALL_UNITS
 
+    def get_template_fields(self) -> dict[str, object]:
+        names = ("estate_id", "unit_id", "kind", "title", "amount_minor")
+        return {name: getattr(self, name) for name in names}
+
 
 class ChargeSchedule(ChargeTemplate):
     __tablename__ = "charge_schedules"
@@ -113,6 +123,10 @@ class ChargeSchedule(ChargeTemplate):
     due_day: Mapped[int]
     next_due_date: Mapped[date]
     cancelled_at: Mapped[datetime | None]
+
+    def advance_due_date(self) -> None:
+        month_count = RECURRENCE_MONTH_COUNTS[self.recurrence]
+        self.next_due_date = add_months(self.next_due_date, month_count, day=self.due_day)
 
 
 def map_charge_count(batch_id: Mapped[UUID], *statuses: ChargeStatus) -> Mapped[int]:

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
-    Computed,
     ForeignKey,
     Index,
     UniqueConstraint,
@@ -42,7 +41,7 @@ class PaymentReviewReason(StrEnum):
 
 
 class Payment(PhotoOwner, HouseholdRecord):
-    """One attempt to pay a charge. It changes only under the lock of the charge's row."""
+    """One attempt to pay a charge. Its status changes only under the charge's row lock."""
 
     __tablename__ = "payments"
     __table_args__ = (
@@ -90,24 +89,29 @@ class Payment(PhotoOwner, HouseholdRecord):
     # The bank's reference of a transfer, or the number of a paper receipt.
     external_reference: Mapped[str | None]
     checkout_url: Mapped[str | None]
-    # The payer left the checkout or the gateway is processing, and the outcome is unknown.
-    is_confirming: Mapped[bool] = mapped_column(default=False)
+    # The payer left the checkout, or it timed out.
+    is_checkout_closed: Mapped[bool] = mapped_column(default=False)
     next_check_at: Mapped[datetime | None]
     paid_at: Mapped[datetime | None]
     receipt_number: Mapped[int | None]
     review_reason: Mapped[PaymentReviewReason | None]
-    reviewed_at: Mapped[datetime | None]
+    # True for a reported transfer and a payment under review, until a manager answers.
+    needs_manager: Mapped[bool] = mapped_column(default=False)
     # The reason for a rejection or a reversal, or the outcome of a review.
     manager_note: Mapped[str | None]
-    needs_manager: Mapped[bool] = mapped_column(
-        Computed(
-            "(status = 'initiated' AND method = 'bankTransfer')"
-            " OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
-            persisted=True,
-        )
-    )
 
     payer_name: Mapped[str | None] = map_user_name(payer_id)
+
+    @property
+    def is_checkout_open(self) -> bool:
+        is_initiated = self.status is PaymentStatus.INITIATED
+        return (
+            is_initiated and self.method is PaymentMethod.CHECKOUT and not self.is_checkout_closed
+        )
+
+    @property
+    def is_confirming(self) -> bool:
+        return self.status is PaymentStatus.INITIATED and self.is_checkout_closed
 
     @property
     def settles_charge(self) -> bool:

@@ -37,6 +37,7 @@ def build_capabilities() -> CapabilitiesResponse:
     return CapabilitiesResponse(
         sms=runtime.integrations.sms_sender is not None,
         push=runtime.integrations.push_sender is not None,
+        payment_gateway=runtime.integrations.payment_gateway is not None,
         public_url=runtime.settings.public_url,
     )
 

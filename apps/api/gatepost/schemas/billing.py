@@ -5,7 +5,7 @@ from uuid import UUID
 from gatepost.core.errors import ErrorCode
 from gatepost.schemas.base import PageQuery, PageResponse, RequestModel, ResponseModel
 from gatepost.schemas.events import RealtimeEvent
-from gatepost.schemas.fields import SearchText
+from gatepost.schemas.fields import Reason, SearchText
 
 
 class BillingErrorCode(ErrorCode):
@@ -22,6 +22,10 @@ class BillingErrorCode(ErrorCode):
 
 class BillingChangedEvent(RealtimeEvent):
     event_name: ClassVar[str] = "billing.changed"
+
+
+class BillingReasonRequest(RequestModel):
+    reason: Reason
 
 
 class BalanceResponse(ResponseModel):

@@ -10,4 +10,5 @@ class HealthResponse(ResponseModel):
 class CapabilitiesResponse(ResponseModel):
     sms: bool
     push: bool
+    payment_gateway: bool
     public_url: str

@@ -3,12 +3,23 @@ from datetime import date
 from factory import LazyAttribute, SelfAttribute, Sequence, Trait
 
 from gatepost.models.charges import Charge, ChargeBatch, ChargeKind, ChargeStatus
+from tests.factories.base import RecordFactory
 from tests.factories.estates import EstateRecordFactory
 from tests.factories.users import HouseholdRecordFactory
 from tests.support.clock import NOW
 
 
-class ChargeBatchFactory(EstateRecordFactory):
+class ChargeTermsFactory(RecordFactory):
+    class Meta:
+        abstract = True
+
+    kind = ChargeKind.DUES
+    title = "January dues"
+    amount_minor = 2_500_000
+    due_date = date(2027, 1, 31)
+
+
+class ChargeBatchFactory(EstateRecordFactory, ChargeTermsFactory):
     class Meta:
         model = ChargeBatch
 
@@ -20,7 +31,7 @@ def create_batch_for_charge(charge):
     return ChargeBatchFactory(**{name: getattr(charge, name) for name in names})
 
 
-class ChargeFactory(HouseholdRecordFactory):
+class ChargeFactory(HouseholdRecordFactory, ChargeTermsFactory):
     class Meta:
         model = Charge
 
@@ -32,8 +43,4 @@ class ChargeFactory(HouseholdRecordFactory):
         void = Trait(status=ChargeStatus.VOID, void_reason="Issued in error")
 
     batch_id = SelfAttribute("batch.id")
-    kind = ChargeKind.DUES
-    title = "January dues"
-    amount_minor = 2_500_000
-    due_date = date(2027, 1, 31)
     status = ChargeStatus.UNPAID
