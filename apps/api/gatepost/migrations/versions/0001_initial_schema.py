@@ -462,6 +462,86 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "fire", "medical", "security", name="emergencykind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "acknowledged",
+                "resolved",
+                "cancelled",
+                name="alertstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("repeat_index", sa.Integer(), nullable=False),
+        sa.Column("responder_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolver_id", sa.Uuid(), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_open",
+            sa.Boolean(),
+            sa.Computed("closed_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (status IN ('sent', 'acknowledged'))",
+            name=op.f("ck_emergency_alerts_closed_at_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_emergency_alerts_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_emergency_alerts_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolver_id"], ["users.id"], name=op.f("fk_emergency_alerts_resolver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["responder_id"], ["users.id"], name=op.f("fk_emergency_alerts_responder_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_emergency_alerts_sender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_emergency_alerts_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_estate_id_is_open_created_at_id"),
+        "emergency_alerts",
+        ["estate_id", "is_open", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_household_id"), "emergency_alerts", ["household_id"], unique=False
+    )
+    op.create_index(
+        "uq_emergency_alerts_unacknowledged",
+        "emergency_alerts",
+        ["estate_id", "household_id", "sender_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("status = 'sent'"),
+    )
+    op.create_table(
         "entry_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
@@ -634,6 +714,95 @@ def upgrade() -> None:
         postgresql_where=sa.text("code_released_at IS NULL"),
     )
     op.create_table(
+        "maintenance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "carpentry",
+                "other",
+                name="trade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "inProgress",
+                "resolved",
+                "closed",
+                name="maintenancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_active",
+            sa.Boolean(),
+            sa.Computed("status <> 'closed'", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'closed' OR (status = 'open') = (worker_id IS NULL)",
+            name=op.f("ck_maintenance_requests_worker_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_maintenance_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_maintenance_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_maintenance_requests_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_maintenance_requests_unit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_requests_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_estate_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["estate_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_household_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["household_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_reporter_id"),
+        "maintenance_requests",
+        ["reporter_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_worker_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["worker_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "muted_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -714,6 +883,56 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "parcels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held", "collected", "closed", name="parcelstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("releaser_id", sa.Uuid(), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closing_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "is_held",
+            sa.Boolean(),
+            sa.Computed("released_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(released_at IS NULL) = (status = 'held')", name=op.f("ck_parcels_held_until_released")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_parcels_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_parcels_guard_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_parcels_household_id")
+        ),
+        sa.ForeignKeyConstraint(["releaser_id"], ["users.id"], name=op.f("fk_parcels_releaser_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_parcels_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parcels")),
+    )
+    op.create_index(
+        op.f("ix_parcels_estate_id_is_held_created_at_id"),
+        "parcels",
+        ["estate_id", "is_held", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_parcels_household_id_is_held_created_at_id"),
+        "parcels",
+        ["household_id", "is_held", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -849,6 +1068,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("car", "motorcycle", "other", name="vehiclekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("plate_key", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_vehicles_creator_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_vehicles_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_vehicles_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_vehicles_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+        sa.UniqueConstraint(
+            "household_id", "plate_key", name=op.f("uq_vehicles_household_id_plate_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_vehicles_estate_id_plate_key"),
+        "vehicles",
+        ["estate_id", "plate_key"],
+        unique=False,
+    )
+    op.create_table(
         "announcement_reads",
         sa.Column("topic_id", sa.Uuid(), nullable=False),
         sa.Column("household_id", sa.Uuid(), nullable=False),
@@ -963,6 +1215,55 @@ def upgrade() -> None:
         ["estate_id", "in_at", "id"],
         unique=False,
         postgresql_where=sa.text("out_at IS NULL"),
+    )
+    op.create_table(
+        "maintenance_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "assign",
+                "unassign",
+                "start",
+                "resolve",
+                "close",
+                "reopen",
+                name="maintenanceaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_maintenance_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_maintenance_messages_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_messages_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_messages")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_author_id"),
+        "maintenance_messages",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_request_id_sequence_number"),
+        "maintenance_messages",
+        ["request_id", "sequence_number"],
+        unique=False,
     )
     op.create_table(
         "outbox_messages",
