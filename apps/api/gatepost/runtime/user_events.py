@@ -1,8 +1,11 @@
 """Realtime output of changes to users. Call these functions after the commit."""
 
 from gatepost.models.users import Role, User
+from gatepost.runtime.maintenance_events import publish_status_changes
 from gatepost.runtime.realtime import disconnect_sockets, emit_event, publish_notifications
-from gatepost.runtime.rooms import get_role_room
+from gatepost.runtime.rooms import get_household_room, get_role_room
+from gatepost.schemas.invites import InviteChangedEvent
+from gatepost.schemas.shifts import ShiftChangedEvent
 from gatepost.schemas.users import UsersChangedEvent
 from gatepost.services.access_changes import AccessChange
 
@@ -15,6 +18,10 @@ def publish_user_change(user: User) -> None:
 
 def publish_access_change(change: AccessChange) -> None:
     manager_room = get_role_room(change.estate_id, Role.MANAGER)
+    guard_room = get_role_room(change.estate_id, Role.GUARD)
     disconnect_sockets(set(change.socket_ids))
     emit_event(UsersChangedEvent(), manager_room)
+    emit_event(InviteChangedEvent(), guard_room, *map(get_household_room, change.household_ids))
+    emit_event(ShiftChangedEvent(), guard_room, manager_room)
+    publish_status_changes(change.maintenance_changes)
     publish_notifications(manager_room)

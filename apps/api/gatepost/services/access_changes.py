@@ -12,7 +12,18 @@ from gatepost.models.notifications import Notification
 from gatepost.models.units import Household
 from gatepost.models.users import Role, User, UserStatus
 from gatepost.schemas.users import UserErrorCode
-from gatepost.services import auth_sessions, credentials, invites, units
+from gatepost.services import (
+    auth_sessions,
+    credentials,
+    entry_request_transitions,
+    forum_cleanup,
+    invites,
+    shifts,
+    units,
+    vehicles,
+)
+from gatepost.services.maintenance.cleanup import close_household_requests, unassign_worker_requests
+from gatepost.services.maintenance.status_change import StatusChange
 from gatepost.services.records import acquire_advisory_lock
 
 
@@ -22,6 +33,8 @@ class AccessChange:
 
     estate_id: UUID
     socket_ids: list[str] = field(default_factory=list)
+    household_ids: set[UUID] = field(default_factory=set)
+    maintenance_changes: list[StatusChange] = field(default_factory=list)
 
 
 def begin_access_change(db: Session, estate_id: UUID) -> AccessChange:
@@ -34,8 +47,14 @@ def deactivate_user(db: Session, change: AccessChange, user: User, now: datetime
     """Stop what `user` has in progress, before a suspension, move, removal or deletion."""
     if user.role is Role.MANAGER:
         require_other_manager(db, user)
+    if user.role is Role.GUARD:
+        shifts.end_guard_shift(db, user.id, now)
+    if user.role is Role.WORKER:
+        change.maintenance_changes += unassign_worker_requests(db, user.id, now)
+    if user.household_id:
+        invites.cancel_host_invites(db, user.id, now)
+        change.household_ids.add(user.household_id)
     credentials.delete_staff_code(db, user)
-    invites.cancel_host_invites(db, user.id, now)
     change.socket_ids += auth_sessions.list_socket_ids(db, [user.id])
 
 
@@ -47,6 +66,10 @@ def release_membership(db: Session, change: AccessChange, user: User, now: datet
 
 def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:
     """Stop what `household` has in progress. Its history and its debt stay with it."""
+    entry_request_transitions.cancel_household_requests(db, household.id, now)
+    change.maintenance_changes += close_household_requests(db, household.id, now)
+    forum_cleanup.clear_household_forum_data(db, household.id, now)
+    vehicles.delete_household_vehicles(db, household.id)
     units.replace_household(db, household, now)
 
 

@@ -9,11 +9,20 @@ from gatepost.models.audit_events import AuditAction
 from gatepost.models.invites import Invite
 from gatepost.models.notifications import MutedCategory, Notification, PendingBroadcast
 from gatepost.models.outbox import OutboxMessage
+from gatepost.models.payments import Payment
 from gatepost.models.photos import Photo
 from gatepost.models.users import MEMBER_STATUSES, User, UserStatus
-from gatepost.services import credentials, memberships
+from gatepost.services import (
+    credentials,
+    emergency_alerts,
+    forum_cleanup,
+    memberships,
+    photos,
+    vehicles,
+)
 from gatepost.services.access_changes import AccessChange, begin_access_change
 from gatepost.services.audit_events import record_audit_event
+from gatepost.services.maintenance.cleanup import erase_maintenance_content
 from gatepost.services.records import lock_record
 
 DELETED_USER_NAME = "Deleted account"
@@ -33,13 +42,19 @@ def delete_account(db: Session, user: User, now: datetime) -> AccessChange:
         change.socket_ids += credentials.erase_identifier(db, user, identifier)
     change.socket_ids += credentials.revoke_user_sessions(db, user)
     for account in [user, *db.scalars(select(User).filter_by(successor_id=user.id))]:
-        erase_content(db, account)
+        erase_content(db, account, now)
         erase_notifications(db, account)
         anonymize_user(account)
     return change
 
 
-def erase_content(db: Session, user: User) -> None:
+def erase_content(db: Session, user: User, now: datetime) -> None:
+    forum_cleanup.erase_user_forum_data(db, user.id, now)
+    erase_maintenance_content(db, user.id)
+    emergency_alerts.erase_resolution_notes(db, user.id)
+    vehicles.delete_user_vehicles(db, user.id)
+    # The photo of a bank transfer shows the payer's name.
+    photos.detach_photos(db, select(Payment.id).filter_by(payer_id=user.id))
     uploads = update(Photo).filter_by(uploader_id=user.id)
     db.execute(uploads.values(download_name=ANONYMOUS_PHOTO_NAME))
 

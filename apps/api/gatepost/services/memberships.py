@@ -11,7 +11,7 @@ from gatepost.models.notifications import NotificationCategory
 from gatepost.models.units import Unit
 from gatepost.models.users import MEMBER_STATUSES, Role, User, UserStatus
 from gatepost.schemas.users import UnitAssignment
-from gatepost.services import credentials, units, users
+from gatepost.services import credentials, forum_cleanup, units, users
 from gatepost.services.access_changes import (
     AccessChange,
     begin_access_change,
@@ -80,6 +80,7 @@ def move_resident(
 
 def end_membership(db: Session, change: AccessChange, user: User, now: datetime) -> None:
     release_membership(db, change, user, now)
+    forum_cleanup.withdraw_votes(db, [user.id], now)
     if user.role is not Role.RESIDENT:
         # A session that a staff code opened proves no identifier, so it must never register.
         change.socket_ids += credentials.revoke_user_sessions(db, user)

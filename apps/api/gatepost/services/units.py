@@ -41,8 +41,12 @@ def get_unit(db: Session, user: User, unit_id: UUID) -> Unit:
     return get_record(db, Unit, unit_id, Unit.estate_id == user.estate_id)
 
 
+def lock_unit(db: Session, estate_id: UUID, unit_id: UUID) -> Unit:
+    return lock_record(db, Unit, unit_id, Unit.estate_id == estate_id)
+
+
 def rename_unit(db: Session, manager: User, unit_id: UUID, label: str, now: datetime) -> Unit:
-    unit = lock_record(db, Unit, unit_id, Unit.estate_id == manager.estate_id)
+    unit = lock_unit(db, manager.estate_id, unit_id)
     if build_unit_key(label) != unit.label_key:
         require_available_label(db, manager.estate_id, label)
     if label != unit.label:
@@ -109,7 +113,7 @@ def build_candidate_keys(typed_label: str) -> tuple[str, str]:
 
 def lock_current_household(db: Session, estate_id: UUID, unit_id: UUID) -> Household:
     # The lock is on the unit, because a move-out replaces the household row.
-    lock_record(db, Unit, unit_id, Unit.estate_id == estate_id)
+    lock_unit(db, estate_id, unit_id)
     return get_current_household(db, unit_id)
 
 
@@ -121,10 +125,7 @@ def is_vacant(db: Session, household: Household) -> bool:
     return db.scalar(select(User.id).filter_by(household_id=household.id).limit(1)) is None
 
 
-def replace_household(db: Session, household: Household, now: datetime) -> Household:
-    """End `household`, and return the unit's new, empty one. The caller holds the unit's lock."""
+def replace_household(db: Session, household: Household, now: datetime) -> None:
+    """End `household`, and start an empty one in its unit. The caller holds the unit's lock."""
     household.ended_at = now
-    successor = Household(estate_id=household.estate_id, unit_id=household.unit_id, created_at=now)
-    db.add(successor)
-    db.flush()
-    return successor
+    db.add(Household(estate_id=household.estate_id, unit_id=household.unit_id, created_at=now))

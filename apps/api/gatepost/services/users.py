@@ -71,11 +71,11 @@ def assign_unit(db: Session, resident: User, assignment: UnitAssignment, now: da
         raise InvalidInputError(
             UserErrorCode.UNIT_REQUIRED, "role=resident requires unitId", field="unitId"
         )
-    household = units.lock_current_household(db, resident.estate_id, assignment.unit_id)
+    unit = units.lock_unit(db, resident.estate_id, assignment.unit_id)
     if not assignment.inherits_vacancy_charges:
-        household = vacancies.separate_vacancy_charges(db, household, now)
-    resident.unit_id = household.unit_id
-    resident.household_id = household.id
+        vacancies.separate_vacancy_charges(db, [unit.id], now)
+    resident.household_id = units.get_current_household(db, unit.id).id
+    resident.unit_id = unit.id
 
 
 def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -> None:

@@ -18,6 +18,7 @@ export const USER_OPERATIONS: OperationName[] = [
   "getUser",
   "listUnits",
   "getUnit",
+  "listWorkers",
   "listAuditEvents",
 ];
 

@@ -12,7 +12,7 @@ EVENTS = [
     (AuditAction.USER_REINSTATED, "segun", "", (-4, 15, 5)),
     (AuditAction.USER_MOVED, "efe", "B1 → D2", (-4, 11, 40)),
     (AuditAction.USER_SUSPENDED, "segun", "", (-12, 16, 20)),
-    (AuditAction.ROSTER_IMPORTED, None, "11 units, 7 residents", (-399, 9, 0)),
+    (AuditAction.ROSTER_IMPORTED, None, "Units: 11, residents: 7", (-399, 9, 0)),
 ]
 
 
