@@ -1,8 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, select, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from gatepost.models.estates import EstateRecord
 from gatepost.models.users import User, map_user_name
@@ -53,3 +53,13 @@ class Conversation(EstateRecord):
 
     peer: Mapped[User] = relationship(foreign_keys=[peer_id], lazy="raise")
     last_message: Mapped[DirectMessage] = relationship(lazy="raise")
+    unread_count: Mapped[int] = column_property(
+        select(func.count())
+        .where(
+            DirectMessage.recipient_id == owner_id,
+            DirectMessage.author_id == peer_id,
+            DirectMessage.read_at.is_(None),
+        )
+        .correlate_except(DirectMessage)
+        .scalar_subquery()
+    )

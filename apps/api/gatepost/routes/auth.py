@@ -3,9 +3,16 @@ from datetime import UTC, datetime
 from apiflask import APIBlueprint
 from flask import request
 
-from gatepost.runtime.auth import create_session_token, get_current_session, session_auth
+from gatepost.models.auth import AuthSession
+from gatepost.runtime.auth import (
+    create_session_token,
+    get_current_session,
+    get_current_user,
+    session_auth,
+)
 from gatepost.runtime.context import get_db, get_integrations, get_secret_key
 from gatepost.runtime.realtime import disconnect_sockets
+from gatepost.runtime.user_events import publish_user_change
 from gatepost.schemas.auth import (
     RegisterRequest,
     SessionResponse,
@@ -55,6 +62,7 @@ def register_user(body: RegisterRequest) -> CurrentUserResponse:
     db = get_db()
     user = registration.register_user(db, get_current_session().id, body, datetime.now(UTC))
     db.commit()
+    publish_user_change(user)
     return CurrentUserResponse.model_validate(user)
 
 
@@ -73,6 +81,17 @@ def renew_session() -> str:
 def revoke_session() -> str:
     db = get_db()
     socket_ids = auth_sessions.revoke_session(db, get_current_session().id)
+    db.commit()
+    disconnect_sockets(socket_ids)
+    return ""
+
+
+@blueprint.post("/auth/sign-out-all")
+@blueprint.auth_required(session_auth)
+@blueprint.output({}, status_code=204)
+def revoke_all_sessions() -> str:
+    db = get_db()
+    socket_ids = auth_sessions.revoke_sessions(db, AuthSession.user_id == get_current_user().id)
     db.commit()
     disconnect_sockets(socket_ids)
     return ""

@@ -44,12 +44,14 @@ def normalize_identifier(db: Session, text: str) -> str:
     return normalize_phone(text, db.scalars(countries).all(), field="identifier")
 
 
-def require_channel(integrations: Integrations, identifier: str) -> None:
+def require_channel(
+    integrations: Integrations, identifier: str, *, field: str = "identifier"
+) -> None:
     if not is_email(identifier) and integrations.sms_sender is None:
         raise InvalidInputError(
             AuthErrorCode.SMS_UNAVAILABLE,
-            "identifier is a phone number and SMS_SENDER is unset",
-            field="identifier",
+            f"{field} is a phone number and SMS_SENDER is unset",
+            field=field,
         )
 
 
@@ -72,10 +74,16 @@ def issue_code(
     return code
 
 
-def send_code(integrations: Integrations, identifier: str, code: str) -> None:
+def send_code(
+    integrations: Integrations,
+    identifier: str,
+    code: str,
+    *,
+    description: str = "your Gatepost code",
+) -> None:
     """Send `code` directly; the outbox would store it in clear text."""
     body = (
-        f"{code} is your Gatepost code. It expires in {CODE_LIFETIME_MINUTES} minutes. "
+        f"{code} is {description}. It expires in {CODE_LIFETIME_MINUTES} minutes. "
         "Don't share it with anyone."
     )
     try:
@@ -95,6 +103,21 @@ def consume_code(
     db: Session, secret_key: str, identifier: str, code: str, ip_address: str, now: datetime
 ) -> None:
     """Delete the outstanding code of `identifier` if it equals `code`; otherwise raise."""
+    check_code(db, secret_key, identifier, code, ip_address, now, field="code")
+    delete_code(db, identifier)
+
+
+def check_code(
+    db: Session,
+    secret_key: str,
+    identifier: str,
+    code: str,
+    ip_address: str,
+    now: datetime,
+    *,
+    field: str,
+) -> None:
+    """Raise unless `code` equals the outstanding code of `identifier`, which stays usable."""
     acquire_advisory_lock(db, identifier)
     acquire_advisory_lock(db, ip_address)
     DAILY_FAILURE_LIMIT.raise_if_reached(db, identifier, now)
@@ -104,14 +127,20 @@ def consume_code(
     stored_code = db.get(SignInCode, identifier)
     if stored_code is None or stored_code.expires_at <= now:
         raise UnauthenticatedError(
-            AuthErrorCode.SIGN_IN_CODE_EXPIRED, "identifier has no unexpired code", field="code"
+            AuthErrorCode.SIGN_IN_CODE_EXPIRED, "identifier has no unexpired code", field=field
         )
     if not hmac.compare_digest(stored_code.code_hash, hash_code(secret_key, identifier, code)):
         IDENTIFIER_LOCKOUT.record_failure(db, identifier, now)
         DAILY_FAILURE_LIMIT.record_event(db, identifier, now)
         IP_FAILURE_LIMIT.record_event(db, ip_address, now)
-        raise WrongCodeError(AuthErrorCode.SIGN_IN_CODE_WRONG, "code does not match", field="code")
-    db.delete(stored_code)
+        raise WrongCodeError(
+            AuthErrorCode.SIGN_IN_CODE_WRONG, f"{field} does not match", field=field
+        )
+
+
+def delete_code(db: Session, identifier: str) -> None:
+    """Delete a code that `check_code` accepted, and restart the count of wrong codes."""
+    db.execute(delete(SignInCode).filter_by(identifier=identifier))
     IDENTIFIER_LOCKOUT.failures.clear_events(db, identifier)
 
 

@@ -8,6 +8,7 @@ import {
   registerUser,
   renewSession,
   requestSignInCode,
+  revokeAllSessions,
   revokeSession,
   verifySignInCode,
 } from "@/lib/api/generated";
@@ -54,10 +55,14 @@ export function useEstatesQuery(search: string) {
   });
 }
 
+export function sendSignInCode(identifier: string) {
+  return requestSignInCode({ body: { identifier } });
+}
+
 export function useRequestCodeMutation(handlers: MutationHandlers<unknown>) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (identifier: string) => requestSignInCode({ body: { identifier } }),
+    sendRequest: sendSignInCode,
     failureMessage: t("signIn.requestFailed"),
     ...handlers,
   });
@@ -94,5 +99,16 @@ export function useSignOutMutation() {
   return useMutation({
     mutationFn: () => revokeSession({ timeout: SIGN_OUT_TIMEOUT_MS }),
     onSettled: () => endSession(tokenStorage),
+  });
+}
+
+/** Unlike a sign-out on this phone, this one needs the server, so a failure is reported. */
+export function useSignOutAllMutation() {
+  const { t } = useTranslation();
+  const { tokenStorage } = useDeviceServices();
+  return useApiMutation({
+    sendRequest: () => revokeAllSessions(),
+    failureMessage: t("signOutAll.failed"),
+    onSuccess: () => endSession(tokenStorage),
   });
 }

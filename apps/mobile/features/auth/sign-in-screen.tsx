@@ -10,6 +10,7 @@ import { ScrollBody } from "@/components/scroll-body";
 import { Button } from "@/components/ui/button";
 import { EMAIL_FIELD } from "@/components/ui/field-presets";
 import { FormTextField } from "@/components/ui/text-field";
+import { StaffCodeSignIn } from "@/features/staff-codes/staff-code-sign-in";
 import { createFieldErrorHandler } from "@/lib/form-errors";
 import { i18n } from "@/lib/i18n";
 import { buildRequiredText, MAX_IDENTIFIER_LENGTH } from "@/lib/validation";
@@ -39,11 +40,14 @@ export function SignInScreen() {
     <Screen
       header={<BrandHeader />}
       footer={
-        <Button
-          label={t("signIn.sendCode")}
-          isBusy={requestMutation.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <Button
+            label={t("signIn.sendCode")}
+            isBusy={requestMutation.isPending}
+            onPress={submitForm}
+          />
+          <StaffCodeSignIn />
+        </>
       }
     >
       <ScrollBody>

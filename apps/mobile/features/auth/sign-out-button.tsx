@@ -4,25 +4,38 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useDisclosure } from "@/hooks/use-disclosure";
 
-import { useSignOutMutation } from "./queries";
+import { useSignOutAllMutation, useSignOutMutation } from "./queries";
 
-export function SignOutButton() {
+interface SignOutControlProps {
+  translationKey: "signOut" | "signOutAll";
+  mutation: { isPending: boolean; mutate: () => void };
+}
+
+function SignOutControl({ translationKey, mutation }: SignOutControlProps) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const signOutMutation = useSignOutMutation();
+  const label = t(`${translationKey}.action`);
   return (
     <>
-      <Button label={t("signOut.action")} variant="dangerLink" onPress={confirmation.open} />
+      <Button label={label} variant="dangerLink" onPress={confirmation.open} />
       {confirmation.isOpen && (
         <ConfirmSheet
-          title={t("signOut.title")}
-          description={t("signOut.description")}
-          confirmLabel={t("signOut.action")}
-          isBusy={signOutMutation.isPending}
-          onConfirm={signOutMutation.mutate}
+          title={t(`${translationKey}.title`)}
+          description={t(`${translationKey}.description`)}
+          confirmLabel={label}
+          isBusy={mutation.isPending}
+          onConfirm={mutation.mutate}
           onClose={confirmation.close}
         />
       )}
     </>
   );
+}
+
+export function SignOutButton() {
+  return <SignOutControl translationKey="signOut" mutation={useSignOutMutation()} />;
+}
+
+export function SignOutAllButton() {
+  return <SignOutControl translationKey="signOutAll" mutation={useSignOutAllMutation()} />;
 }

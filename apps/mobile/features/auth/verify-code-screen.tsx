@@ -14,7 +14,7 @@ import { formatApiError, isTransientError } from "@/lib/api/errors";
 import { CODE_LENGTH } from "@/lib/validation";
 import { useSessionStore } from "@/stores/session-store";
 
-import { useVerifyCodeMutation } from "./queries";
+import { sendSignInCode, useVerifyCodeMutation } from "./queries";
 import { ResendCodeButton } from "./resend-code-button";
 
 export function VerifyCodeScreen() {
@@ -66,7 +66,7 @@ export function VerifyCodeScreen() {
           error={errorText}
           autoFocus
         />
-        <ResendCodeButton identifier={identifier} />
+        <ResendCodeButton sendRequest={() => sendSignInCode(identifier)} />
       </ScrollBody>
     </Screen>
   );

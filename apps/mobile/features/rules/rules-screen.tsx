@@ -1,17 +1,20 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
-import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { RulesResponse } from "@/lib/api/types";
 
 import { useRulesQuery } from "./queries";
+import { RuleSectionCards } from "./rule-section-cards";
 
-function RuleSections({ rules }: { rules: RulesResponse }) {
+function PublishedRules({ rules, onEdit }: { rules: RulesResponse; onEdit?: () => void }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   if (rules.sections.length === 0) {
@@ -19,7 +22,9 @@ function RuleSections({ rules }: { rules: RulesResponse }) {
       <EmptyState
         illustration="rules"
         title={t("rules.emptyTitle")}
-        description={t("rules.emptyDescription")}
+        description={t(onEdit ? "rules.editorEmptyDescription" : "rules.emptyDescription")}
+        actionLabel={t("rules.write")}
+        onAction={onEdit}
       />
     );
   }
@@ -30,17 +35,7 @@ function RuleSections({ rules }: { rules: RulesResponse }) {
           {t("rules.updated", { date: estateTime.formatDate(rules.updatedAt) })}
         </Text>
       )}
-      {rules.sections.map((section, index) => (
-        <Card key={section.id}>
-          <Text variant="heading" role="heading">
-            <Text variant="heading" color="accent-text">
-              {index + 1}.{" "}
-            </Text>
-            {section.title}
-          </Text>
-          <Text selectable>{section.body}</Text>
-        </Card>
-      ))}
+      <RuleSectionCards sections={rules.sections} />
     </>
   );
 }
@@ -48,9 +43,13 @@ function RuleSections({ rules }: { rules: RulesResponse }) {
 export function RulesScreen() {
   const { t } = useTranslation();
   const rulesQuery = useRulesQuery();
+  const onEdit = useCurrentUser().role === "manager" ? () => router.push("/rules/edit") : undefined;
+  const editButton = onEdit && <IconButton icon="edit" label={t("rules.edit")} onPress={onEdit} />;
   return (
-    <Screen header={<StackHeader title={t("rules.title")} />}>
-      <QueryBody query={rulesQuery}>{(rules) => <RuleSections rules={rules} />}</QueryBody>
+    <Screen header={<StackHeader title={t("rules.title")} trailing={editButton} />}>
+      <QueryBody query={rulesQuery}>
+        {(rules) => <PublishedRules rules={rules} onEdit={onEdit} />}
+      </QueryBody>
     </Screen>
   );
 }

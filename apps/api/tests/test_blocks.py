@@ -1,0 +1,86 @@
+import pytest
+
+from gatepost.services.blocks import delete_user_blocks
+from tests.factories.blocks import BlockFactory
+from tests.factories.estates import OtherEstateFactory
+from tests.factories.users import ResidentFactory
+from tests.support.direct_messages import get_send_restriction, send_message
+from tests.support.responses import get_error, get_item_values
+
+
+@pytest.fixture
+def neighbour():
+    return ResidentFactory(name="Kunle Balogun", directory_visible=True)
+
+
+def list_blocked_names(client):
+    return get_item_values(client.get("/blocks"), "blockedName")
+
+
+def test_blocked_user_cannot_message_the_blocker(
+    resident_client, resident, neighbour, create_client
+):
+    create_client(neighbour).put(f"/blocks/{resident.id}")
+
+    assert get_error(send_message(resident_client, neighbour)) == (409, "recipientUnavailable")
+
+
+def test_blocked_user_sees_the_blocker_as_unavailable(resident_client, resident, neighbour):
+    BlockFactory(blocker=neighbour, blocked=resident)
+
+    assert get_send_restriction(resident_client, neighbour) == "peerUnavailable"
+
+
+def test_blocker_is_restricted_too(resident_client, resident, neighbour):
+    BlockFactory(blocker=resident, blocked=neighbour)
+
+    assert get_send_restriction(resident_client, neighbour) == "blockedByCaller"
+
+
+def test_unblocking_allows_messages_again(resident_client, resident, neighbour, create_client):
+    BlockFactory(blocker=neighbour, blocked=resident)
+
+    create_client(neighbour).delete(f"/blocks/{resident.id}")
+
+    assert send_message(resident_client, neighbour).status_code == 201
+
+
+def test_blocked_user_cannot_remove_the_block(resident_client, resident, neighbour, create_client):
+    BlockFactory(blocker=resident, blocked=neighbour)
+
+    create_client(neighbour).delete(f"/blocks/{resident.id}")
+
+    assert list_blocked_names(resident_client) == ["Kunle Balogun"]
+
+
+def test_repeated_block_is_stored_once(resident_client, resident, neighbour):
+    BlockFactory(blocker=resident, blocked=neighbour)
+
+    response = resident_client.put(f"/blocks/{neighbour.id}")
+
+    assert (response.status_code, list_blocked_names(resident_client)) == (204, ["Kunle Balogun"])
+
+
+def test_list_omits_blocks_by_others(resident_client, resident):
+    BlockFactory(blocked=resident)
+
+    assert list_blocked_names(resident_client) == []
+
+
+def test_user_cannot_block_themselves(resident_client, resident):
+    assert get_error(resident_client.put(f"/blocks/{resident.id}")) == (404, "notFound")
+
+
+def test_user_of_another_estate_cannot_be_blocked(resident_client):
+    outsider = ResidentFactory(estate=OtherEstateFactory())
+
+    assert get_error(resident_client.put(f"/blocks/{outsider.id}")) == (404, "notFound")
+
+
+def test_deleted_user_leaves_the_block_list(db, resident_client, resident, neighbour):
+    BlockFactory(blocker=resident, blocked=neighbour)
+
+    delete_user_blocks(db, neighbour.id)
+    db.commit()
+
+    assert list_blocked_names(resident_client) == []

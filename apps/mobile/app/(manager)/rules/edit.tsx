@@ -1,0 +1,1 @@
+export { RulesEditorScreen as default } from "@/features/rules/rules-editor-screen";

@@ -1,0 +1,1 @@
+export { HouseholdMembersScreen as default } from "@/features/settings/household-members-screen";

@@ -1,0 +1,1 @@
+export { IdentifierFormScreen as default } from "@/features/settings/identifier-form-screen";
