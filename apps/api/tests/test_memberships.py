@@ -160,3 +160,14 @@ def test_account_in_another_estate_has_only_the_proved_identifier(former_client)
     user = former_client.post("/auth/register", json=body).json
 
     assert user["signInIdentifiers"] == ["ada@example.com"]
+
+
+@pytest.mark.usefixtures("former_client")
+def test_replaced_identifier_cannot_open_a_new_account(create_client, resident):
+    stale_client = create_client(resident, identifier="+2348035550199")
+
+    response = stale_client.post(
+        "/auth/register", json=build_registration_body(OtherEstateFactory())
+    )
+
+    assert get_error(response) == (401, "unauthenticated")

@@ -54,11 +54,6 @@ class UpdateUserRequest(RequestModel):
     trade: Trade | None = None
 
 
-class UpdateProfileRequest(RequestModel):
-    name: Name | None = None
-    directory_visible: bool | None = None
-
-
 class DetachIdentifierRequest(RequestModel):
     identifier: IdentifierText
 

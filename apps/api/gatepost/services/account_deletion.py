@@ -11,9 +11,11 @@ from gatepost.models.notifications import MutedCategory, Notification, PendingBr
 from gatepost.models.outbox import OutboxMessage
 from gatepost.models.payments import Payment
 from gatepost.models.photos import Photo
-from gatepost.models.users import MEMBER_STATUSES, User, UserStatus
+from gatepost.models.users import MEMBER_STATUSES, SignInIdentifier, User, UserStatus
 from gatepost.services import (
+    blocks,
     credentials,
+    direct_messages,
     emergency_alerts,
     forum_cleanup,
     memberships,
@@ -37,8 +39,8 @@ def delete_account(db: Session, user: User, now: datetime) -> AccessChange:
         record_audit_event(db, user, AuditAction.ACCOUNT_DELETED, now, detail=user.unit_label or "")
     memberships.end_membership(db, change, user, now)
     memberships.end_household_if_vacant(db, change, unit_id, now)
-    db.refresh(user, ["sign_in_identifiers"])
-    for identifier in user.sign_in_identifiers:
+    # Each pass reads again, because a concurrent identifier change can add one.
+    while identifier := db.scalar(select(SignInIdentifier.value).filter_by(user_id=user.id)):
         change.socket_ids += credentials.erase_identifier(db, user, identifier)
     change.socket_ids += credentials.revoke_user_sessions(db, user)
     for account in [user, *db.scalars(select(User).filter_by(successor_id=user.id))]:
@@ -50,6 +52,8 @@ def delete_account(db: Session, user: User, now: datetime) -> AccessChange:
 
 def erase_content(db: Session, user: User, now: datetime) -> None:
     forum_cleanup.erase_user_forum_data(db, user.id, now)
+    direct_messages.erase_user_messages(db, user.id, now)
+    blocks.delete_user_blocks(db, user.id)
     erase_maintenance_content(db, user.id)
     emergency_alerts.erase_resolution_notes(db, user.id)
     vehicles.delete_user_vehicles(db, user.id)

@@ -51,6 +51,8 @@ def register_user(db: Session, session_id: UUID, request: RegisterRequest, now: 
     elif (previous_user.estate_id, previous_user.role) == (estate.id, request.role):
         # A row never changes its estate or role, so its history cannot be read from another.
         user = previous_user
+    else:
+        require_current_identifier(previous_user, auth_session.identifier)
 
     user.estate = estate
     user.created_at = now
@@ -97,6 +99,14 @@ def notify_managers(db: Session, applicant: User, now: datetime) -> None:
         actor_id=applicant.id,
     )
     notify_users(db, Audience(estate_id=applicant.estate_id, roles=[Role.MANAGER]), draft, now)
+
+
+def require_current_identifier(user: User, identifier: str) -> None:
+    if identifier not in user.sign_in_identifiers:
+        raise UnauthenticatedError(
+            CommonErrorCode.UNAUTHENTICATED,
+            f"the session's identifier no longer opens user_id={user.id}; a new code is required",
+        )
 
 
 def require_unclaimed_identifier(db: Session, identifier: str) -> None:

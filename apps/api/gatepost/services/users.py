@@ -1,20 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError, InvalidInputError
 from gatepost.core.identifiers import normalize_email, normalize_phone
 from gatepost.core.pagination import Page, fetch_page
-from gatepost.core.search_keys import build_search_key, build_unit_key
 from gatepost.models.audit_events import AuditAction
-from gatepost.models.units import Unit
 from gatepost.models.users import Role, SignInIdentifier, Trade, User, UserStatus
 from gatepost.schemas.users import (
     CreateUserRequest,
     UnitAssignment,
-    UpdateProfileRequest,
     UserErrorCode,
     UserQuery,
 )
@@ -26,6 +23,7 @@ from gatepost.services.records import (
     get_record,
     lock_record,
 )
+from gatepost.services.user_search import build_user_search_filter
 
 STAFF_ROLES = [Role.GUARD, Role.MANAGER, Role.WORKER]
 IS_NOT_DELETED = User.status != UserStatus.DELETED
@@ -88,13 +86,6 @@ def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -
     db.add(SignInIdentifier(value=identifier, user_id=user.id))
 
 
-def update_profile(user: User, request: UpdateProfileRequest) -> None:
-    if request.name is not None:
-        user.name = request.name
-    if request.directory_visible is not None:
-        user.directory_visible = request.directory_visible
-
-
 def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
     has_status = User.status == query.status if query.status else User.status != UserStatus.REMOVED
     statement = select(User).where(User.estate_id == manager.estate_id, has_status, IS_NOT_DELETED)
@@ -104,16 +95,7 @@ def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
         statement = statement.where(
             User.role.in_(STAFF_ROLES if query.is_staff else [Role.RESIDENT])
         )
-    if query.search:
-        unit_id = select(Unit.id).filter_by(
-            estate_id=manager.estate_id, label_key=build_unit_key(query.search)
-        )
-        statement = statement.where(
-            or_(
-                User.name_key.contains(build_search_key(query.search), autoescape=True),
-                User.unit_id == unit_id.scalar_subquery(),
-            )
-        )
+    statement = statement.where(build_user_search_filter(manager.estate_id, query.search))
     return fetch_page(db, statement, [User.name_key, User.id], query)
 
 

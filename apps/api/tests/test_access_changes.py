@@ -1,0 +1,117 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from gatepost.models.polls import Vote, VoterType
+from gatepost.models.vehicles import Vehicle
+from tests.factories.billing import ChargeFactory
+from tests.factories.entry_requests import EntryRequestFactory
+from tests.factories.forum import PollFactory
+from tests.factories.maintenance import MaintenanceRequestFactory
+from tests.factories.shifts import ShiftFactory
+from tests.factories.users import ApplicantFactory
+from tests.factories.vehicles import VehicleFactory
+from tests.support.notifications import list_notification_titles
+from tests.support.registration import build_registration_body
+
+each_deactivation = pytest.mark.parametrize("operation", ["suspend", "remove"])
+
+
+def move_out(manager_client, resident):
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+
+@each_deactivation
+def test_deactivation_reopens_a_workers_request(manager_client, worker, operation):
+    request = MaintenanceRequestFactory(worker=worker)
+
+    manager_client.post(f"/users/{worker.id}/{operation}")
+
+    assert manager_client.get(f"/maintenance-requests/{request.id}").json["status"] == "open"
+
+
+@each_deactivation
+def test_deactivation_ends_a_guards_shift(manager_client, guard, db, operation):
+    shift = ShiftFactory(guard=guard)
+
+    manager_client.post(f"/users/{guard.id}/{operation}")
+
+    db.refresh(shift)
+    assert shift.ended_at is not None
+
+
+@each_deactivation
+def test_deactivation_refreshes_the_guards_invites(
+    manager_client, resident, emitted_events, operation
+):
+    manager_client.post(f"/users/{resident.id}/{operation}")
+
+    assert emitted_events["invite.changed", f"estate:{resident.estate_id}:guard"] == [{}]
+
+
+def test_registration_refreshes_the_managers_queue(create_client, estate, emitted_events):
+    create_client(None).post("/auth/register", json=build_registration_body(estate))
+
+    assert emitted_events["users.changed", f"estate:{estate.id}:manager"] == [{}]
+
+
+def test_move_out_cancels_a_pending_entry_request(manager_client, resident):
+    request = EntryRequestFactory(resident=resident)
+
+    move_out(manager_client, resident)
+
+    assert manager_client.get(f"/entry-requests/{request.id}").json["status"] == "cancelled"
+
+
+def test_move_out_closes_an_open_maintenance_request(manager_client, resident):
+    request = MaintenanceRequestFactory(resident=resident)
+
+    move_out(manager_client, resident)
+
+    assert manager_client.get(f"/maintenance-requests/{request.id}").json["status"] == "closed"
+
+
+def test_debt_stays_listed_under_the_former_household(manager_client, resident):
+    ChargeFactory(resident=resident)
+
+    move_out(manager_client, resident)
+
+    [debtor] = manager_client.get("/billing/debtors").json["items"]
+    assert (debtor["isFormer"], debtor["outstandingAmountMinor"]) == (True, 2_500_000)
+
+
+def test_move_out_deletes_the_households_vehicles(manager_client, resident, db):
+    VehicleFactory(resident=resident)
+
+    move_out(manager_client, resident)
+
+    assert db.scalars(select(Vehicle.id)).all() == []
+
+
+@pytest.mark.parametrize("voter_type", VoterType)
+def test_move_out_withdraws_votes_in_open_polls(
+    manager_client, resident_client, resident, db, voter_type
+):
+    poll = PollFactory(voter_type=voter_type)
+    vote = resident_client.put(
+        f"/polls/{poll.topic_id}/vote", json={"optionIds": [poll.options[0].id]}
+    )
+
+    move_out(manager_client, resident)
+
+    assert (vote.status_code, db.scalars(select(Vote)).all()) == (200, [])
+
+
+def test_only_the_next_tenant_gets_the_units_entry_requests(
+    manager_client, guard_client, resident, db
+):
+    next_tenant = ApplicantFactory()
+    move_out(manager_client, resident)
+    manager_client.post(f"/users/{next_tenant.id}/verify", json={})
+
+    body = {"id": uuid4(), "unitId": resident.unit_id, "visitorName": "Sani Bello"}
+    guard_client.post("/entry-requests", json=body)
+
+    assert "Sani Bello" in str(list_notification_titles(db, next_tenant))
+    assert list_notification_titles(db, resident) == []
