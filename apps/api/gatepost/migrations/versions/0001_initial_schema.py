@@ -714,6 +714,95 @@ def upgrade() -> None:
         postgresql_where=sa.text("code_released_at IS NULL"),
     )
     op.create_table(
+        "maintenance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "carpentry",
+                "other",
+                name="trade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "inProgress",
+                "resolved",
+                "closed",
+                name="maintenancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_active",
+            sa.Boolean(),
+            sa.Computed("status <> 'closed'", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'closed' OR (status = 'open') = (worker_id IS NULL)",
+            name=op.f("ck_maintenance_requests_worker_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_maintenance_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_maintenance_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_maintenance_requests_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_maintenance_requests_unit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_requests_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_estate_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["estate_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_household_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["household_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_reporter_id"),
+        "maintenance_requests",
+        ["reporter_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_worker_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["worker_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "muted_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1128,6 +1217,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
+        "maintenance_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "assign",
+                "unassign",
+                "start",
+                "resolve",
+                "close",
+                "reopen",
+                name="maintenanceaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_maintenance_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_maintenance_messages_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_messages_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_messages")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_author_id"),
+        "maintenance_messages",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_request_id_sequence_number"),
+        "maintenance_messages",
+        ["request_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("notification_id", sa.Uuid(), nullable=True),
@@ -1202,7 +1340,7 @@ def upgrade() -> None:
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("external_reference", sa.Text(), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
-        sa.Column("is_confirming", sa.Boolean(), nullable=False),
+        sa.Column("is_checkout_closed", sa.Boolean(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("receipt_number", sa.Integer(), nullable=True),
@@ -1219,17 +1357,8 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_manager", sa.Boolean(), nullable=False),
         sa.Column("manager_note", sa.Text(), nullable=True),
-        sa.Column(
-            "needs_manager",
-            sa.Boolean(),
-            sa.Computed(
-                "(status = 'initiated' AND method = 'bankTransfer') OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
