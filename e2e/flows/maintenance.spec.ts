@@ -15,13 +15,15 @@ import { expect, test } from "../support/fixtures";
 const PHOTO_PATHS = ["apps/mobile/assets/images/icon.png", "apps/mobile/assets/images/logo.png"];
 const PLUMBER = { role: "worker", name: "Tunde Bakare", trade: "plumbing" } as const;
 
-async function createAssignedRequest(estate: TestEstate) {
+async function createAssignedRequest(estate: TestEstate, messageCount = 0) {
   const resident = await estate.addResident();
   const worker = await estate.addUser(PLUMBER);
   const body = { id: randomUUID(), category: "plumbing", description: "Kitchen sink leak" };
   const path = `/maintenance-requests/${body.id}`;
   await resident.api.post("/maintenance-requests", body);
   await estate.manager.api.post(`${path}/assign`, { workerId: worker.user.id });
+  for (let number = 1; number <= messageCount; number += 1)
+    await worker.api.post(`${path}/messages`, { id: randomUUID(), body: `Update ${number}` });
   return { resident, worker, path };
 }
 
@@ -100,9 +102,7 @@ test("a message sent while the resident is offline appears afterwards", async ({
 });
 
 test("a sent message scrolls into view in a long thread", async ({ estate, openApp }) => {
-  const { resident, worker, path } = await createAssignedRequest(estate);
-  for (let index = 0; index < 35; index += 1)
-    await worker.api.post(`${path}/messages`, { id: randomUUID(), body: `Update ${index}` });
+  const { resident, path } = await createAssignedRequest(estate, 35);
   const residentApp = await openApp(resident, path);
   await expect(findText(residentApp, "Show earlier messages")).toBeInViewport();
 
@@ -111,6 +111,19 @@ test("a sent message scrolls into view in a long thread", async ({ estate, openA
 
   await expect(residentApp.getByRole("textbox")).toBeEmpty();
   await expect(findText(residentApp, "Thank you")).toBeInViewport();
+});
+
+test("a long thread has a button that scrolls to its newest message", async ({
+  estate,
+  openApp,
+}) => {
+  const { resident, path } = await createAssignedRequest(estate, 15);
+  const residentApp = await openApp(resident, path);
+
+  await pressButton(residentApp, "Go to the latest");
+
+  await expect(findText(residentApp, "Update 15")).toBeInViewport();
+  await expect(residentApp.getByRole("button", { name: "Go to the latest" })).toBeHidden();
 });
 
 test("an unassigned request returns to the manager's board", async ({ estate, openApp }) => {

@@ -11,7 +11,9 @@ import { isQueryRejected, QueryFallback } from "../query-body";
 import { ScrollBody } from "../scroll-body";
 import { MessageBubble } from "./message-bubble";
 import type { ThreadMessage } from "./thread-message";
+import { useContentBelow } from "./use-content-below";
 import { Button } from "../ui/button";
+import { IconButton } from "../ui/icon-button";
 import { RowsSkeleton } from "../ui/skeleton";
 import { Text } from "../ui/text";
 
@@ -62,6 +64,7 @@ function MessageList<Item extends ThreadItem>({
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const { hasContentBelow, onLayout, ...scrollHandlers } = useContentBelow();
   const newestItem = items.at(-1);
   const ownNewestId = newestItem && buildMessage(newestItem).kind === "own" ? newestItem.id : null;
   const isLoaded = query.data !== undefined;
@@ -90,34 +93,46 @@ function MessageList<Item extends ThreadItem>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={renderCell}
-      refreshControl={useRefreshControl(onRefresh)}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: !header,
-        autoscrollToBottomThreshold: items.length > 0 ? AUTOSCROLL_THRESHOLD : undefined,
-      }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        <View className="gap-3 px-5 pb-3">
-          {header}
-          {items.length === 0 && emptyState}
-          {items.length > 0 && query.hasNextPage && (
-            <Button
-              label={t("thread.showEarlier")}
-              variant="link"
-              size="small"
-              isBusy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+    <View className="flex-1" onLayout={onLayout}>
+      <FlashList
+        {...scrollHandlers}
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderCell}
+        refreshControl={useRefreshControl(onRefresh)}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: !header,
+          autoscrollToBottomThreshold: items.length > 0 ? AUTOSCROLL_THRESHOLD : undefined,
+        }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          <View className="gap-3 px-5 pb-3">
+            {header}
+            {items.length === 0 && emptyState}
+            {items.length > 0 && query.hasNextPage && (
+              <Button
+                label={t("thread.showEarlier")}
+                variant="link"
+                size="small"
+                isBusy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </View>
+        }
+      />
+      {hasContentBelow && items.length > 0 && (
+        <View className="absolute bottom-2 self-center rounded-full border border-border-strong">
+          <IconButton
+            icon="arrow-downward"
+            label={t("thread.showLatest")}
+            onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          />
         </View>
-      }
-    />
+      )}
+    </View>
   );
 }
 

@@ -5,12 +5,20 @@ import { FlatList, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useEstateTime } from "@/hooks/use-estate-time";
-import type { SlotResponse } from "@/lib/api/types";
+import type { SlotResponse, SlotStatus } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
+import type { ColorName } from "@/lib/theme";
 
 import { type BookableDay, formatLongDate, formatSlotTimes } from "./schedule";
 
 const DAY_CELL_WIDTH = 76;
+
+const CELL_STYLES: Record<SlotStatus | "selected", { className: string; color?: ColorName }> = {
+  selected: { className: "bg-accent", color: "accent-foreground" },
+  available: { className: "bg-surface" },
+  full: { className: "bg-background", color: "foreground-muted" },
+  booked: { className: "bg-success-tint", color: "success" },
+};
 
 interface PickerCellProps {
   title: string;
@@ -18,27 +26,27 @@ interface PickerCellProps {
   label: string;
   width: number | `${number}%`;
   isSelected: boolean;
-  isDisabled: boolean;
+  status: SlotStatus;
   onSelect: () => void;
 }
 
-function PickerCell({ title, caption, isSelected, isDisabled, ...props }: PickerCellProps) {
-  const color = isSelected ? "accent-foreground" : undefined;
+function PickerCell({ title, caption, isSelected, status, ...props }: PickerCellProps) {
+  const { className, color } = CELL_STYLES[isSelected ? "selected" : status];
   return (
     <Touchable
       role="radio"
       aria-label={props.label}
       aria-checked={isSelected}
-      disabled={isDisabled}
+      disabled={status !== "available"}
       onPress={props.onSelect}
       containerStyle={{ width: props.width, padding: 4 }}
-      className={`items-center rounded-input py-2.5 ${isSelected ? "bg-accent" : "bg-surface"} ${isDisabled ? "opacity-50" : ""}`}
+      className={`items-center rounded-input py-2.5 ${className}`}
     >
       <Text
         variant="rowTitle"
         color={color}
         maxFontSizeMultiplier={1.4}
-        className={isDisabled ? "line-through" : ""}
+        className={status === "full" ? "line-through" : ""}
       >
         {title}
       </Text>
@@ -80,7 +88,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
             label={formatLongDate(date, estateTime)}
             width={DAY_CELL_WIDTH}
             isSelected={date === selectedDate}
-            isDisabled={!hasSlots}
+            status={hasSlots ? "available" : "full"}
             onSelect={() => onSelect(date)}
           />
         )}
@@ -121,7 +129,7 @@ export function SlotGrid({ slots, slotCapacity, selectedSlot, onSelect }: SlotGr
           label={joinDetails(formatSlotTimes(slot, estateTime), formatAvailability(slot))}
           width="25%"
           isSelected={slot === selectedSlot}
-          isDisabled={slot.status !== "available"}
+          status={slot.status}
           onSelect={() => onSelect(slot)}
         />
       ))}

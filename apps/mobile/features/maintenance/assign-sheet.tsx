@@ -67,7 +67,7 @@ export function AssignSheet({ request, onClose }: ActionSheetProps) {
           {renderCandidates}
         </QueryContent>
       </ScrollBody>
-      <View className="px-5 pb-5">
+      <View className="px-5 pb-5 pt-2">
         <Button
           label={t("maintenance.actions.assign")}
           isDisabled={workerId === null}

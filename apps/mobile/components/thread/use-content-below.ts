@@ -1,0 +1,30 @@
+import { useRef, useState } from "react";
+import type { ScrollViewProps } from "react-native";
+
+/** Less than this many points below the viewport is only the last bubble's time and padding. */
+const MIN_HIDDEN_HEIGHT = 48;
+
+interface ContentBelow extends Pick<
+  ScrollViewProps,
+  "onLayout" | "onScroll" | "onContentSizeChange"
+> {
+  hasContentBelow: boolean;
+}
+
+/** Tracks whether a scroll view has content below its viewport. */
+export function useContentBelow(): ContentBelow {
+  const metrics = useRef({ contentHeight: 0, viewportHeight: Infinity, offset: 0 });
+  const [hasContentBelow, setHasContentBelow] = useState(false);
+
+  function updateMetrics(change: Partial<typeof metrics.current>): void {
+    const { contentHeight, viewportHeight, offset } = Object.assign(metrics.current, change);
+    setHasContentBelow(contentHeight - viewportHeight - offset > MIN_HIDDEN_HEIGHT);
+  }
+
+  return {
+    hasContentBelow,
+    onLayout: (event) => updateMetrics({ viewportHeight: event.nativeEvent.layout.height }),
+    onScroll: (event) => updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
+    onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
+  };
+}
