@@ -14,7 +14,7 @@ class VehicleErrorCode(ErrorCode):
 
 
 class VehicleLookupQuery(PageQuery):
-    plate: Plate
+    plate: Plate = ""
 
 
 class CreateVehicleRequest(RequestModel):

@@ -2,12 +2,12 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useCsvDownload } from "@/hooks/use-csv-download";
 import { isTransientError } from "@/lib/api/errors";
 import { exportRoster, getRosterTemplate, importRoster } from "@/lib/api/generated";
 import { refetchServerData } from "@/lib/api/invalidation";
 import { buildUploadOptions } from "@/lib/api/uploads";
 import type { LocalFile } from "@/lib/device-services";
-import { useCsvDownload } from "@/hooks/use-csv-download";
 
 export function usePreviewRosterMutation() {
   const { t } = useTranslation();

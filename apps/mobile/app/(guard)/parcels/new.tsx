@@ -1,0 +1,1 @@
+export { ParcelFormScreen as default } from "@/features/parcels/parcel-form-screen";

@@ -1,0 +1,1 @@
+export { SendAlertScreen as default } from "@/features/emergency-alerts/send-alert-screen";

@@ -1,0 +1,1 @@
+export { AlertListScreen as default } from "@/features/emergency-alerts/alert-list-screen";

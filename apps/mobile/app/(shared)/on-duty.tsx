@@ -1,0 +1,1 @@
+export { OnDutyScreen as default } from "@/features/shifts/on-duty-screen";

@@ -1,0 +1,1 @@
+export { VehicleLookupScreen as default } from "@/features/vehicles/vehicle-lookup-screen";
