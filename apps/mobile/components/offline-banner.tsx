@@ -22,6 +22,8 @@ export function OfflineBanner() {
     const updateTimes = queryClient
       .getQueryCache()
       .getAll()
+      // A query that runs offline reads the phone, not the server.
+      .filter((query) => query.options.networkMode !== "always")
       .map((query) => query.state.dataUpdatedAt);
     const updatedAt = Math.max(0, ...updateTimes);
     if (!timeZone || updatedAt === 0) return t("offline.banner");

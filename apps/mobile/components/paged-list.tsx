@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useRefreshControl } from "@/hooks/use-refresh-control";
-import { flattenPages, type PagedQuery } from "@/lib/api/paging";
+import { flattenPages, type ListSource } from "@/lib/api/paging";
 
 import { NextPageStatus } from "./next-page-status";
 import { isQueryRejected, QueryFallback } from "./query-body";
@@ -13,7 +13,7 @@ import { GroupTitle } from "./ui/section-title";
 import { CardsSkeleton, RowsSkeleton } from "./ui/skeleton";
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  query: ListSource<Item>;
   /** Cells are recycled, so an element with its own state needs `key={item.id}`. */
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactNode;

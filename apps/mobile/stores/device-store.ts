@@ -5,22 +5,39 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 // The Date header has a resolution of one second and arrives after a network delay.
 const CLOCK_TOLERANCE_MS = 3000;
+const MAX_CLOCK_CORRECTION_MS = 60_000;
+
+// The server applies the same limits to the checks that reach it.
+const MAX_UNKNOWN_PASSCODES = 5;
+const UNKNOWN_PASSCODE_WINDOW_MS = 10 * 60 * 1000;
+const KEYPAD_LOCK_SECONDS = 5 * 60;
 
 interface DeviceState {
   deviceId: string | null;
   /** Server time minus phone time. */
   clockOffsetMs: number;
-  /** Server time, in epoch milliseconds. */
+  /** This and the fields below are server times, in epoch milliseconds. */
+  latestClockReading: number;
   keypadLockedUntil: number;
+  unknownPasscodeTimes: number[];
 }
 
 /** State of the phone itself, which outlives a sign-out. */
 export const useDeviceStore = create<DeviceState>()(
-  persist((): DeviceState => ({ deviceId: null, clockOffsetMs: 0, keypadLockedUntil: 0 }), {
-    name: "device",
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): DeviceState => ({
+      deviceId: null,
+      clockOffsetMs: 0,
+      latestClockReading: 0,
+      keypadLockedUntil: 0,
+      unknownPasscodeTimes: [],
+    }),
+    {
+      name: "device",
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function getDeviceId(): string {
@@ -34,12 +51,40 @@ export function getServerTime(): number {
   return Date.now() + useDeviceStore.getState().clockOffsetMs;
 }
 
+export function getServerInstant(): string {
+  return new Date(getServerTime()).toISOString();
+}
+
 export function synchronizeClock(serverTime: number): void {
   if (Math.abs(serverTime - getServerTime()) > CLOCK_TOLERANCE_MS) {
     useDeviceStore.setState({ clockOffsetMs: serverTime - Date.now() });
   }
+  if (isClockSetBack(serverTime)) useDeviceStore.setState({ latestClockReading: serverTime });
+}
+
+export function recordClockReading(): void {
+  useDeviceStore.setState(({ latestClockReading }) => ({
+    latestClockReading: Math.max(latestClockReading, getServerTime()),
+  }));
+}
+
+/** Offline, a clock that was set back would make expired invites look valid. */
+export function isClockSetBack(now: number): boolean {
+  return now < useDeviceStore.getState().latestClockReading - MAX_CLOCK_CORRECTION_MS;
 }
 
 export function lockKeypad(durationSeconds: number): void {
-  useDeviceStore.setState({ keypadLockedUntil: getServerTime() + durationSeconds * 1000 });
+  useDeviceStore.setState({
+    keypadLockedUntil: getServerTime() + durationSeconds * 1000,
+    unknownPasscodeTimes: [],
+  });
+}
+
+export function recordUnknownPasscode(): void {
+  const now = getServerTime();
+  const unknownPasscodeTimes = [...useDeviceStore.getState().unknownPasscodeTimes, now].filter(
+    (time) => now - time < UNKNOWN_PASSCODE_WINDOW_MS,
+  );
+  useDeviceStore.setState({ unknownPasscodeTimes });
+  if (unknownPasscodeTimes.length >= MAX_UNKNOWN_PASSCODES) lockKeypad(KEYPAD_LOCK_SECONDS);
 }

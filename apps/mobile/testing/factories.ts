@@ -57,6 +57,7 @@ export function buildInvite(fields: Partial<InviteResponse> = {}): InviteRespons
     status: "active",
     usesCount: 0,
     lastUsedAt: null,
+    dailyWindows: null,
     code: "004217",
     qrToken: "a".repeat(21),
     smsStatus: "notRequested",

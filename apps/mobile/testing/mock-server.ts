@@ -3,6 +3,8 @@ import { setupServer } from "msw/node";
 
 import type { ErrorCode } from "@/lib/api/types";
 
+import { buildSnapshot } from "./gate-factories";
+
 type Method = "get" | "post" | "put" | "patch" | "delete";
 
 export const API_URL = "http://127.0.0.1:9";
@@ -12,6 +14,7 @@ export const mockServer = setupServer(
     HttpResponse.json({ sms: true, push: true, publicUrl: "https://gate.example.com" }),
   ),
   http.post(`${API_URL}/auth/renew`, () => new HttpResponse(null, { status: 204 })),
+  http.get(`${API_URL}/gate/cache`, () => HttpResponse.json(buildSnapshot())),
   // A test mocks only what it asserts on; other screens in the stack show their error state.
   http.get(`${API_URL}/*`, () =>
     HttpResponse.json({ code: "notFound", message: "", fieldErrors: {} }, { status: 404 }),

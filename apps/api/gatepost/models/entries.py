@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from gatepost.core.search_keys import build_plate_key, build_search_key
+from gatepost.models.change_tracking import ChangeTracked
 from gatepost.models.invites import VisitorKind
 from gatepost.models.units import HouseholdRecord
 from gatepost.models.users import map_user_name
@@ -15,9 +16,17 @@ class EntryMethod(StrEnum):
     QR = "qr"
     CODE = "code"
     APPROVAL = "approval"
+    MANUAL = "manual"
 
 
-class Entry(HouseholdRecord):
+class FlagReason(StrEnum):
+    MANUAL = "manual"
+    ALREADY_USED = "alreadyUsed"
+    CANCELLED = "cancelled"
+    OUTSIDE_WINDOW = "outsideWindow"
+
+
+class Entry(ChangeTracked, HouseholdRecord):
     __tablename__ = "entries"
     __table_args__ = (
         Index(None, "estate_id", "in_at", "id"),
@@ -31,6 +40,14 @@ class Entry(HouseholdRecord):
             "id",
             postgresql_where=text("out_at IS NULL"),
         ),
+        Index(
+            "ix_entries_flagged",
+            "estate_id",
+            "in_at",
+            "id",
+            postgresql_where=text("flag_reason IS NOT NULL"),
+        ),
+        Index(None, "estate_id", "updated_at"),
         CheckConstraint("out_at >= in_at", name="exit_follows_entry"),
     )
 
@@ -46,8 +63,16 @@ class Entry(HouseholdRecord):
     method: Mapped[EntryMethod]
     in_at: Mapped[datetime]
     out_at: Mapped[datetime | None]
+    # Why the guard admitted the visitor of a manual entry.
+    reason: Mapped[str | None]
+    flag_reason: Mapped[FlagReason | None]
+    # When the invite of a flagged entry was cancelled, or when and by whom it was used.
+    conflict_at: Mapped[datetime | None]
+    conflict_guard_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    reviewed_at: Mapped[datetime | None]
 
     guard_name: Mapped[str] = map_user_name(guard_id)
+    conflict_guard_name: Mapped[str | None] = map_user_name(conflict_guard_id)
 
     @validates("plate")
     def set_plate_key(self, _key: str, plate: str | None) -> str | None:

@@ -2,9 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, false, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
+from gatepost.core.weekly_schedule import TimeWindow
+from gatepost.models.change_tracking import ChangeTracked
 from gatepost.models.units import HouseholdRecord
 from gatepost.models.users import map_user_name
 
@@ -39,7 +41,7 @@ class SmsStatus(StrEnum):
 LIVE_STATUSES = frozenset({InviteStatus.UPCOMING, InviteStatus.ACTIVE})
 
 
-class Invite(HouseholdRecord):
+class Invite(ChangeTracked, HouseholdRecord):
     __tablename__ = "invites"
     __table_args__ = (
         Index(
@@ -51,9 +53,22 @@ class Invite(HouseholdRecord):
         ),
         Index(None, "household_id", "ends_at", "id"),
         Index(None, "host_id", "ends_at"),
+        Index(None, "estate_id", "ends_at"),
+        Index(None, "estate_id", "updated_at"),
+        Index(
+            "ix_invites_unapproved",
+            "estate_id",
+            "created_at",
+            "id",
+            postgresql_where=text("NOT is_approved"),
+        ),
         CheckConstraint("valid_from < valid_to", name="window_is_ordered"),
         CheckConstraint("type <> 'single' OR uses_count <= 1", name="single_entry_is_used_once"),
     )
+    __mapper_args__ = {  # noqa: RUF012  # SQLAlchemy types it as an instance attribute
+        "polymorphic_on": "is_recurring",
+        "polymorphic_identity": False,
+    }
 
     host_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     guest_name: Mapped[str]
@@ -70,6 +85,10 @@ class Invite(HouseholdRecord):
     uses_count: Mapped[int] = mapped_column(default=0)
     last_used_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
+    # True for the rows of the HouseholdStaff subclass.
+    is_recurring: Mapped[bool] = mapped_column(server_default=false())
+    # False while a recurring invite awaits a manager. The gate treats it as absent until then.
+    is_approved: Mapped[bool] = mapped_column(default=True, server_default=true())
     # When the invite stops admitting. In descending order, live invites precede past ones.
     ends_at: Mapped[datetime] = mapped_column(
         Computed(
@@ -80,11 +99,23 @@ class Invite(HouseholdRecord):
 
     host_name: Mapped[str] = map_user_name(host_id)
 
+    @property
+    def is_used_up(self) -> bool:
+        return self.type is InviteType.SINGLE and self.uses_count > 0
+
+    def list_daily_windows(self, instant: datetime) -> list[TimeWindow] | None:
+        """Return the next windows that end after `instant`, or None if the invite has only one."""
+        return None
+
     def get_status(self, now: datetime) -> InviteStatus:
         if self.cancelled_at is not None:
             return InviteStatus.CANCELLED
-        if self.type is InviteType.SINGLE and self.uses_count > 0:
-            return InviteStatus.USED
-        if now >= self.valid_to:
+        return InviteStatus.USED if self.is_used_up else self.get_window_status(now)
+
+    def get_window_status(self, instant: datetime) -> InviteStatus:
+        """Return the status by time alone, whether or not the invite was used or cancelled."""
+        daily_windows = self.list_daily_windows(instant)
+        if instant >= self.valid_to or daily_windows == []:
             return InviteStatus.EXPIRED
-        return InviteStatus.UPCOMING if now < self.valid_from else InviteStatus.ACTIVE
+        start = daily_windows[0].start if daily_windows else self.valid_from
+        return InviteStatus.UPCOMING if instant < start else InviteStatus.ACTIVE

@@ -7,6 +7,8 @@ from gatepost.models.users import Role
 from gatepost.runtime.auth import get_current_user, token_auth
 from gatepost.runtime.context import get_db
 from gatepost.runtime.gate_events import emit_entry_changed
+from gatepost.runtime.realtime import publish_notifications
+from gatepost.runtime.rooms import get_household_room
 from gatepost.schemas.entries import (
     EntryPage,
     EntryQuery,
@@ -14,7 +16,7 @@ from gatepost.schemas.entries import (
     OnPremisesQuery,
     RecordEntryRequest,
 )
-from gatepost.services import entries, entry_log
+from gatepost.services import entries, entry_flags, entry_log
 
 blueprint = APIBlueprint("entries", __name__)
 
@@ -28,6 +30,7 @@ def record_entry(body: RecordEntryRequest) -> EntryResponse:
     entry = entries.record_entry(db, get_current_user(), body, datetime.now(UTC))
     db.commit()
     emit_entry_changed(entry)
+    publish_notifications(get_household_room(entry.household_id))
     return EntryResponse.model_validate(entry)
 
 
@@ -37,6 +40,17 @@ def record_entry(body: RecordEntryRequest) -> EntryResponse:
 def record_exit(entry_id: UUID) -> EntryResponse:
     db = get_db()
     entry = entries.record_exit(db, get_current_user(), entry_id, datetime.now(UTC))
+    db.commit()
+    emit_entry_changed(entry)
+    return EntryResponse.model_validate(entry)
+
+
+@blueprint.post("/entries/<uuid:entry_id>/review")
+@blueprint.auth_required(token_auth, roles=[Role.MANAGER])
+@blueprint.output(EntryResponse)
+def review_entry(entry_id: UUID) -> EntryResponse:
+    db = get_db()
+    entry = entry_flags.review_entry(db, get_current_user(), entry_id, datetime.now(UTC))
     db.commit()
     emit_entry_changed(entry)
     return EntryResponse.model_validate(entry)

@@ -32,6 +32,11 @@ class CreateInviteRequest(RequestModel):
     visitor_kind: VisitorKind = VisitorKind.GUEST
 
 
+class DailyWindow(ResponseModel):
+    start: datetime
+    end: datetime
+
+
 class InviteSummary(ResponseModel):
     """What a guard may see of an invite: no passcode, QR token or phone number."""
 
@@ -49,10 +54,14 @@ class InviteSummary(ResponseModel):
     status: InviteStatus
     uses_count: int
     last_used_at: datetime | None
+    # Household staff's next working hours. Null for a guest's invite.
+    daily_windows: list[DailyWindow] | None
 
     @classmethod
     def from_invite(cls, invite: Invite, now: datetime) -> Self:
-        return cls.from_record(invite, status=invite.get_status(now))
+        return cls.from_record(
+            invite, status=invite.get_status(now), daily_windows=invite.list_daily_windows(now)
+        )
 
 
 class InviteResponse(InviteSummary):

@@ -9,6 +9,7 @@ from gatepost.models.invites import Invite, InviteStatus
 from gatepost.models.users import User
 from gatepost.schemas.entries import RecordEntryRequest
 from gatepost.schemas.invites import InviteErrorCode
+from gatepost.services import entry_notifications
 from gatepost.services.records import find_repeated_create, lock_record
 
 ERROR_CODES_BY_STATUS = {
@@ -23,15 +24,35 @@ def record_entry(db: Session, guard: User, request: RecordEntryRequest, now: dat
     is_same_entry = (Entry.estate_id == guard.estate_id) & (Entry.invite_id == request.invite_id)
     if entry := find_repeated_create(db, Entry, request.id, is_same_entry):
         return entry
-    # The lock lets only one of several gates admit a single-entry invite.
-    invite = lock_record(db, Invite, request.invite_id, Invite.estate_id == guard.estate_id)
+    invite = lock_invite(db, guard, request.invite_id)
     if (status := invite.get_status(now)) is not InviteStatus.ACTIVE:
         raise ConflictError(
             ERROR_CODES_BY_STATUS[status],
             f"invite_id={invite.id} has status={status}; expected active",
         )
-    invite.uses_count += 1
-    invite.last_used_at = now
+    entry = add_invite_entry(db, guard, invite, request, now, now)
+    entry_notifications.notify_arrival(db, invite, entry, guard.estate.zone, now)
+    return entry
+
+
+def lock_invite(db: Session, guard: User, invite_id: UUID) -> Invite:
+    """Lock the invite, so that only one of several gates uses up a single-entry one."""
+    in_estate = Invite.estate_id == guard.estate_id
+    return lock_record(db, Invite, invite_id, in_estate & Invite.is_approved)
+
+
+def add_invite_entry(
+    db: Session,
+    guard: User,
+    invite: Invite,
+    request: RecordEntryRequest,
+    in_at: datetime,
+    now: datetime,
+) -> Entry:
+    """Store an entry on the locked `invite`, whatever its status."""
+    if not invite.is_used_up:
+        invite.uses_count += 1
+        invite.last_used_at = max(in_at, invite.last_used_at or in_at)
     entry = Entry(
         id=request.id,
         estate_id=invite.estate_id,
@@ -43,17 +64,17 @@ def record_entry(db: Session, guard: User, request: RecordEntryRequest, now: dat
         visitor_kind=invite.visitor_kind,
         plate=invite.plate if request.plate is None else request.plate or None,
         method=request.method,
-        in_at=now,
+        in_at=in_at,
         created_at=now,
     )
     db.add(entry)
     return entry
 
 
-def record_exit(db: Session, guard: User, entry_id: UUID, now: datetime) -> Entry:
+def record_exit(db: Session, guard: User, entry_id: UUID, out_at: datetime) -> Entry:
     """Set the exit time. A repeated request keeps the first one."""
     entry = lock_record(db, Entry, entry_id, Entry.estate_id == guard.estate_id)
     if entry.out_at is None:
         # `in_at` can come from a machine whose clock is ahead of this one's.
-        entry.out_at = max(now, entry.in_at)
+        entry.out_at = max(out_at, entry.in_at)
     return entry

@@ -22,6 +22,12 @@ def list_entries(db: Session, user: User, query: EntryQuery) -> Page[Entry]:
         # The pattern is inlined, because a prepared plan cannot use the index for LIKE.
         pattern = literal(f"{build_plate_key(query.plate)}%", literal_execute=True)
         statement = statement.where(Entry.plate_key.like(pattern))
+    if query.flagged is not None:
+        is_flagged = Entry.flag_reason.is_not(None)
+        statement = statement.where(is_flagged if query.flagged else ~is_flagged)
+    if query.reviewed is not None:
+        is_reviewed = Entry.reviewed_at.is_not(None)
+        statement = statement.where(is_reviewed if query.reviewed else ~is_reviewed)
     if query.from_date:
         statement = statement.where(Entry.in_at >= get_day_start(query.from_date, user.estate.zone))
     if query.to_date:

@@ -38,7 +38,9 @@ INSIDE_SINCE = (
     .limit(1)
     .scalar_subquery()
 )
-ESTATE_INVITE = select(Invite, INSIDE_SINCE).where(Invite.estate_id == bindparam("estate_id"))
+ESTATE_INVITE = select(Invite, INSIDE_SINCE).where(
+    Invite.estate_id == bindparam("estate_id"), Invite.is_approved
+)
 INVITE_BY_QR_TOKEN = ESTATE_INVITE.where(Invite.qr_token == bindparam("credential"))
 INVITE_BY_PASSCODE = ESTATE_INVITE.where(
     Invite.code == bindparam("credential"), Invite.code_released_at.is_(None)

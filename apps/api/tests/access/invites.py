@@ -10,6 +10,9 @@ ALLOWED_CALLERS = {
     "POST /gate/checks": GUARD,
     "POST /entries": GUARD,
     "POST /entries/<entry_id>/exit": GUARD,
+    "POST /entries/<entry_id>/review": MANAGER,
+    "GET /gate/cache": GUARD,
+    "POST /gate/sync": GUARD,
     "GET /entries": RESIDENT | MANAGER,
     "GET /entries/on-premises": GUARD | MANAGER,
 }

@@ -1,13 +1,35 @@
 import { useTranslation } from "react-i18next";
 
+import { IconButton } from "@/components/ui/icon-button";
 import { Illustration } from "@/components/ui/illustration";
 import { ListRow } from "@/components/ui/list-row";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
+import { openInviteFormFor } from "@/features/invites/invite-form";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { EntryResponse } from "@/lib/api/types";
 import { getFirstName, joinDetails } from "@/lib/text-format";
+
+import { getPresence } from "./presence";
+
+function InviteAgainButton({
+  entry: { visitorKind, visitorName, plate },
+}: {
+  entry: EntryResponse;
+}) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="person-add-alt"
+      variant="plain"
+      label={t("invites.inviteAgainNamed", { name: visitorName })}
+      onPress={() =>
+        openInviteFormFor({ visitorKind, guestName: visitorName, guestPhone: null, plate })
+      }
+    />
+  );
+}
 
 export function EntryRow({ entry }: { entry: EntryResponse }) {
   const { t } = useTranslation();
@@ -17,7 +39,14 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
   const timeText = entry.outAt
     ? t("time.range", { start, end: estateTime.formatWindowEnd(entry.inAt, entry.outAt) })
     : t("entries.inAt", { time: start });
-  const detailText = joinDetails(role === "manager" && entry.unitLabel, entry.plate);
+  const presence = getPresence(entry, estateTime.getNow().getTime());
+  const isInside = presence === "inside" || presence === "overstaying";
+  const detailText = joinDetails(
+    role === "manager" && entry.unitLabel,
+    entry.plate,
+    entry.reason,
+    presence === "exitNotRecorded" && t("entries.exitNotRecorded"),
+  );
 
   return (
     <ListRow
@@ -28,7 +57,13 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
         t(`entries.methods.${entry.method}`),
         t("entries.guard", { name: getFirstName(entry.guardName) }),
       )}
-      trailing={entry.outAt === null && <StatusPill label={t("entries.inside")} tone="success" />}
+      trailing={
+        isInside ? (
+          <StatusPill label={t("entries.inside")} tone="success" />
+        ) : (
+          role === "resident" && <InviteAgainButton entry={entry} />
+        )
+      }
     >
       {detailText !== "" && <Text variant="secondary">{detailText}</Text>}
     </ListRow>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -8,16 +9,21 @@ import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { Illustration } from "@/components/ui/illustration";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchField } from "@/components/ui/search-field";
+import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
+import { GateStatusLine } from "@/features/gate-offline/gate-status-line";
+import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useNow } from "@/hooks/use-now";
 import { useSearchText } from "@/hooks/use-search-text";
-import type { EntryResponse } from "@/lib/api/types";
+import type { EntrySummary } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
-import { useOnPremisesQuery, useRecordExitMutation } from "./queries";
+import { getPresence, type Presence } from "./presence";
+import { useOnPremisesList, useRecordExitMutation } from "./queries";
 
-function OnPremisesRow({ entry }: { entry: EntryResponse }) {
+function OnPremisesRow({ entry, presence }: { entry: EntrySummary; presence: Presence }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const exitMutation = useRecordExitMutation();
@@ -36,11 +42,16 @@ function OnPremisesRow({ entry }: { entry: EntryResponse }) {
           variant="secondary"
           size="small"
           isBusy={exitMutation.isPending}
-          onPress={() => exitMutation.mutate(entry.id)}
+          onPress={() => exitMutation.mutate(entry)}
         />
       }
     >
       {entry.plate !== null && <Text variant="secondary">{entry.plate}</Text>}
+      {presence === "overstaying" && (
+        <View className="flex-row pt-1">
+          <StatusPill label={t("entries.overstaying")} tone="warning" />
+        </View>
+      )}
     </ListRow>
   );
 }
@@ -48,15 +59,23 @@ function OnPremisesRow({ entry }: { entry: EntryResponse }) {
 export function OnPremisesScreen() {
   const { t } = useTranslation();
   const search = useSearchText();
-  const entriesQuery = useOnPremisesQuery(search.term);
+  const now = useNow();
+  const isOnline = useIsGateOnline();
+  const entryList = useOnPremisesList(search.term);
   return (
     <Screen
       header={<TabHeader title={t("tabs.onPremises")} />}
+      banner={isOnline ? null : <GateStatusLine />}
       toolbar={<SearchField label={t("entries.searchOnPremises")} search={search} />}
     >
       <PagedList
-        query={entriesQuery}
-        renderItem={(entry) => <OnPremisesRow key={entry.id} entry={entry} />}
+        query={entryList}
+        renderItem={(entry) => (
+          <OnPremisesRow key={entry.id} entry={entry} presence={getPresence(entry, now)} />
+        )}
+        getSectionTitle={(entry) =>
+          getPresence(entry, now) === "exitNotRecorded" ? t("entries.exitNotRecorded") : ""
+        }
         emptyState={
           search.term ? (
             <NoMatchesState onClear={() => search.setText("")} />

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { useCheckResultStore } from "./check-result";
 import { RejectedResult } from "./rejected-result";
+import { UncheckedResult } from "./unchecked-result";
 import { ValidResult } from "./valid-result";
 
 export function CheckResultScreen() {
@@ -14,5 +15,7 @@ export function CheckResultScreen() {
   if (checkResult.result === "valid" && checkResult.invite) {
     return <ValidResult checkResult={checkResult} invite={checkResult.invite} />;
   }
+  if (checkResult.isOffline && !checkResult.invite)
+    return <UncheckedResult result={checkResult.result} />;
   return <RejectedResult checkResult={checkResult} />;
 }

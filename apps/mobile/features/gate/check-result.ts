@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 
-import type { GateCheckResponse, RecordEntryRequest } from "@/lib/api/types";
+import type { GateCheck } from "@/features/gate-offline/offline-check";
+import type { RecordEntryRequest } from "@/lib/api/types";
 import { playFailureFeedback, playSuccessFeedback } from "@/lib/haptics";
 
-export interface CheckResult extends Pick<GateCheckResponse, "invite" | "insideSince"> {
-  result: GateCheckResponse["result"] | "foreignQrCode";
+export interface CheckResult extends Omit<GateCheck, "result"> {
+  result: GateCheck["result"] | "foreignQrCode";
   method: RecordEntryRequest["method"];
 }
 

@@ -8,6 +8,9 @@ import { ScrollBody } from "@/components/scroll-body";
 import { Banner } from "@/components/ui/banner";
 import { CodeBoxes } from "@/components/ui/code-boxes";
 import { Text } from "@/components/ui/text";
+import { VisitorKindTiles } from "@/components/visitor-kinds";
+import { GateStatusLine } from "@/features/gate-offline/gate-status-line";
+import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDeviceServices } from "@/hooks/use-device-services";
@@ -15,16 +18,18 @@ import { useNow } from "@/hooks/use-now";
 import { getApiError, getRetryAfterSeconds } from "@/lib/api/errors";
 import { formatCountdown } from "@/lib/estate-time";
 import { CODE_LENGTH } from "@/lib/validation";
-import { lockKeypad, useDeviceStore } from "@/stores/device-store";
+import { lockKeypad, recordUnknownPasscode, useDeviceStore } from "@/stores/device-store";
 
 import { openCheckResult } from "./check-result";
 import { Keypad } from "./keypad";
 import { useCheckInviteMutation } from "./queries";
+import { getVisitorFormPath } from "./visitor-form-path";
 
 export function GateScreen() {
   const { t } = useTranslation();
   const guard = useCurrentUser();
   const { qrScanner } = useDeviceServices();
+  const isOnline = useIsGateOnline();
   const [code, setCode] = useState("");
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const lockRemainingMs = useDeviceStore((state) => state.keypadLockedUntil) - useNow(1000);
@@ -32,6 +37,7 @@ export function GateScreen() {
   const checkMutation = useCheckInviteMutation({
     onSuccess: (check) => {
       setCode("");
+      if (check.result === "notFound" || check.result === "notCached") recordUnknownPasscode();
       if (check.lockSeconds) lockKeypad(check.lockSeconds);
       openCheckResult({ ...check, method: "code" });
     },
@@ -57,7 +63,10 @@ export function GateScreen() {
   }
 
   return (
-    <Screen header={<TabHeader caption={guard.name} title={t("tabs.gate")} />}>
+    <Screen
+      header={<TabHeader caption={guard.name} title={t("tabs.gate")} />}
+      banner={<GateStatusLine isChecking={checkMutation.isPending} />}
+    >
       <ScrollBody>
         {isCameraDenied && (
           <Banner
@@ -68,16 +77,12 @@ export function GateScreen() {
             onAction={openSettings}
           />
         )}
-        {lockRemainingMs > 0 ? (
+        {lockRemainingMs > 0 && (
           <Banner
             tone="danger"
             icon="lock"
             message={t("gate.keypadLocked", { countdown: formatCountdown(lockRemainingMs) })}
           />
-        ) : (
-          <Text variant="secondary" className="text-center">
-            {t(checkMutation.isPending ? "gate.checking" : "gate.prompt")}
-          </Text>
         )}
         <CodeBoxes code={code} />
         <Keypad
@@ -85,6 +90,14 @@ export function GateScreen() {
           onDigit={appendDigit}
           onDelete={() => setCode(code.slice(0, -1))}
           onScan={openScanner}
+        />
+        <Text variant="rowTitle" role="heading">
+          {t("gate.newWalkIn")}
+        </Text>
+        <VisitorKindTiles
+          onSelect={(visitorKind) =>
+            router.push({ pathname: getVisitorFormPath(isOnline), params: { visitorKind } })
+          }
         />
       </ScrollBody>
     </Screen>

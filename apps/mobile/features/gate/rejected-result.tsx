@@ -1,37 +1,73 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
+import { LastSyncRow } from "@/features/gate-offline/last-sync-row";
+import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useNow } from "@/hooks/use-now";
+import type { InviteSummary } from "@/lib/api/types";
+import { findNextWindow } from "@/lib/invite-status";
 import { closeScreen } from "@/lib/navigation";
 
 import type { CheckResult } from "./check-result";
 import { GuestCard } from "./guest-card";
 import { ResultLayout } from "./result-layout";
+import { getVisitorFormPath } from "./visitor-form-path";
 
-export function RejectedResult({ checkResult: { result, invite } }: { checkResult: CheckResult }) {
+function buildFormPrefill(invite: InviteSummary | null): Record<string, string> {
+  if (!invite) return {};
+  return {
+    visitorKind: invite.visitorKind,
+    visitorName: invite.guestName,
+    unitId: invite.unitId,
+    unitLabel: invite.unitLabel,
+    plate: invite.plate ?? "",
+  };
+}
+
+export function RejectedResult({ checkResult }: { checkResult: CheckResult }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
+  const now = useNow();
+  const isOnline = useIsGateOnline();
+  const { result, invite, isOffline } = checkResult;
+  const isOutsideHours = result === "notYetValid" && Boolean(invite?.dailyWindows);
+  const textKey = isOutsideHours ? "outsideHours" : result;
+  const nextWindow = invite && findNextWindow(invite, now);
   return (
     <ResultLayout
       outcome="rejected"
-      title={t(`gate.results.${result}.title`)}
-      description={t(`gate.results.${result}.description`)}
+      title={t(`gate.results.${textKey}.title`)}
+      description={t(`gate.results.${textKey}.description`)}
       footer={
-        <Button
-          label={t("gate.checkAnother")}
-          variant="onDangerFill"
-          size="large"
-          onPress={closeScreen}
-        />
+        <>
+          <Button
+            label={t("gate.checkAnother")}
+            variant="onDangerFill"
+            size="large"
+            onPress={closeScreen}
+          />
+          <Button
+            label={t(isOnline ? "gate.askResident" : "manualEntries.open")}
+            variant="linkOnFill"
+            onPress={() =>
+              router.replace({
+                pathname: getVisitorFormPath(isOnline),
+                params: buildFormPrefill(invite),
+              })
+            }
+          />
+        </>
       }
     >
       {invite && (
         <GuestCard invite={invite}>
-          {result === "notYetValid" && (
+          {result === "notYetValid" && nextWindow && (
             <DetailRow
-              label={t("gate.starts")}
-              value={estateTime.formatDateTime(invite.validFrom)}
+              label={t(isOutsideHours ? "gate.nextValid" : "gate.starts")}
+              value={estateTime.formatDateTime(nextWindow.start)}
             />
           )}
           {result === "expired" && (
@@ -43,6 +79,7 @@ export function RejectedResult({ checkResult: { result, invite } }: { checkResul
               value={estateTime.formatDateTime(invite.lastUsedAt)}
             />
           )}
+          {isOffline && <LastSyncRow />}
         </GuestCard>
       )}
     </ResultLayout>

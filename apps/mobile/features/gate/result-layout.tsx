@@ -9,9 +9,28 @@ import { ScrollBody } from "@/components/scroll-body";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
+const ON_FILL = { textColor: "fill-foreground", circleClassName: "bg-fill-foreground" } as const;
+
 const APPEARANCES = {
-  valid: { backgroundClassName: "bg-success-fill", icon: "check", color: "success-fill" },
-  rejected: { backgroundClassName: "bg-danger-fill", icon: "close", color: "danger-fill" },
+  valid: {
+    ...ON_FILL,
+    backgroundClassName: "bg-success-fill",
+    icon: "check",
+    color: "success-fill",
+  },
+  rejected: {
+    ...ON_FILL,
+    backgroundClassName: "bg-danger-fill",
+    icon: "close",
+    color: "danger-fill",
+  },
+  unchecked: {
+    textColor: "foreground",
+    circleClassName: "bg-warning-tint",
+    backgroundClassName: "bg-background",
+    icon: "cloud-off",
+    color: "warning",
+  },
 } as const;
 
 interface ResultLayoutProps extends PropsWithChildren {
@@ -23,7 +42,7 @@ interface ResultLayoutProps extends PropsWithChildren {
 
 /** The full-screen frame of a gate result, readable at arm's length. */
 export function ResultLayout({ outcome, title, description, footer, children }: ResultLayoutProps) {
-  const { backgroundClassName, icon, color } = APPEARANCES[outcome];
+  const { backgroundClassName, circleClassName, icon, color, textColor } = APPEARANCES[outcome];
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -33,23 +52,20 @@ export function ResultLayout({ outcome, title, description, footer, children }: 
 
   return (
     <Screen backgroundClassName={backgroundClassName} banner={null} footer={footer}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && outcome !== "unchecked" && <StatusBar style="light" />}
       <ScrollBody>
         <View className="grow justify-center gap-6 pt-4">
           {!isKeyboardVisible && (
             <View className="items-center gap-1">
-              <View className="mb-4 h-28 w-28 items-center justify-center rounded-full bg-fill-foreground">
+              <View
+                className={`mb-4 h-28 w-28 items-center justify-center rounded-full ${circleClassName}`}
+              >
                 <Icon name={icon} size={76} color={color} />
               </View>
-              <Text
-                variant="display"
-                color="fill-foreground"
-                role="heading"
-                className="text-center"
-              >
+              <Text variant="display" color={textColor} role="heading" className="text-center">
                 {title}
               </Text>
-              <Text variant="emphasis" color="fill-foreground" className="text-center">
+              <Text variant="emphasis" color={textColor} className="text-center">
                 {description}
               </Text>
             </View>

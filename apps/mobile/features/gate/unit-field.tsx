@@ -2,34 +2,31 @@ import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/paged-list";
 import { SearchSheet } from "@/components/search-sheet";
+import { IconBadge } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PickerField } from "@/components/ui/field";
-import { useUnitsQuery } from "@/features/units/queries";
-import { UnitRow } from "@/features/units/unit-row";
+import { ListRow } from "@/components/ui/list-row";
+import { useGateCache } from "@/features/gate-offline/local-queries";
+import { filterBySearch } from "@/features/gate-offline/local-search";
+import { useGateSyncQuery } from "@/features/gate-offline/queries";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useSearchText } from "@/hooks/use-search-text";
+import { buildLocalList } from "@/lib/api/paging";
+import type { CachedUnit } from "@/lib/api/types";
 
-export interface SelectedUnit {
-  id: string;
-  label: string;
-}
+export type SelectedUnit = CachedUnit;
 
-interface UnitFieldProps {
-  value: SelectedUnit | null;
-  onChange: (unit: SelectedUnit) => void;
-  error?: string;
-}
-
-function UnitSheet({
-  onSelect,
-  onClose,
-}: {
-  onSelect: UnitFieldProps["onChange"];
+interface UnitSheetProps {
+  onSelect: (unit: SelectedUnit) => void;
   onClose: () => void;
-}) {
+}
+
+function UnitSheet({ onSelect, onClose }: UnitSheetProps) {
   const { t } = useTranslation();
   const search = useSearchText();
-  const unitsQuery = useUnitsQuery(search.term);
+  const syncQuery = useGateSyncQuery();
+  const units = useGateCache()?.units;
+  const matchingUnits = units && filterBySearch(units, search.text, (unit) => [unit.label]);
   return (
     <SearchSheet
       title={t("units.choose")}
@@ -38,9 +35,13 @@ function UnitSheet({
       onClose={onClose}
     >
       <PagedList
-        query={unitsQuery}
+        query={buildLocalList(matchingUnits, syncQuery)}
         renderItem={(unit) => (
-          <UnitRow unit={unit} onPress={() => onSelect({ id: unit.id, label: unit.label })} />
+          <ListRow
+            leading={<IconBadge icon="home" />}
+            title={unit.label}
+            onPress={() => onSelect(unit)}
+          />
         )}
         emptyState={
           <EmptyState
@@ -54,7 +55,13 @@ function UnitSheet({
   );
 }
 
-/** The guard's unit picker. */
+interface UnitFieldProps {
+  value: SelectedUnit | null;
+  onChange: (unit: SelectedUnit) => void;
+  error?: string;
+}
+
+/** The guard's unit picker. It lists the cached units, so it works offline. */
 export function UnitField({ value, onChange, error }: UnitFieldProps) {
   const { t } = useTranslation();
   const picker = useDisclosure();

@@ -6,11 +6,14 @@ import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
 import { PLATE_FIELD } from "@/components/ui/field-presets";
 import { TextField } from "@/components/ui/text-field";
+import { LastSyncRow } from "@/features/gate-offline/last-sync-row";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useRecordId } from "@/hooks/use-record-id";
 import { getApiError } from "@/lib/api/errors";
 import type { ErrorCode, GateCheckResult, InviteSummary } from "@/lib/api/types";
+import { findNextWindow } from "@/lib/invite-status";
 import { closeScreen } from "@/lib/navigation";
+import { getServerTime } from "@/stores/device-store";
 
 import { type CheckResult, useCheckResultStore } from "./check-result";
 import { GuestCard } from "./guest-card";
@@ -36,9 +39,12 @@ export function ValidResult({
   const estateTime = useEstateTime();
   const entryId = useRecordId();
   const [plate, setPlate] = useState(invite.plate ?? "");
-  const { method, insideSince } = checkResult;
+  const { method, insideSince, isOffline } = checkResult;
+  const [validUntil] = useState(
+    () => findNextWindow(invite, getServerTime())?.end ?? invite.validTo,
+  );
 
-  const recordMutation = useRecordEntryMutation({
+  const recordMutation = useRecordEntryMutation(invite, {
     onSuccess: closeScreen,
     handleError: (error) => {
       const errorCode = getApiError(error)?.code;
@@ -69,8 +75,14 @@ export function ValidResult({
       }
     >
       <GuestCard invite={invite}>
-        <DetailRow label={t("gate.validUntil")} value={estateTime.formatDateTime(invite.validTo)} />
-        <DetailRow label={t("invites.entries")} value={t(`invites.types.${invite.type}`)} />
+        <DetailRow label={t("gate.validUntil")} value={estateTime.formatDateTime(validUntil)} />
+        <DetailRow
+          label={t("invites.entries")}
+          value={t(
+            invite.dailyWindows ? "householdStaff.passTitle" : `invites.types.${invite.type}`,
+          )}
+        />
+        {isOffline && <LastSyncRow />}
         {insideSince !== null && (
           <Banner
             tone="warning"

@@ -3,10 +3,11 @@ import { addHours } from "date-fns/addHours";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfMinute } from "date-fns/startOfMinute";
+import { router } from "expo-router";
 import { z } from "zod";
 
 import { VISITOR_KINDS } from "@/components/visitor-kinds";
-import type { CreateInviteRequest } from "@/lib/api/types";
+import type { CreateInviteRequest, InviteResponse } from "@/lib/api/types";
 import type { EstateTime } from "@/lib/estate-time";
 import { i18n } from "@/lib/i18n";
 import {
@@ -45,6 +46,13 @@ export const invitePrefillSchema = z.object({
   guestPhone: z.string().catch(""),
   plate: z.string().catch(""),
 });
+
+type PastGuest = Pick<InviteResponse, "visitorKind" | "guestName" | "guestPhone" | "plate">;
+
+export function openInviteFormFor({ visitorKind, guestName, guestPhone, plate }: PastGuest): void {
+  const params = { visitorKind, guestName, guestPhone: guestPhone ?? "", plate: plate ?? "" };
+  router.push({ pathname: "/invites/new", params });
+}
 
 export function buildPresetWindow(
   preset: "nextHours" | "tomorrow",

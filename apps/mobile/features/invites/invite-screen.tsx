@@ -7,11 +7,13 @@ import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { useNow } from "@/hooks/use-now";
 import { getInviteStatus, isLiveStatus } from "@/lib/invite-status";
 
 import { CancelInviteButton } from "./cancel-invite-button";
+import { openInviteFormFor } from "./invite-form";
 import { InviteTicket } from "./invite-ticket";
 import { useInviteQuery } from "./queries";
 import { ShareInviteButton } from "./share-invite-button";
@@ -26,17 +28,26 @@ export function InviteScreen() {
     inviteQuery.data && isLiveStatus(getInviteStatus(inviteQuery.data, now))
       ? inviteQuery.data
       : null;
+  const pastInvite = liveInvite ? null : inviteQuery.data;
   const smsStatus = liveInvite?.smsStatus;
 
   return (
     <Screen
       header={<StackHeader title={t("invites.passTitle")} />}
       footer={
-        liveInvite && (
+        liveInvite ? (
           <>
             <ShareInviteButton invite={liveInvite} ticketRef={ticketRef} />
             <CancelInviteButton invite={liveInvite} />
           </>
+        ) : (
+          pastInvite && (
+            <Button
+              label={t("invites.inviteAgain")}
+              icon="person-add-alt"
+              onPress={() => openInviteFormFor(pastInvite)}
+            />
+          )
         )
       }
     >

@@ -91,4 +91,4 @@ def seed_visit(
         invite_id=invite.id,
         method=EntryMethod.QR if visitor.plate else EntryMethod.CODE,
     )
-    return entries.record_entry(db, guard, request, in_at)
+    return entries.add_invite_entry(db, guard, invite, request, in_at, in_at)

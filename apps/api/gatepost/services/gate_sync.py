@@ -1,0 +1,120 @@
+"""Stores what a guard's phone queued. The visitor is already in, so a conflict is only flagged.
+
+Each function raises before its first write, so that a rejected item leaves nothing behind.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+from datetime import datetime
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session
+
+from gatepost.core.errors import ApiError, CommonErrorCode, InvalidInputError, NotFoundError
+from gatepost.models.entries import Entry, FlagReason
+from gatepost.models.units import Household
+from gatepost.models.users import Role, User
+from gatepost.schemas.gate_sync import (
+    GateSyncRequest,
+    MalformedItem,
+    QueuedEntry,
+    QueuedExit,
+    QueuedInviteEntry,
+    QueuedManualEntry,
+    SyncItemKind,
+    SyncResult,
+)
+from gatepost.services import entries, entry_flags, entry_notifications
+from gatepost.services.records import acquire_advisory_lock, find_repeated_create, get_record
+
+
+@dataclass
+class SyncReport:
+    results: list[SyncResult] = field(default_factory=list)
+    stored_entries: list[Entry] = field(default_factory=list)
+
+    def apply_item(self, kind: SyncItemKind, entry_id: object, store: Callable[[], Entry]) -> None:
+        result = SyncResult(kind=kind, id=str(entry_id), status="stored")
+        try:
+            self.stored_entries.append(store())
+        except ApiError as error:
+            result.status, result.error_code = "rejected", error.code
+        self.results.append(result)
+
+
+def sync_queue(db: Session, sender: User, request: GateSyncRequest, now: datetime) -> SyncReport:
+    # Two phones could otherwise lock the same invites in opposite orders, and deadlock.
+    acquire_advisory_lock(db, f"gate_sync:{sender.estate_id}")
+    report = SyncReport()
+    for entry_item in request.entries:
+        store = partial(store_entry, db, sender, entry_item, now)
+        report.apply_item(SyncItemKind.ENTRY, entry_item.id, store)
+    for exit_item in request.exits:
+        store = partial(store_exit, db, sender, exit_item, now)
+        report.apply_item(SyncItemKind.EXIT, exit_item.entry_id, store)
+    return report
+
+
+def store_entry(
+    db: Session, sender: User, item: QueuedEntry | MalformedItem, now: datetime
+) -> Entry:
+    if isinstance(item, MalformedItem):
+        raise InvalidInputError(CommonErrorCode.INVALID_INPUT, f"entry id={item.id} is malformed")
+    if entry := find_repeated_create(db, Entry, item.id, Entry.estate_id == sender.estate_id):
+        return entry
+    # The queue outlives a sign-out, so its author can be another guard, even a suspended one.
+    guard = get_record(
+        db, User, item.guard_id, User.estate_id == sender.estate_id, User.role == Role.GUARD
+    )
+    item.in_at = min(item.in_at, now)
+    if isinstance(item, QueuedManualEntry):
+        return store_manual_entry(db, guard, item, now)
+    return store_invite_entry(db, guard, item, now)
+
+
+def store_invite_entry(db: Session, guard: User, item: QueuedInviteEntry, now: datetime) -> Entry:
+    invite = entries.lock_invite(db, guard, item.invite_id)
+    conflict = entry_flags.find_conflict(db, invite, item.in_at)
+    entry = entries.add_invite_entry(db, guard, invite, item, item.in_at, now)
+    if conflict:
+        entry.flag_reason, entry.conflict_at, entry.conflict_guard_id = conflict
+        entry_notifications.notify_flagged_entry(db, invite, entry, now)
+    entry_notifications.notify_arrival(db, invite, entry, guard.estate.zone, now)
+    return entry
+
+
+def store_manual_entry(db: Session, guard: User, item: QueuedManualEntry, now: datetime) -> Entry:
+    entry = Entry(
+        **item.model_dump(exclude={"plate"}),
+        plate=item.plate or None,
+        estate_id=guard.estate_id,
+        household_id=get_household_id(db, guard.estate_id, item.unit_id, item.in_at),
+        flag_reason=FlagReason.MANUAL,
+        created_at=now,
+    )
+    db.add(entry)
+    entry_notifications.notify_manual_entry(db, entry, guard.estate.zone, now)
+    return entry
+
+
+def get_household_id(db: Session, estate_id: UUID, unit_id: UUID, instant: datetime) -> UUID:
+    """Return the unit's household at `instant`, which a move-out can have ended since."""
+    household_id = db.scalar(
+        select(Household.id)
+        .filter_by(estate_id=estate_id, unit_id=unit_id)
+        .where(or_(Household.ended_at.is_(None), Household.ended_at > instant))
+        .order_by(Household.ended_at.nulls_last())
+        .limit(1)
+    )
+    if household_id is None:
+        raise NotFoundError(f"Unit id={unit_id} was not found")
+    return household_id
+
+
+def store_exit(db: Session, sender: User, item: QueuedExit | MalformedItem, now: datetime) -> Entry:
+    if isinstance(item, MalformedItem):
+        message = f"exit of entryId={item.entry_id} is malformed"
+        raise InvalidInputError(CommonErrorCode.INVALID_INPUT, message)
+    return entries.record_exit(db, sender, item.entry_id, min(item.out_at, now))

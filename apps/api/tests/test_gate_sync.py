@@ -1,0 +1,187 @@
+from datetime import timedelta
+from functools import partial
+from uuid import uuid4
+
+import pytest
+
+from gatepost.models.invites import InviteType
+from gatepost.models.units import Household, Unit
+from gatepost.models.users import UserStatus
+from tests.factories.estates import HouseholdFactory, OtherEstateFactory
+from tests.factories.invites import EntryFactory, InviteFactory
+from tests.factories.users import GuardFactory, ResidentFactory
+from tests.support.clock import NOW
+from tests.support.concurrency import run_concurrently
+from tests.support.gate_sync import IN_AT, build_manual_entry, build_queued_entry, sync_items
+from tests.support.invites import build_entry_body
+from tests.support.notifications import list_notification_titles
+from tests.support.responses import get_item_values
+
+
+def list_entry_values(client, field):
+    return get_item_values(client.get("/entries?limit=100"), field)
+
+
+def test_entry_keeps_its_time_and_guard_when_another_guard_syncs_it(
+    guard_client, manager_client, clock
+):
+    author = GuardFactory(name="Peter Audu", status=UserStatus.SUSPENDED)
+    clock.shift(timedelta(hours=1))
+
+    sync_items(guard_client, build_queued_entry(InviteFactory(), author))
+
+    [entry] = manager_client.get("/entries").json["items"]
+    assert (entry["inAt"], entry["guardName"]) == (IN_AT, "Peter Audu")
+
+
+def test_synced_entry_uses_up_a_single_entry_invite(guard_client, guard):
+    invite = InviteFactory()
+
+    sync_items(guard_client, build_queued_entry(invite, guard))
+
+    check = guard_client.post("/gate/checks", json={"code": invite.code})
+    assert check.json["result"] == "alreadyUsed"
+
+
+@pytest.mark.parametrize(
+    ("invite_fields", "expected"),
+    [
+        ({}, None),
+        ({"used": True}, "alreadyUsed"),
+        ({"used": True, "type": InviteType.MULTI}, None),
+        ({"cancelled": True}, "cancelled"),
+        ({"cancelled_at": NOW + timedelta(minutes=1)}, None),
+        ({"expired": True}, "outsideWindow"),
+        ({"upcoming": True}, "outsideWindow"),
+    ],
+)
+def test_flag_depends_on_the_invite_at_the_entry_time(
+    guard_client, manager_client, guard, clock, invite_fields, expected
+):
+    invite = InviteFactory(**invite_fields)
+    clock.shift(timedelta(days=1))
+
+    sync_items(guard_client, build_queued_entry(invite, guard))
+
+    assert list_entry_values(manager_client, "flagReason") == [expected]
+
+
+def test_syncing_twice_changes_nothing(db, guard_client, manager_client, guard, resident):
+    item = build_queued_entry(InviteFactory(resident=resident), guard)
+    first_results = sync_items(guard_client, item)
+
+    second_results = sync_items(guard_client, item)
+
+    assert second_results == first_results
+    assert list_entry_values(manager_client, "flagReason") == [None]
+    assert list_notification_titles(db, resident) == ["Chidi Eze has arrived"]
+
+
+def test_entry_that_was_recorded_online_syncs_without_a_flag(guard_client, manager_client, guard):
+    invite = InviteFactory()
+    entry_id = guard_client.post("/entries", json=build_entry_body(invite)).json["id"]
+
+    sync_items(guard_client, build_queued_entry(invite, guard, id=entry_id))
+
+    assert list_entry_values(manager_client, "flagReason") == [None]
+
+
+def test_concurrent_syncs_flag_all_but_one_use_of_an_invite(create_client, manager_client):
+    invite = InviteFactory()
+    syncs = [
+        partial(sync_items, create_client(guard), build_queued_entry(invite, guard))
+        for guard in GuardFactory.create_batch(3)
+    ]
+
+    run_concurrently(syncs)
+
+    flag_reasons = list_entry_values(manager_client, "flagReason")
+    assert sorted(flag_reasons, key=str) == [None, "alreadyUsed", "alreadyUsed"]
+
+
+@pytest.mark.parametrize(
+    ("bad_fields", "expected"),
+    [
+        ({"inviteId": str(uuid4())}, "notFound"),
+        ({"guardId": str(uuid4())}, "notFound"),
+        ({"inAt": "yesterday"}, "invalidInput"),
+        ({"method": "approval"}, "invalidInput"),
+        ({"method": "manual"}, "invalidInput"),
+    ],
+    ids=["invite", "guard", "time", "method", "manual fields"],
+)
+def test_one_bad_item_does_not_block_the_other_39(
+    guard_client, manager_client, guard, bad_fields, expected
+):
+    invite = InviteFactory(type=InviteType.MULTI)
+    items = [build_queued_entry(invite, guard) for _ in range(40)]
+    items[7] |= bad_fields
+
+    results = sync_items(guard_client, *items)
+
+    assert results[7] == {
+        "kind": "entry",
+        "id": items[7]["id"],
+        "status": "rejected",
+        "errorCode": expected,
+    }
+    assert len(list_entry_values(manager_client, "id")) == 39
+
+
+def test_items_that_name_another_estate_are_rejected(guard_client, guard):
+    estate = OtherEstateFactory()
+
+    results = sync_items(
+        guard_client,
+        build_queued_entry(InviteFactory(estate=estate), guard),
+        build_queued_entry(InviteFactory(), GuardFactory(estate=estate)),
+        build_manual_entry(ResidentFactory(estate=estate), guard),
+        exits=[{"entryId": EntryFactory(estate=estate).id, "outAt": IN_AT}],
+    )
+
+    assert [result["errorCode"] for result in results] == ["notFound"] * 4
+
+
+def test_entry_cannot_be_attributed_to_a_resident(guard_client, resident):
+    [result] = sync_items(guard_client, build_queued_entry(InviteFactory(), resident))
+
+    assert result["status"] == "rejected"
+
+
+def test_entry_and_its_exit_sync_together(guard_client, manager_client, guard, clock):
+    item = build_queued_entry(InviteFactory(), guard)
+    clock.shift(timedelta(hours=2))
+
+    sync_items(guard_client, item, exits=[{"entryId": item["id"], "outAt": "2027-01-09T14:00:00Z"}])
+
+    assert list_entry_values(manager_client, "outAt") == ["2027-01-09T14:00:00Z"]
+
+
+def test_malformed_exit_is_rejected_under_its_entry_id(guard_client):
+    entry_id = str(EntryFactory().id)
+
+    [result] = sync_items(guard_client, exits=[{"entryId": entry_id}])
+
+    assert (result["id"], result["errorCode"]) == (entry_id, "invalidInput")
+
+
+def test_future_entry_time_is_stored_as_now(guard_client, manager_client, guard):
+    item = build_queued_entry(InviteFactory(), guard, inAt="2027-03-01T00:00:00Z")
+
+    sync_items(guard_client, item)
+
+    assert list_entry_values(manager_client, "inAt") == ["2027-01-09T13:05:00Z"]
+
+
+def test_manual_entry_from_before_a_move_out_is_hidden_from_the_next_household(
+    db, create_client, guard_client, guard, resident, clock
+):
+    db.get(Household, resident.household_id).ended_at = NOW + timedelta(minutes=1)
+    db.commit()
+    next_resident = ResidentFactory(household=HouseholdFactory(unit=db.get(Unit, resident.unit_id)))
+    clock.shift(timedelta(hours=1))
+
+    [result] = sync_items(guard_client, build_manual_entry(resident, guard))
+
+    assert result["status"] == "stored"
+    assert list_entry_values(create_client(next_resident), "id") == []

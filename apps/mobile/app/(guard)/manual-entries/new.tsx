@@ -1,0 +1,1 @@
+export { ManualEntryScreen as default } from "@/features/manual-entries/manual-entry-screen";

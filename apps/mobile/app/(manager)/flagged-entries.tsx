@@ -1,0 +1,1 @@
+export { FlaggedEntriesScreen as default } from "@/features/entries/flagged-entries-screen";

@@ -1,0 +1,1 @@
+export { StaffListScreen as default } from "@/features/household-staff/staff-list-screen";

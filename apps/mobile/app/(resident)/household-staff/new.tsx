@@ -1,0 +1,1 @@
+export { StaffFormScreen as default } from "@/features/household-staff/staff-form-screen";

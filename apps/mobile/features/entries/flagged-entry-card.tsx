@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/detail-row";
+import { Illustration } from "@/components/ui/illustration";
+import { StatusPill } from "@/components/ui/status-pill";
+import { Text } from "@/components/ui/text";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import type { EntryResponse } from "@/lib/api/types";
+import { joinDetails } from "@/lib/text-format";
+
+import { useReviewEntryMutation } from "./queries";
+
+export function FlaggedEntryCard({ entry }: { entry: EntryResponse }) {
+  const { t } = useTranslation();
+  const estateTime = useEstateTime();
+  const reviewMutation = useReviewEntryMutation();
+  const { flagReason, conflictAt, conflictGuardName, reviewedAt } = entry;
+  if (flagReason === null) return null;
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Illustration name={entry.visitorKind} />
+        <View className="flex-1">
+          <Text variant="rowTitle">{entry.visitorName}</Text>
+          <Text variant="secondary">{joinDetails(entry.unitLabel, entry.plate)}</Text>
+        </View>
+        <StatusPill
+          label={t(`flaggedEntries.reasons.${flagReason}`)}
+          tone={reviewedAt ? "neutral" : "danger"}
+        />
+      </View>
+      <Text>{t(`flaggedEntries.explanations.${flagReason}`, { reason: entry.reason })}</Text>
+      <View className="gap-2">
+        <DetailRow
+          label={t("flaggedEntries.admitted")}
+          value={estateTime.formatDateTime(entry.inAt)}
+        />
+        <DetailRow label={t("roles.guard")} value={entry.guardName} />
+        {conflictAt !== null && (
+          <DetailRow
+            label={t(
+              flagReason === "cancelled" ? "invites.statuses.cancelled" : "flaggedEntries.otherUse",
+            )}
+            value={estateTime.formatDateTime(conflictAt)}
+          />
+        )}
+        {conflictGuardName !== null && (
+          <DetailRow label={t("flaggedEntries.otherGuard")} value={conflictGuardName} />
+        )}
+        {reviewedAt !== null && (
+          <DetailRow
+            label={t("flaggedEntries.sections.reviewed")}
+            value={estateTime.formatDateTime(reviewedAt)}
+          />
+        )}
+      </View>
+      {reviewedAt === null && (
+        <Button
+          label={t("flaggedEntries.review")}
+          accessibilityLabel={t("flaggedEntries.reviewNamed", { name: entry.visitorName })}
+          icon="done"
+          variant="secondary"
+          size="small"
+          isBusy={reviewMutation.isPending}
+          onPress={() => reviewMutation.mutate(entry.id)}
+        />
+      )}
+    </Card>
+  );
+}

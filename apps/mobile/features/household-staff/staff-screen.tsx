@@ -1,0 +1,115 @@
+import { useLocalSearchParams } from "expo-router";
+import { type RefObject, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryBody } from "@/components/query-body";
+import { Screen } from "@/components/screen";
+import { StackHeader } from "@/components/stack-header";
+import { GateCredentials, Ticket } from "@/components/ticket";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { DetailRow } from "@/components/ui/detail-row";
+import { Illustration } from "@/components/ui/illustration";
+import { CardsSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { ShareTicketButton } from "@/features/invites/share-ticket-button";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import type { HouseholdStaffResponse } from "@/lib/api/types";
+import { joinDetails } from "@/lib/text-format";
+
+import { useHouseholdStaffQuery, useRevokeStaffMutation } from "./queries";
+import { StaffDetails } from "./staff-details";
+import { formatHours, formatWeekdays, OCCUPATION_ILLUSTRATIONS } from "./staff-format";
+import { StaffStatusPill } from "./staff-status-pill";
+
+interface StaffTicketProps {
+  staff: HouseholdStaffResponse;
+  ticketRef: RefObject<View | null>;
+}
+
+function StaffTicket({ staff, ticketRef }: StaffTicketProps) {
+  const { t } = useTranslation();
+  const { estate } = useCurrentUser();
+  const { status, code, qrToken } = staff;
+  return (
+    <Ticket
+      ref={ticketRef}
+      caption={joinDetails(estate.name, t(`householdStaff.occupations.${staff.occupation}`))}
+      title={staff.name}
+      illustration={OCCUPATION_ILLUSTRATIONS[staff.occupation]}
+      details={
+        <>
+          <DetailRow label={t("common.status")} value={<StaffStatusPill status={status} />} />
+          <StaffDetails staff={staff} />
+        </>
+      }
+    >
+      {code !== null && qrToken !== null && <GateCredentials qrToken={qrToken} code={code} />}
+      {status !== "approved" && (
+        <View className="items-center gap-2 py-6">
+          <Illustration name={status === "pending" ? "hourglass" : "ticket"} size={72} />
+          <Text className="text-center">
+            {t(`householdStaff.explanations.${status}`, { reason: staff.rejectionReason })}
+          </Text>
+        </View>
+      )}
+    </Ticket>
+  );
+}
+
+function StaffActions({ staff, ticketRef }: StaffTicketProps) {
+  const { t } = useTranslation();
+  const { estate } = useCurrentUser();
+  const confirmation = useDisclosure();
+  const revokeMutation = useRevokeStaffMutation(staff.id);
+  const message = t("householdStaff.shareMessage", {
+    estate: estate.name,
+    code: staff.code,
+    days: formatWeekdays(staff.weekdays),
+    hours: formatHours(staff),
+  });
+  return (
+    <>
+      {staff.qrToken !== null && (
+        <ShareTicketButton message={message} qrToken={staff.qrToken} ticketRef={ticketRef} />
+      )}
+      <Button
+        label={t("householdStaff.revoke")}
+        variant="dangerLink"
+        size="small"
+        onPress={confirmation.open}
+      />
+      {confirmation.isOpen && (
+        <ConfirmSheet
+          title={t("householdStaff.revokeTitle")}
+          description={t("householdStaff.revokeDescription", { name: staff.name })}
+          confirmLabel={t("householdStaff.revoke")}
+          isBusy={revokeMutation.isPending}
+          onConfirm={revokeMutation.mutate}
+          onClose={confirmation.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function StaffScreen() {
+  const { t } = useTranslation();
+  const { staffId } = useLocalSearchParams<{ staffId: string }>();
+  const staffQuery = useHouseholdStaffQuery(staffId);
+  const ticketRef = useRef<View>(null);
+  const { data } = staffQuery;
+  const isLive = data?.status === "pending" || data?.status === "approved";
+  return (
+    <Screen
+      header={<StackHeader title={t("householdStaff.passTitle")} />}
+      footer={isLive && <StaffActions staff={data} ticketRef={ticketRef} />}
+    >
+      <QueryBody query={staffQuery} skeleton={<CardsSkeleton heights={[560]} />}>
+        {(staff) => <StaffTicket staff={staff} ticketRef={ticketRef} />}
+      </QueryBody>
+    </Screen>
+  );
+}

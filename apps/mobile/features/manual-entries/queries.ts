@@ -1,0 +1,46 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { enqueueItem } from "@/features/gate-offline/queries";
+import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useRecordId } from "@/hooks/use-record-id";
+import { getServerInstant } from "@/stores/device-store";
+
+import { formatReason, type ManualEntryValues } from "./manual-entry-form";
+
+/** A manual entry needs no verdict from the server, so it always goes through the queue. */
+export function useManualEntryMutation(handlers: MutationHandlers<null>) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const guard = useCurrentUser();
+  const id = useRecordId();
+  return useApiMutation({
+    sendRequest: async (values: ManualEntryValues) => {
+      const { visitorKind, visitorName, unitId, unitLabel } = values;
+      const visit = {
+        id,
+        visitorKind,
+        visitorName,
+        plate: values.plate || null,
+        inAt: getServerInstant(),
+      };
+      await enqueueItem(queryClient, {
+        kind: "entry",
+        estateId: guard.estateId,
+        body: {
+          ...visit,
+          method: "manual",
+          guardId: guard.id,
+          unitId,
+          reason: formatReason(values),
+        },
+        entry: { ...visit, unitLabel, inviteId: null, outAt: null },
+      });
+      return { data: null };
+    },
+    failureMessage: t("gate.recordFailed"),
+    successMessage: t("gate.recorded"),
+    ...handlers,
+  });
+}
