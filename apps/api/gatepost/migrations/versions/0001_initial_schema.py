@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -53,6 +54,44 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "amenities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "illustration",
+            sa.Enum(
+                "pool",
+                "tennis",
+                "football",
+                "gym",
+                "party",
+                "tree",
+                name="amenityillustration",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_bookable", sa.Boolean(), nullable=False),
+        sa.Column("opening_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closed_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("slot_capacity", sa.Integer(), nullable=False),
+        sa.Column("max_advance_days", sa.Integer(), nullable=False),
+        sa.Column("max_upcoming_bookings", sa.Integer(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_amenities_estate_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amenities")),
+    )
+    op.create_index(
+        op.f("ix_amenities_estate_id_name_id"),
+        "amenities",
+        ["estate_id", "name", "id"],
+        unique=False,
     )
     op.create_table(
         "retention_policies",
@@ -360,6 +399,53 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("amenity_id", sa.Uuid(), nullable=False),
+        sa.Column("resident_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity_index", sa.Integer(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_cancelled_by_manager", sa.Boolean(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["amenity_id"], ["amenities.id"], name=op.f("fk_bookings_amenity_id")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_bookings_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_bookings_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resident_id"], ["users.id"], name=op.f("fk_bookings_resident_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_bookings_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_estate_id_starts_at_ends_at_id"),
+        "bookings",
+        ["estate_id", "starts_at", "ends_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_household_id_starts_at_ends_at_id"),
+        "bookings",
+        ["household_id", "starts_at", "ends_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_resident_id"), "bookings", ["resident_id"], unique=False)
+    op.create_index(
+        "uq_bookings_capacity_index",
+        "bookings",
+        ["amenity_id", "starts_at", "capacity_index"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
     op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
