@@ -1,24 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError, InvalidInputError
 from gatepost.core.identifiers import normalize_email, normalize_phone
 from gatepost.core.pagination import Page, fetch_page
-from gatepost.core.search_keys import build_search_key, build_unit_key
 from gatepost.models.audit_events import AuditAction
-from gatepost.models.units import Unit
 from gatepost.models.users import Role, SignInIdentifier, Trade, User, UserStatus
 from gatepost.schemas.users import (
     CreateUserRequest,
     UnitAssignment,
-    UpdateProfileRequest,
     UserErrorCode,
     UserQuery,
 )
-from gatepost.services import units
+from gatepost.services import units, vacancies
 from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import (
     acquire_advisory_lock,
@@ -26,6 +23,7 @@ from gatepost.services.records import (
     get_record,
     lock_record,
 )
+from gatepost.services.user_search import build_user_search_filter
 
 STAFF_ROLES = [Role.GUARD, Role.MANAGER, Role.WORKER]
 IS_NOT_DELETED = User.status != UserStatus.DELETED
@@ -47,7 +45,7 @@ def create_user(db: Session, manager: User, request: CreateUserRequest, now: dat
         created_at=now,
     )
     if request.role is Role.RESIDENT:
-        assign_unit(db, user, request)
+        assign_unit(db, user, request, now)
     db.add(user)
     attach_identifier(db, user, phone, field="phone")
     if request.email:
@@ -66,14 +64,16 @@ def resolve_trade(role: Role, trade: Trade | None) -> Trade | None:
     return trade
 
 
-def assign_unit(db: Session, resident: User, assignment: UnitAssignment) -> None:
+def assign_unit(db: Session, resident: User, assignment: UnitAssignment, now: datetime) -> None:
     if assignment.unit_id is None:
         raise InvalidInputError(
             UserErrorCode.UNIT_REQUIRED, "role=resident requires unitId", field="unitId"
         )
-    household = units.lock_current_household(db, resident.estate_id, assignment.unit_id)
-    resident.unit_id = household.unit_id
-    resident.household_id = household.id
+    unit = units.lock_unit(db, resident.estate_id, assignment.unit_id)
+    if not assignment.inherits_vacancy_charges:
+        vacancies.separate_vacancy_charges(db, [unit.id], now)
+    resident.household_id = units.get_current_household(db, unit.id).id
+    resident.unit_id = unit.id
 
 
 def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -> None:
@@ -86,13 +86,6 @@ def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -
     db.add(SignInIdentifier(value=identifier, user_id=user.id))
 
 
-def update_profile(user: User, request: UpdateProfileRequest) -> None:
-    if request.name is not None:
-        user.name = request.name
-    if request.directory_visible is not None:
-        user.directory_visible = request.directory_visible
-
-
 def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
     has_status = User.status == query.status if query.status else User.status != UserStatus.REMOVED
     statement = select(User).where(User.estate_id == manager.estate_id, has_status, IS_NOT_DELETED)
@@ -102,16 +95,7 @@ def list_users(db: Session, manager: User, query: UserQuery) -> Page[User]:
         statement = statement.where(
             User.role.in_(STAFF_ROLES if query.is_staff else [Role.RESIDENT])
         )
-    if query.search:
-        unit_id = select(Unit.id).filter_by(
-            estate_id=manager.estate_id, label_key=build_unit_key(query.search)
-        )
-        statement = statement.where(
-            or_(
-                User.name_key.contains(build_search_key(query.search), autoescape=True),
-                User.unit_id == unit_id.scalar_subquery(),
-            )
-        )
+    statement = statement.where(build_user_search_filter(manager.estate_id, query.search))
     return fetch_page(db, statement, [User.name_key, User.id], query)
 
 

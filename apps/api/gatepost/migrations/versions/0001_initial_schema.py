@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -27,6 +28,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_estates")),
     )
     op.create_table(
+        "heartbeats",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_heartbeats")),
+    )
+    op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -47,6 +54,44 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "amenities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "illustration",
+            sa.Enum(
+                "pool",
+                "tennis",
+                "football",
+                "gym",
+                "party",
+                "tree",
+                name="amenityillustration",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_bookable", sa.Boolean(), nullable=False),
+        sa.Column("opening_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closed_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("slot_capacity", sa.Integer(), nullable=False),
+        sa.Column("max_advance_days", sa.Integer(), nullable=False),
+        sa.Column("max_upcoming_bookings", sa.Integer(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_amenities_estate_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amenities")),
+    )
+    op.create_index(
+        op.f("ix_amenities_estate_id_name_id"),
+        "amenities",
+        ["estate_id", "name", "id"],
+        unique=False,
     )
     op.create_table(
         "retention_policies",
@@ -355,6 +400,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("amenity_id", sa.Uuid(), nullable=False),
+        sa.Column("resident_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity_index", sa.Integer(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_cancelled_by_manager", sa.Boolean(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["amenity_id"], ["amenities.id"], name=op.f("fk_bookings_amenity_id")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_bookings_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_bookings_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resident_id"], ["users.id"], name=op.f("fk_bookings_resident_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_bookings_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_estate_id_starts_at_ends_at_id"),
+        "bookings",
+        ["estate_id", "starts_at", "ends_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_household_id_starts_at_ends_at_id"),
+        "bookings",
+        ["household_id", "starts_at", "ends_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_resident_id"), "bookings", ["resident_id"], unique=False)
+    op.create_index(
+        "uq_bookings_capacity_index",
+        "bookings",
+        ["amenity_id", "starts_at", "capacity_index"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
@@ -454,6 +546,86 @@ def upgrade() -> None:
         ["recipient_id", "author_id"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "fire", "medical", "security", name="emergencykind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "acknowledged",
+                "resolved",
+                "cancelled",
+                name="alertstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("repeat_index", sa.Integer(), nullable=False),
+        sa.Column("responder_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolver_id", sa.Uuid(), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_open",
+            sa.Boolean(),
+            sa.Computed("closed_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (status IN ('sent', 'acknowledged'))",
+            name=op.f("ck_emergency_alerts_closed_at_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_emergency_alerts_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_emergency_alerts_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolver_id"], ["users.id"], name=op.f("fk_emergency_alerts_resolver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["responder_id"], ["users.id"], name=op.f("fk_emergency_alerts_responder_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_emergency_alerts_sender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_emergency_alerts_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_estate_id_is_open_created_at_id"),
+        "emergency_alerts",
+        ["estate_id", "is_open", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_household_id"), "emergency_alerts", ["household_id"], unique=False
+    )
+    op.create_index(
+        "uq_emergency_alerts_unacknowledged",
+        "emergency_alerts",
+        ["estate_id", "household_id", "sender_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("status = 'sent'"),
     )
     op.create_table(
         "entry_requests",
@@ -585,6 +757,8 @@ def upgrade() -> None:
         sa.Column("uses_count", sa.Integer(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_recurring", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_approved", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column(
             "ends_at",
             sa.DateTime(timezone=True),
@@ -594,10 +768,36 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "occupation",
+            sa.Enum(
+                "nanny",
+                "driver",
+                "cleaner",
+                "cook",
+                "gardener",
+                "other",
+                name="occupation",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("weekdays", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("start_time", sa.Text(), nullable=True),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.CheckConstraint(
             "type <> 'single' OR uses_count <= 1", name=op.f("ck_invites_single_entry_is_used_once")
         ),
@@ -612,6 +812,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("qr_token", name=op.f("uq_invites_qr_token")),
     )
     op.create_index(
+        op.f("ix_invites_estate_id_ends_at"), "invites", ["estate_id", "ends_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invites_estate_id_updated_at"),
+        "invites",
+        ["estate_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_invites_host_id_ends_at"), "invites", ["host_id", "ends_at"], unique=False
     )
     op.create_index(
@@ -621,11 +830,107 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_invites_unapproved",
+        "invites",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_approved"),
+    )
+    op.create_index(
         "uq_invites_unreleased_code",
         "invites",
         ["estate_id", "code"],
         unique=True,
         postgresql_where=sa.text("code_released_at IS NULL"),
+    )
+    op.create_table(
+        "maintenance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "carpentry",
+                "other",
+                name="trade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "inProgress",
+                "resolved",
+                "closed",
+                name="maintenancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_active",
+            sa.Boolean(),
+            sa.Computed("status <> 'closed'", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'closed' OR (status = 'open') = (worker_id IS NULL)",
+            name=op.f("ck_maintenance_requests_worker_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estate_id"], ["estates.id"], name=op.f("fk_maintenance_requests_estate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_maintenance_requests_household_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_maintenance_requests_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_maintenance_requests_unit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_requests_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_estate_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["estate_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_household_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["household_id", "is_active", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_reporter_id"),
+        "maintenance_requests",
+        ["reporter_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_worker_id_is_active_created_at_id"),
+        "maintenance_requests",
+        ["worker_id", "is_active", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "muted_categories",
@@ -708,6 +1013,56 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "parcels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held", "collected", "closed", name="parcelstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("releaser_id", sa.Uuid(), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closing_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "is_held",
+            sa.Boolean(),
+            sa.Computed("released_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(released_at IS NULL) = (status = 'held')", name=op.f("ck_parcels_held_until_released")
+        ),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_parcels_estate_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_parcels_guard_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_parcels_household_id")
+        ),
+        sa.ForeignKeyConstraint(["releaser_id"], ["users.id"], name=op.f("fk_parcels_releaser_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_parcels_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parcels")),
+    )
+    op.create_index(
+        op.f("ix_parcels_estate_id_is_held_created_at_id"),
+        "parcels",
+        ["estate_id", "is_held", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_parcels_household_id_is_held_created_at_id"),
+        "parcels",
+        ["household_id", "is_held", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -843,6 +1198,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("car", "motorcycle", "other", name="vehiclekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("plate_key", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_vehicles_creator_id")),
+        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_vehicles_estate_id")),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_vehicles_household_id")
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_vehicles_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+        sa.UniqueConstraint(
+            "household_id", "plate_key", name=op.f("uq_vehicles_household_id_plate_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_vehicles_estate_id_plate_key"),
+        "vehicles",
+        ["estate_id", "plate_key"],
+        unique=False,
+    )
+    op.create_table(
         "announcement_reads",
         sa.Column("topic_id", sa.Uuid(), nullable=False),
         sa.Column("household_id", sa.Uuid(), nullable=False),
@@ -916,16 +1304,44 @@ def upgrade() -> None:
         sa.Column("plate_key", sa.Text(collation="C"), nullable=True),
         sa.Column(
             "method",
-            sa.Enum("qr", "code", "approval", name="entrymethod", native_enum=False, length=40),
+            sa.Enum(
+                "qr", "code", "approval", "manual", name="entrymethod", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "flag_reason",
+            sa.Enum(
+                "manual",
+                "alreadyUsed",
+                "cancelled",
+                "outsideWindow",
+                name="flagreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("conflict_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conflict_guard_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("out_at >= in_at", name=op.f("ck_entries_exit_follows_entry")),
+        sa.ForeignKeyConstraint(
+            ["conflict_guard_id"], ["users.id"], name=op.f("fk_entries_conflict_guard_id")
+        ),
         sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_entries_estate_id")),
         sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_entries_guard_id")),
         sa.ForeignKeyConstraint(
@@ -943,6 +1359,19 @@ def upgrade() -> None:
         op.f("ix_entries_estate_id_plate_key"), "entries", ["estate_id", "plate_key"], unique=False
     )
     op.create_index(
+        op.f("ix_entries_estate_id_updated_at"),
+        "entries",
+        ["estate_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entries_flagged",
+        "entries",
+        ["estate_id", "in_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flag_reason IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_entries_household_id_in_at_id"),
         "entries",
         ["household_id", "in_at", "id"],
@@ -957,6 +1386,55 @@ def upgrade() -> None:
         ["estate_id", "in_at", "id"],
         unique=False,
         postgresql_where=sa.text("out_at IS NULL"),
+    )
+    op.create_table(
+        "maintenance_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "assign",
+                "unassign",
+                "start",
+                "resolve",
+                "close",
+                "reopen",
+                name="maintenanceaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_maintenance_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_maintenance_messages_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_maintenance_messages_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_messages")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_author_id"),
+        "maintenance_messages",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_messages_request_id_sequence_number"),
+        "maintenance_messages",
+        ["request_id", "sequence_number"],
+        unique=False,
     )
     op.create_table(
         "outbox_messages",
@@ -1033,7 +1511,7 @@ def upgrade() -> None:
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("external_reference", sa.Text(), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
-        sa.Column("is_confirming", sa.Boolean(), nullable=False),
+        sa.Column("is_checkout_closed", sa.Boolean(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("receipt_number", sa.Integer(), nullable=True),
@@ -1050,17 +1528,8 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_manager", sa.Boolean(), nullable=False),
         sa.Column("manager_note", sa.Text(), nullable=True),
-        sa.Column(
-            "needs_manager",
-            sa.Boolean(),
-            sa.Computed(
-                "(status = 'initiated' AND method = 'bankTransfer') OR (status = 'success' AND review_reason IS NOT NULL AND reviewed_at IS NULL)",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
