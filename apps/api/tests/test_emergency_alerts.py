@@ -236,3 +236,20 @@ def test_repeats_leave_one_inbox_item(run_schedule, resident_client, guard, db):
     run_schedule()
 
     assert list_notification_titles(db, guard) == ["Fire at B12"]
+
+
+def test_move_out_leaves_an_unacknowledged_alert_open(manager_client, resident):
+    EmergencyAlertFactory(resident=resident)
+
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+    assert get_item_values(manager_client.get("/emergency-alerts"), "status") == ["sent"]
+
+
+def test_account_deletion_erases_the_phone_and_the_note(resident_client, guard_client, resident):
+    alert = EmergencyAlertFactory(resident=resident, resolved=True)
+
+    resident_client.delete("/me")
+
+    body = guard_client.get(f"/emergency-alerts/{alert.id}").json
+    assert (body["senderPhone"], body["resolutionNote"]) == (None, None)

@@ -182,3 +182,18 @@ def test_household_reads_the_photo(resident_client, photo_path):
 
 def test_another_household_cannot_read_the_photo(create_client, photo_path):
     assert create_client(ResidentFactory()).get(photo_path).status_code == 404
+
+
+def test_move_out_marks_a_held_parcel(manager_client, guard_client):
+    parcel = ParcelFactory()
+
+    manager_client.post(f"/units/{parcel.unit_id}/move-out")
+
+    assert get_item_values(guard_client.get("/parcels"), "hasMovedOut") == [True]
+
+
+def test_code_releases_a_parcel_after_move_out(manager_client, guard_client):
+    parcel = ParcelFactory()
+    manager_client.post(f"/units/{parcel.unit_id}/move-out")
+
+    assert release_parcel(guard_client, parcel).status_code == 200
