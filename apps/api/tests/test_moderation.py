@@ -183,3 +183,14 @@ def test_remove_marks_a_reported_direct_message(db, resident_client, manager_cli
 
 def test_unreported_direct_message_cannot_be_removed(manager_client, message):
     assert review_target(manager_client, "remove", message).status_code == 404
+
+
+def test_removing_a_direct_message_refreshes_both_conversations(
+    resident_client, manager_client, message, emitted_events
+):
+    post_report(resident_client, message)
+
+    review_target(manager_client, "remove", message)
+
+    rooms = {room for event_name, room in emitted_events if event_name == "conversation.changed"}
+    assert rooms == {f"user:{message.author_id}", f"user:{message.recipient_id}"}

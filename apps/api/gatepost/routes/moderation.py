@@ -8,9 +8,10 @@ from gatepost.models.users import Role
 from gatepost.runtime.auth import get_current_user, token_auth
 from gatepost.runtime.context import get_db
 from gatepost.runtime.forum_events import emit_moderation_change, emit_post_change
-from gatepost.runtime.realtime import publish_notifications
+from gatepost.runtime.realtime import emit_event, publish_notifications
 from gatepost.runtime.rooms import get_role_room, get_user_room
 from gatepost.schemas.base import PageQuery
+from gatepost.schemas.direct_messages import ConversationChangedEvent
 from gatepost.schemas.reports import (
     CreateReportRequest,
     ModerationPage,
@@ -74,6 +75,9 @@ def remove_content(body: ReportTargetRequest) -> str:
 
 def publish_review(target: ReportTarget) -> None:
     emit_moderation_change(target.estate_id)
-    if not isinstance(target, DirectMessage):
+    if isinstance(target, DirectMessage):
+        rooms = [get_user_room(target.author_id), get_user_room(target.recipient_id)]
+        emit_event(ConversationChangedEvent(), *rooms)
+    else:
         emit_post_change(target)
         publish_notifications(get_user_room(target.author_id))

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
@@ -42,8 +42,7 @@ def create_report(
     db: Session, reporter: User, request: CreateReportRequest, now: datetime
 ) -> CreatedReport:
     """Store a report, or return the one that `reporter` already made on the same target."""
-    is_own_report = Report.reporter_id == reporter.id
-    if report := find_repeated_create(db, Report, request.id, is_own_report):
+    if report := find_repeated_create(db, Report, request.id, Report.reporter_id == reporter.id):
         return CreatedReport(report)
     users.lock_membership(db, reporter)
     # The lock makes each of several concurrent reports count the earlier ones.
@@ -51,7 +50,8 @@ def create_report(
     if target.author_id == reporter.id:
         message = f"targetId={target.id} is the reporter's own post"
         raise ConflictError(ReportErrorCode.OWN_POST_REPORTED, message)
-    if report := db.scalar(select(Report).where(build_target_condition(request), is_own_report)):
+    earlier_reports = db.scalars(select(Report).where(build_target_condition(request))).all()
+    if report := next((row for row in earlier_reports if row.reporter_id == reporter.id), None):
         return CreatedReport(report)
     report = Report(
         **request.model_dump(),
@@ -60,15 +60,14 @@ def create_report(
         created_at=now,
     )
     db.add(report)
-    return CreatedReport(report, apply_report_count(db, request, target, now))
+    report_count = 1 + sum(not row.resolved for row in earlier_reports)
+    return CreatedReport(report, apply_report_count(db, target, report_count, now))
 
 
 def apply_report_count(
-    db: Session, request: ReportTargetRequest, target: ReportTarget, now: datetime
+    db: Session, target: ReportTarget, report_count: int, now: datetime
 ) -> Post | None:
     """Tell the managers of a first report, and hide and return a post that has enough of them."""
-    unresolved = select(func.count()).where(build_target_condition(request), ~Report.resolved)
-    report_count = db.scalars(unresolved).one()
     managers = Audience(estate_id=target.estate_id, roles=[Role.MANAGER])
     if report_count == 1:
         notify_users(db, managers, FIRST_REPORT_DRAFT, now)

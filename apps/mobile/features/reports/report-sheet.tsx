@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { ChipGroup } from "@/components/ui/chip-group";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmContent } from "@/components/ui/confirm-content";
+import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useRecordId } from "@/hooks/use-record-id";
 import type { ReportTargetRequest } from "@/lib/api/types";
@@ -20,11 +21,20 @@ const reportSchema = z.object({
   reason: buildRequiredText(MAX_REASON_LENGTH, i18n.t("reports.reasonRequired")),
 });
 
-interface ReportSheetProps extends ReportTargetRequest {
+interface ReportFormProps extends ReportTargetRequest {
   onClose: () => void;
 }
 
-export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps) {
+export function ReportSheet(props: ReportFormProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t(`reports.titles.${props.targetType}`)} onClose={props.onClose}>
+      <ReportForm {...props} />
+    </Sheet>
+  );
+}
+
+export function ReportForm({ targetType, targetId, onClose }: ReportFormProps) {
   const { t } = useTranslation();
   const reportId = useRecordId();
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { reason: "" } });
@@ -39,8 +49,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   const presetLabels = REASON_PRESETS.map((preset) => t(`reports.presets.${preset}`));
 
   return (
-    <ConfirmSheet
-      title={t(`reports.titles.${targetType}`)}
+    <ConfirmContent
       description={t(
         targetType === "directMessage" ? "reports.messageDescription" : "reports.postDescription",
       )}
@@ -63,6 +72,6 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
         label={t("common.reason")}
         placeholder={t("reports.reasonPlaceholder")}
       />
-    </ConfirmSheet>
+    </ConfirmContent>
   );
 }

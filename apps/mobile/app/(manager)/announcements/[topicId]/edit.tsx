@@ -1,0 +1,1 @@
+export { EditAnnouncementScreen as default } from "@/features/forum/topic-form-screens";

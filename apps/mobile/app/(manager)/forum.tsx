@@ -1,0 +1,1 @@
+export { ForumScreen as default } from "@/features/forum/forum-screen";

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Text } from "@/components/ui/text";
+import type { Tone } from "@/lib/theme";
+
+interface AuthorRowProps extends PropsWithChildren {
+  name: string;
+  details: string;
+  tone?: Tone;
+}
+
+/** The first row of a post's card. `children` follow the name. */
+export function AuthorRow({ name, details, tone, children }: AuthorRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={name} tone={tone} size={40} />
+      <View className="flex-1">
+        <Text variant="rowTitle" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="secondary">{details}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}

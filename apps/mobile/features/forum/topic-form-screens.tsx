@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { QueryFallback } from "@/components/query-body";
+import { Screen } from "@/components/screen";
+import { ScrollBody } from "@/components/scroll-body";
+import { StackHeader } from "@/components/stack-header";
+import { Banner } from "@/components/ui/banner";
+import { CardsSkeleton } from "@/components/ui/skeleton";
+import { useRecordId } from "@/hooks/use-record-id";
+import { closeScreen } from "@/lib/navigation";
+
+import {
+  useCacheTopic,
+  useCreateTopicMutation,
+  useTopicQuery,
+  useUpdateAnnouncementMutation,
+} from "./queries";
+import { TopicEditor } from "./topic-editor";
+
+function NewTopicForm({ kind }: { kind: "discussion" | "announcement" }) {
+  const { t } = useTranslation();
+  const topicId = useRecordId();
+  const cacheTopic = useCacheTopic();
+  const createMutation = useCreateTopicMutation({
+    onSuccess: (topic) => {
+      cacheTopic(topic);
+      router.replace(`/topics/${topic.id}`);
+    },
+  });
+  const isAnnouncement = kind === "announcement";
+  return (
+    <TopicEditor
+      kind={kind}
+      title={t(isAnnouncement ? "forum.newAnnouncement" : "forum.startTopic")}
+      submitLabel={t(`forum.postLabels.${kind}`)}
+      defaultValues={{ title: "", body: "", pinned: isAnnouncement }}
+      mutation={createMutation}
+      onSubmit={(values) => createMutation.mutate({ ...values, id: topicId, isAnnouncement })}
+    >
+      <Banner tone="neutral" icon="groups" message={t(`forum.audiences.${kind}`)} />
+    </TopicEditor>
+  );
+}
+
+export function NewTopicScreen() {
+  return <NewTopicForm kind="discussion" />;
+}
+
+export function NewAnnouncementScreen() {
+  return <NewTopicForm kind="announcement" />;
+}
+
+export function EditAnnouncementScreen() {
+  const { t } = useTranslation();
+  const { topicId } = useLocalSearchParams<{ topicId: string }>();
+  const topicQuery = useTopicQuery(topicId);
+  const updateMutation = useUpdateAnnouncementMutation(topicId, { onSuccess: closeScreen });
+
+  if (!topicQuery.data) {
+    return (
+      <Screen header={<StackHeader title={t("forum.editAnnouncement")} navigation="close" />}>
+        <ScrollBody>
+          <QueryFallback query={topicQuery} skeleton={<CardsSkeleton heights={[300]} />} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  const { title, body, pinned } = topicQuery.data;
+  return (
+    <TopicEditor
+      kind="announcement"
+      title={t("forum.editAnnouncement")}
+      submitLabel={t("common.save")}
+      defaultValues={{ title, body, pinned }}
+      mutation={updateMutation}
+      onSubmit={updateMutation.mutate}
+    >
+      <Banner tone="neutral" icon="notifications-off" message={t("forum.editHint")} />
+    </TopicEditor>
+  );
+}

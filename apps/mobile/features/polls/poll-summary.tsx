@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Illustration } from "@/components/ui/illustration";
+import { StatusPill } from "@/components/ui/status-pill";
+import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import { useNow } from "@/hooks/use-now";
+
+export function ClosingTime({ closesAt, isClosed }: { closesAt: string; isClosed: boolean }) {
+  const { t } = useTranslation();
+  const time = useEstateTime().formatDateTime(closesAt);
+  return (
+    <Text variant="secondary">
+      {t(isClosed ? "polls.closedTime" : "polls.closingTime", { time })}
+    </Text>
+  );
+}
+
+function VotePill({ isClosed, hasVoted }: { isClosed: boolean; hasVoted: boolean }) {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  if (isClosed || role === "manager")
+    return <StatusPill label={t("polls.seeResults")} tone="info" />;
+  if (hasVoted) return <StatusPill label={t("polls.voted")} tone="success" />;
+  return <StatusPill label={t("polls.voteNow")} tone="accent" />;
+}
+
+/** Marks a topic in the forum's list as a poll. */
+export function PollSummary({ closesAt, hasVoted }: { closesAt: string; hasVoted: boolean }) {
+  const { t } = useTranslation();
+  const isClosed = useNow() >= Date.parse(closesAt);
+  return (
+    <View className="mt-2 flex-row items-center gap-3 rounded-input bg-background p-3">
+      <Illustration name="ballot" size={36} />
+      <View className="flex-1">
+        <Text variant="label" color="foreground">
+          {t("forum.kinds.poll")}
+        </Text>
+        <ClosingTime closesAt={closesAt} isClosed={isClosed} />
+      </View>
+      <VotePill isClosed={isClosed} hasVoted={hasVoted} />
+    </View>
+  );
+}
