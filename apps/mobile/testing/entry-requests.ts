@@ -35,6 +35,7 @@ export function buildEntryRequest(
     leaveAtGate: false,
     createdAt: getInstant(0),
     expiresAt: getInstant(300),
+    remindedAt: null,
     resolvedAt: null,
     callableFrom: getInstant(45),
     callableUntil: getInstant(900),

@@ -53,6 +53,7 @@ class EntryRequestResponse(ResponseModel):
     leave_at_gate: bool
     created_at: datetime
     expires_at: datetime
+    reminded_at: datetime | None
     resolved_at: datetime | None
     callable_from: datetime
     callable_until: datetime
@@ -94,7 +95,7 @@ class EntryRequestAnsweredEvent(RealtimeEvent):
 
 
 class EntryRequestChangedEvent(RealtimeEvent):
-    """The request was created, got its photo, was cancelled or timed out."""
+    """The request was created, got its photo or reminder, was cancelled or timed out."""
 
     event_name = "entryRequest.changed"
 

@@ -14,6 +14,7 @@ def send_entry_request_reminders() -> None:
     reminded_requests = entry_request_transitions.remind_households(db, datetime.now(UTC))
     db.commit()
     for entry_request in reminded_requests:
+        emit_request_changed(entry_request)
         publish_notifications(get_household_room(entry_request.household_id))
 
 

@@ -11,26 +11,31 @@ import { OutcomeOverlay } from "./outcome-overlay";
 import { useRecentRequests, useRequestSubscription } from "./queries";
 import { isPending } from "./request-state";
 
-/** Opens the prompt of each pending request once, over whichever screen is open. */
+function getAlertKey(request: EntryRequestResponse): string {
+  return `${request.id}:${request.remindedAt}`;
+}
+
+/** Opens a pending request's prompt over the current screen, and once more at its reminder. */
 function PromptLauncher({ requests }: { requests: EntryRequestResponse[] }) {
   const pathname = usePathname();
-  const openedPaths = useRef(new Set<string>());
+  const shownAlertKeys = useRef(new Set<string>());
 
   useEffect(() => {
-    const pendingPaths = requests
-      .filter((request) => isPending(request, getServerTime()))
-      .map((request) => getPromptPath(request.id));
+    const pendingRequests = requests.filter((request) => isPending(request, getServerTime()));
+    const openRequest = pendingRequests.find(({ id }) => getPromptPath(id) === pathname);
     // A second prompt waits, so that a press meant for one visitor cannot admit another.
-    if (pendingPaths.includes(pathname)) {
-      openedPaths.current.add(pathname);
+    if (openRequest) {
+      shownAlertKeys.current.add(getAlertKey(openRequest));
       return;
     }
-    const nextPath = pendingPaths.find((path) => !openedPaths.current.has(path));
-    if (!nextPath) return;
-    openedPaths.current.add(nextPath);
+    const nextRequest = pendingRequests.find(
+      (request) => !shownAlertKeys.current.has(getAlertKey(request)),
+    );
+    if (!nextRequest) return;
+    shownAlertKeys.current.add(getAlertKey(nextRequest));
     Keyboard.dismiss();
     Vibration.vibrate();
-    router.navigate(nextPath);
+    router.navigate(getPromptPath(nextRequest.id));
   }, [requests, pathname]);
 
   return null;

@@ -6,6 +6,7 @@ import {
   mockEntryRequests,
   publishEntryRequests,
 } from "@/testing/entry-requests";
+import { NOW } from "@/testing/factories";
 import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
 
@@ -27,6 +28,17 @@ test("opens over a form, which keeps its input", async () => {
   await user.press(screen.getByRole("button", { name: "Close" }));
 
   expect(await screen.findByLabelText("Guest's name")).toHaveDisplayValue("Chidi");
+});
+
+test("reopens when the household is reminded", async () => {
+  mockEntryRequests(buildEntryRequest());
+  const user = await renderRoute("/visitors", { role: "resident" });
+  await user.press(await screen.findByRole("button", { name: "Close" }));
+  await screen.findByRole("heading", { name: "Visitors" });
+
+  publishEntryRequests(buildEntryRequest({ remindedAt: NOW }));
+
+  expect(await screen.findByText("wants to visit B12")).toBeOnTheScreen();
 });
 
 test("opens a second request only after the first is resolved", async () => {

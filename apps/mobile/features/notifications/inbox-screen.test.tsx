@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { NotificationResponse } from "@/lib/api/types";
 import { buildPage, NOW } from "@/testing/factories";
@@ -39,6 +40,20 @@ test("a press marks the notification as read and opens its link", async () => {
 
   expect(await screen.findByRole("heading", { name: "Gate pass" })).toBeOnTheScreen();
   await waitFor(() => expect(onRead).toHaveBeenCalledTimes(1));
+});
+
+test.each([
+  ["/requests", "Requests"],
+  ["/", "Gate"],
+])("the link %s returns to the existing tabs", async (link, expectedTitle) => {
+  mockResponse("get", "/notifications", buildPage([{ ...NOTIFICATION, link, readAt: NOW }]));
+  const user = await renderRoute("/gate", { role: "guard" });
+  await user.press(await screen.findByLabelText("Notifications, 1 unread"));
+
+  await user.press(await screen.findByText("Chidi Eze has arrived"));
+
+  expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+  expect(router.canDismiss()).toBe(false);
 });
 
 test("marks all notifications as read", async () => {

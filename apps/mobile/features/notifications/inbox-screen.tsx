@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/paged-list";
@@ -18,18 +17,20 @@ import {
   useNotificationsQuery,
   useUnreadNotificationCount,
 } from "./queries";
+import { useOpenLink } from "./use-open-link";
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const notificationsQuery = useNotificationsQuery();
   const unreadCount = useUnreadNotificationCount();
+  const openLink = useOpenLink();
   const markSeenMutation = useMarkSeenMutation();
   const markAllMutation = useMarkAllReadMutation();
 
   function openNotification({ id, readAt, link }: NotificationResponse): void {
     if (readAt === null) markSeenMutation.mutate({ notificationId: id });
-    router.navigate(link);
+    openLink(link);
   }
 
   const markAllButton = unreadCount > 0 && (

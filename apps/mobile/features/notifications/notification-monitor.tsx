@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
@@ -8,6 +8,7 @@ import { useDeviceServices } from "@/hooks/use-device-services";
 import type { PushResponse } from "@/lib/device-services";
 
 import { useInboxSubscription, useMarkSeenMutation } from "./queries";
+import { useOpenLink } from "./use-open-link";
 
 const STATUSES_BY_ACTION = { approve: "approved", decline: "declined" } as const;
 
@@ -22,6 +23,7 @@ const pushDataSchema = z.object({
 export function NotificationMonitor() {
   const user = useCurrentUser();
   const { pushService } = useDeviceServices();
+  const openLink = useOpenLink();
   const answerMutation = useAnswerMutation();
   const markSeenMutation = useMarkSeenMutation();
   // The redirect from "/" would replace a screen that opened before it.
@@ -35,7 +37,7 @@ export function NotificationMonitor() {
     if (action !== "open")
       answerMutation.mutate({ requestId: push.sourceId, status: STATUSES_BY_ACTION[action] });
     markSeenMutation.mutate({ notificationId: push.notificationId });
-    router.navigate(push.link);
+    openLink(push.link);
   });
 
   useEffect(() => {
