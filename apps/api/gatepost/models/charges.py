@@ -68,6 +68,9 @@ class Charge(ChargeTerms, HouseholdRecord):
         CheckConstraint("(status = 'paid') = (payment_ref IS NOT NULL)", name="paid_has_payment"),
     )
 
+    # Both are copied from the household's row. Foreign keys would recheck them for each unit.
+    estate_id: Mapped[UUID] = mapped_column()
+    unit_id: Mapped[UUID] = mapped_column()
     batch_id: Mapped[UUID] = mapped_column(ForeignKey("charge_batches.id"))
     due_date: Mapped[date]
     status: Mapped[ChargeStatus]

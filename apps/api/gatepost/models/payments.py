@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -76,7 +76,9 @@ class Payment(PhotoOwner, HouseholdRecord):
     )
 
     charge_id: Mapped[UUID] = mapped_column(ForeignKey("charges.id"))
+    # A charge never changes its title or due date, so a receipt carries copies.
     charge_title: Mapped[str]
+    charge_due_date: Mapped[date]
     # Null when a manager recorded the payment.
     payer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     method: Mapped[PaymentMethod]

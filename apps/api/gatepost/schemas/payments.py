@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -42,6 +42,7 @@ class PaymentSummary(ResponseModel):
 class PaymentResponse(PaymentSummary):
     charge_id: UUID
     charge_title: str
+    charge_due_date: date
     unit_label: str
     amount_minor: int
     currency: str

@@ -29,6 +29,7 @@ CHARGE_HEADERS = (
 PAYMENT_HEADERS = (
     "Unit",
     "Charge",
+    "Due date",
     "Payer",
     "Method",
     "Amount",
@@ -81,6 +82,7 @@ def export_payments(db: Session, estate: Estate, query: BillingExportQuery) -> b
         (
             payment.unit_label,
             payment.charge_title,
+            payment.charge_due_date.isoformat(),
             payment.payer_name or "",
             format_enum_value(payment.method),
             str(convert_to_major_units(payment.amount_minor, payment.currency_exponent)),

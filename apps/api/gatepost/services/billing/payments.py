@@ -35,6 +35,7 @@ def build_payment(
         unit_id=charge.unit_id,
         charge_id=charge.id,
         charge_title=charge.title,
+        charge_due_date=charge.due_date,
         method=method,
         status=PaymentStatus.INITIATED,
         amount_minor=charge.amount_minor,

@@ -86,4 +86,6 @@ def apply_reversal(db: Session, charge: Charge, payment: Payment, now: datetime)
 
 
 def find_initiated_payment(db: Session, charge: Charge) -> Payment | None:
+    if charge.status is ChargeStatus.UNPAID:
+        return None
     return db.scalar(select(Payment).filter_by(charge_id=charge.id, status=PaymentStatus.INITIATED))

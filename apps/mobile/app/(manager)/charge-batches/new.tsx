@@ -1,0 +1,1 @@
+export { BatchFormScreen as default } from "@/features/billing/batch-form-screen";

@@ -1,0 +1,1 @@
+export { EstateSettingsScreen as default } from "@/features/estate-settings/estate-settings-screen";

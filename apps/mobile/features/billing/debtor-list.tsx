@@ -1,0 +1,121 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PagedList } from "@/components/paged-list";
+import { SearchSheet } from "@/components/search-sheet";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import { useMoney } from "@/hooks/use-money";
+import { useSearchText } from "@/hooks/use-search-text";
+import type { DebtorResponse } from "@/lib/api/types";
+import { joinDetails } from "@/lib/text-format";
+
+import { formatHouseholdName } from "./household-name";
+import { useDebtorsQuery } from "./queries";
+
+const MAX_BADGE_LABEL_LENGTH = 4;
+
+function openStatement(debtor: DebtorResponse): void {
+  router.push(`/statements/${debtor.id}`);
+}
+
+interface DebtorRowProps {
+  debtor: DebtorResponse;
+  onSelect: (debtor: DebtorResponse) => void;
+}
+
+function DebtorRow({ debtor, onSelect }: DebtorRowProps) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const estateTime = useEstateTime();
+  const overdueDayCount = -estateTime.getDayOffset(debtor.earliestDueDate);
+  const dueText =
+    overdueDayCount > 0
+      ? t("charges.daysOverdue", { count: overdueDayCount })
+      : t("charges.due", { date: estateTime.formatDate(debtor.earliestDueDate) });
+  const isLabelInBadge = debtor.unitLabel.length <= MAX_BADGE_LABEL_LENGTH;
+  return (
+    <Touchable className="flex-row items-center gap-3 px-4 py-3.5" onPress={() => onSelect(debtor)}>
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-surface-raised">
+        {isLabelInBadge ? (
+          <Text variant="label" maxFontSizeMultiplier={1}>
+            {debtor.unitLabel}
+          </Text>
+        ) : (
+          <Icon name="home" color="foreground-secondary" />
+        )}
+      </View>
+      <View className="flex-1">
+        <View className="flex-row gap-3">
+          <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+            {joinDetails(!isLabelInBadge && debtor.unitLabel, formatHouseholdName(debtor, 1))}
+          </Text>
+          <Text
+            variant="rowTitle"
+            color={overdueDayCount > 0 ? "danger" : undefined}
+            className="max-w-[65%]"
+          >
+            {money.formatAmount(debtor.outstandingAmountMinor)}
+          </Text>
+        </View>
+        <Text variant="secondary">
+          {joinDetails(t("charges.count", { count: debtor.outstandingCount }), dueText)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function DebtorList({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useDebtorsQuery()}
+      header={header}
+      renderItem={(debtor) => <DebtorRow debtor={debtor} onSelect={openStatement} />}
+      emptyState={
+        <EmptyState
+          illustration="check"
+          title={t("billing.noDebtorsTitle")}
+          description={t("billing.noDebtorsDescription")}
+        />
+      }
+    />
+  );
+}
+
+export function DebtorSearchSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const search = useSearchText();
+
+  function selectDebtor(debtor: DebtorResponse): void {
+    onClose();
+    openStatement(debtor);
+  }
+
+  return (
+    <SearchSheet
+      title={t("billing.findDebtor")}
+      searchLabel={t("billing.searchDebtors")}
+      search={search}
+      onClose={onClose}
+    >
+      <PagedList
+        query={useDebtorsQuery(search.term)}
+        renderItem={(debtor) => <DebtorRow debtor={debtor} onSelect={selectDebtor} />}
+        emptyState={
+          <EmptyState
+            illustration="search"
+            title={t("common.noMatchesTitle")}
+            description={t("billing.noDebtorMatches")}
+          />
+        }
+      />
+    </SearchSheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { StatusPill } from "@/components/ui/status-pill";
+import { Text } from "@/components/ui/text";
+import { useEstateTime } from "@/hooks/use-estate-time";
+import type { ChargeResponse, ChargeStatus } from "@/lib/api/types";
+import { joinDetails } from "@/lib/text-format";
+import type { Tone } from "@/lib/theme";
+
+import { LargeAmount } from "./large-amount";
+
+const STATUS_TONES: Record<ChargeStatus, Tone> = {
+  unpaid: "warning",
+  pending: "warning",
+  paid: "success",
+  void: "neutral",
+};
+
+export function isOutstanding({ status }: ChargeResponse): boolean {
+  return status === "unpaid" || status === "pending";
+}
+
+/** Counts from the due date, so that a cached charge also turns overdue at midnight. */
+export function useOverdueDayCount(charge: ChargeResponse): number {
+  const dayOffset = useEstateTime().getDayOffset(charge.dueDate);
+  return isOutstanding(charge) && dayOffset < 0 ? -dayOffset : 0;
+}
+
+export function ChargeStatusPill({ charge }: { charge: ChargeResponse }) {
+  const { t } = useTranslation();
+  const overdueDayCount = useOverdueDayCount(charge);
+  if (overdueDayCount > 0 && charge.status === "unpaid")
+    return (
+      <StatusPill tone="danger" label={t("charges.daysOverdue", { count: overdueDayCount })} />
+    );
+  return (
+    <StatusPill tone={STATUS_TONES[charge.status]} label={t(`charges.statuses.${charge.status}`)} />
+  );
+}
+
+interface ChargeSummaryProps extends PropsWithChildren {
+  charge: ChargeResponse;
+  /** Shown beside the amount. */
+  action?: ReactNode;
+}
+
+export function ChargeSummary({ charge, action, children }: ChargeSummaryProps) {
+  const { t } = useTranslation();
+  const date = useEstateTime().formatDate(charge.dueDate);
+  const isOverdue = useOverdueDayCount(charge) > 0;
+  const dueText = t(isOverdue ? "charges.wasDue" : "charges.due", { date });
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="rowTitle">{charge.title}</Text>
+          <Text variant="secondary">{joinDetails(t(`charges.kinds.${charge.kind}`), dueText)}</Text>
+        </View>
+        <ChargeStatusPill charge={charge} />
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <LargeAmount amountMinor={charge.amountMinor} color={isOverdue ? "danger" : undefined} />
+        </View>
+        {action}
+      </View>
+      {children}
+    </Card>
+  );
+}
