@@ -2,6 +2,7 @@ import { router, Stack } from "expo-router";
 import { Fragment, useEffect, useRef } from "react";
 
 import { SessionMonitor } from "@/features/auth/session-monitor";
+import { StaffAlertOverlay } from "@/features/emergency-alerts/staff-alert-overlay";
 import { EntryRequestMonitor } from "@/features/entry-requests/entry-request-monitor";
 import { NotificationMonitor } from "@/features/notifications/notification-monitor";
 import { PushRegistration } from "@/features/notifications/push-registration";
@@ -53,6 +54,7 @@ export default function RootLayout() {
         <CurrentUserProvider>
           <NotificationMonitor />
           {(user.role === "resident" || user.role === "guard") && <EntryRequestMonitor />}
+          <StaffAlertOverlay />
         </CurrentUserProvider>
       )}
     </Fragment>
