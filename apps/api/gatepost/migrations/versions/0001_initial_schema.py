@@ -449,6 +449,8 @@ def upgrade() -> None:
     op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column(
@@ -476,8 +478,6 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
         sa.Column("household_id", sa.Uuid(), nullable=False),
-        sa.Column("unit_id", sa.Uuid(), nullable=False),
-        sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'paid') = (payment_ref IS NOT NULL)",
@@ -487,11 +487,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
         ),
-        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_charges_estate_id")),
         sa.ForeignKeyConstraint(
             ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
         ),
-        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
         sa.UniqueConstraint(
             "household_id", "batch_id", name=op.f("uq_charges_household_id_batch_id")
@@ -1478,6 +1476,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("charge_id", sa.Uuid(), nullable=False),
         sa.Column("charge_title", sa.Text(), nullable=False),
+        sa.Column("charge_due_date", sa.Date(), nullable=False),
         sa.Column("payer_id", sa.Uuid(), nullable=True),
         sa.Column(
             "method",
