@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+
+import { fillField, findText, pressButton, pressSheetButton } from "../support/actions";
+import { expect, test } from "../support/fixtures";
+
+test("the guard finds the unit of a listed plate in another spacing", async ({
+  estate,
+  openApp,
+}) => {
+  const residentApp = await openApp(await estate.addResident(), "/vehicles");
+  await pressButton(residentApp, "Add a vehicle");
+  await fillField(residentApp, "Vehicle plate", "lnd 123 ab");
+  await pressButton(residentApp, "Save vehicle");
+  await findText(residentApp, "LND 123 AB").waitFor();
+  const guardApp = await openApp(await estate.addGuard(), "/vehicle-lookup");
+
+  await fillField(guardApp, "Vehicle plate", "LND-123AB");
+  await pressButton(guardApp, "Look up");
+
+  await expect(findText(guardApp, "B12")).toBeVisible();
+});
+
+test("an unlisted plate starts an entry request", async ({ estate, openApp }) => {
+  const guardApp = await openApp(await estate.addGuard(), "/vehicle-lookup");
+  await fillField(guardApp, "Vehicle plate", "KJA 482 XY");
+  await pressButton(guardApp, "Look up");
+
+  await pressButton(guardApp, "New walk-in");
+
+  await expect(guardApp.getByLabel("Vehicle plate (optional)")).toHaveValue("KJA 482 XY");
+});
+
+test("a resident removes a vehicle", async ({ estate, openApp }) => {
+  const resident = await estate.addResident();
+  await resident.api.post("/vehicles", { id: randomUUID(), plate: "LND 123 AB" });
+  const residentApp = await openApp(resident, "/vehicles");
+
+  await pressButton(residentApp, "Remove LND 123 AB");
+  await pressSheetButton(residentApp, "Remove vehicle");
+
+  await expect(findText(residentApp, "No vehicles yet")).toBeVisible();
+});
