@@ -72,6 +72,12 @@ def test_messages_of_both_directions_are_paged_newest_first(resident_client, res
     assert get_item_values(response, "body") == ["Older"]
 
 
+def test_messages_with_an_unreachable_peer_are_not_found(resident_client):
+    assert (
+        list_messages(resident_client, ResidentFactory(directory_visible=False)).status_code == 404
+    )
+
+
 def test_manager_reads_no_conversation_between_others(manager_client, resident):
     DirectMessageFactory(author=resident)
 

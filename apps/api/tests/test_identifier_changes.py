@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from gatepost.services.credentials import detach_identifier
 from tests.factories.users import SignInIdentifierFactory
+from tests.support.clock import NOW
 from tests.support.disconnections import record_disconnections
 from tests.support.responses import get_error
 from tests.support.sign_in import build_wrong_code, create_session
@@ -103,6 +105,17 @@ def test_wrong_code_leaves_the_other_usable(resident_client, prepare_change, fie
     submit_wrong_code(resident_client, body, field)
 
     assert resident_client.post("/me/identifiers", json=body).status_code == 200
+
+
+def test_manager_who_detaches_the_new_number_signs_out_the_device(
+    resident_client, resident, prepare_change, db, manager
+):
+    resident_client.post("/me/identifiers", json=prepare_change())
+
+    detach_identifier(db, manager, resident.id, NEW_PHONE, NOW)
+    db.commit()
+
+    assert resident_client.get("/me").status_code == 401
 
 
 def test_five_wrong_codes_lock_the_change(resident_client, prepare_change):

@@ -55,7 +55,7 @@ def get_conversation(user_id: UUID) -> ConversationResponse:
 @blueprint.output(DirectMessagePage)
 def list_direct_messages(user_id: UUID, query: PageQuery) -> DirectMessagePage:
     user = get_current_user()
-    page = direct_messages.list_messages(get_db(), user, user_id, query)
+    page = direct_messages.list_messages(get_db(), user, user_id, query, datetime.now(UTC))
     items = [DirectMessageResponse.from_message(message, user) for message in page.items]
     return DirectMessagePage(items=items, next_cursor=page.next_cursor)
 

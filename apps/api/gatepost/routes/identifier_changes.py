@@ -15,7 +15,7 @@ blueprint = APIBlueprint("identifier_changes", __name__)
 
 
 def build_requester() -> Requester:
-    return Requester(get_current_user(), get_current_session().id, str(request.remote_addr))
+    return Requester(get_current_user(), get_current_session(), str(request.remote_addr))
 
 
 @blueprint.post("/me/identifier-codes")

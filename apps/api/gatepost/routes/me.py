@@ -28,9 +28,9 @@ def get_profile() -> CurrentUserResponse:
 @blueprint.input(UpdateProfileRequest, arg_name="body")
 @blueprint.output(CurrentUserResponse)
 def update_profile(body: UpdateProfileRequest) -> CurrentUserResponse:
-    user = get_current_user()
-    profiles.update_profile(user, body)
-    get_db().commit()
+    db, user = get_db(), get_current_user()
+    profiles.update_profile(db, user, body)
+    db.commit()
     return CurrentUserResponse.model_validate(user)
 
 

@@ -21,9 +21,7 @@ class PublicProfileResponse(ResponseModel):
 
     @classmethod
     def from_user(cls, user: User, viewer: User) -> Self:
-        shows_unit = user.estate_id == viewer.estate_id and (
-            user.directory_visible or viewer.role is not Role.RESIDENT
-        )
+        shows_unit = user.directory_visible or viewer.role is not Role.RESIDENT
         unit_label = user.unit_label if shows_unit else None
         return cls(id=user.id, name=user.name, role=user.role, unit_label=unit_label)
 

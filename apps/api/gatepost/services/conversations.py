@@ -22,8 +22,7 @@ INSERT_CONVERSATION = insert(Conversation)
 UPSERT_CONVERSATION = INSERT_CONVERSATION.on_conflict_do_update(
     index_elements=[Conversation.owner_id, Conversation.peer_id],
     set_={
-        name: INSERT_CONVERSATION.excluded[name]
-        for name in ("estate_id", "last_message_id", "last_message_at")
+        name: INSERT_CONVERSATION.excluded[name] for name in ("last_message_id", "last_message_at")
     },
 )
 
@@ -43,11 +42,7 @@ def list_conversations(db: Session, owner: User, query: PageQuery) -> Page[Conve
 
 def get_conversation(db: Session, user: User, peer_id: UUID, now: datetime) -> ConversationResponse:
     """Return the conversation that `user` has, or may start, with `peer_id`."""
-    has_messages = exists().where(
-        Conversation.owner_id == user.id,
-        Conversation.peer_id == peer_id,
-        Conversation.estate_id == user.estate_id,
-    )
+    has_messages = exists().where(Conversation.owner_id == user.id, Conversation.peer_id == peer_id)
     statement = select(
         User,
         has_messages,
@@ -62,7 +57,7 @@ def get_conversation(db: Session, user: User, peer_id: UUID, now: datetime) -> C
     restriction = None
     if is_blocked_by_user:
         restriction = SendRestriction.BLOCKED_BY_CALLER
-    elif is_blocked_by_peer or not is_active_member(peer, user.estate_id):
+    elif is_blocked_by_peer or peer.status is not UserStatus.VERIFIED:
         restriction = SendRestriction.PEER_UNAVAILABLE
     elif requires_shift(user, peer) and not shifts.is_on_duty(db, peer_id, now):
         restriction = SendRestriction.GUARD_OFF_DUTY
@@ -71,10 +66,6 @@ def get_conversation(db: Session, user: User, peer_id: UUID, now: datetime) -> C
         is_started=is_started,
         send_restriction=restriction,
     )
-
-
-def is_active_member(user: User, estate_id: UUID) -> bool:
-    return user.status is UserStatus.VERIFIED and user.estate_id == estate_id
 
 
 def requires_shift(sender: User, recipient: User) -> bool:

@@ -73,14 +73,20 @@ def build_notification(author: User, message: DirectMessage) -> NotificationDraf
     )
 
 
-def list_messages(db: Session, user: User, peer_id: UUID, query: PageQuery) -> Page[DirectMessage]:
+def list_messages(
+    db: Session, user: User, peer_id: UUID, query: PageQuery, now: datetime
+) -> Page[DirectMessage]:
     statement = (
         select(DirectMessage)
         .filter_by(pair_key=build_pair_key(user.id, peer_id), estate_id=user.estate_id)
         .options(defer(DirectMessage.author_name))
     )
     sort_columns = [DirectMessage.created_at, DirectMessage.id]
-    return fetch_page(db, statement, sort_columns, query, descending=True)
+    page = fetch_page(db, statement, sort_columns, query, descending=True)
+    if not page.items:
+        # Raises NotFoundError for a peer outside the caller's scope.
+        conversations.get_conversation(db, user, peer_id, now)
+    return page
 
 
 def count_unread_messages(db: Session, user: User) -> int:

@@ -16,7 +16,6 @@ IS_VERIFIED = User.status == UserStatus.VERIFIED
 IS_MANAGER = User.role == Role.MANAGER
 IS_LISTED_RESIDENT = and_(User.role == Role.RESIDENT, User.directory_visible)
 PUBLIC_PROFILE_COLUMNS = (
-    User.estate_id,
     User.name,
     User.name_key,
     User.role,

@@ -2,22 +2,20 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import CommonErrorCode, InvalidInputError
 from gatepost.core.identifiers import is_email, normalize_email, normalize_phone
 from gatepost.integrations.container import Integrations
 from gatepost.models.auth import AuthSession
-from gatepost.models.users import SignInIdentifier, User
+from gatepost.models.users import User
 from gatepost.schemas.profiles import (
     ChangeIdentifierRequest,
     IdentifierCodesRequest,
     ProfileErrorCode,
 )
-from gatepost.services import auth_sessions, sign_in_codes, users
+from gatepost.services import auth_sessions, credentials, profiles, sign_in_codes, users
 from gatepost.services.records import acquire_advisory_lock
 
 CODE_DESCRIPTION = "the code to change how you sign in to Gatepost"
@@ -26,7 +24,7 @@ CODE_DESCRIPTION = "the code to change how you sign in to Gatepost"
 @dataclass(frozen=True)
 class Requester:
     user: User
-    session_id: UUID
+    auth_session: AuthSession
     ip_address: str
 
 
@@ -86,9 +84,11 @@ def change_identifier(
     sign_in_codes.delete_code(db, new_identifier)
     sign_in_codes.delete_code(db, request.current_identifier)
 
-    replace_identifier(db, user, new_identifier)
-    return auth_sessions.revoke_sessions(
-        db, AuthSession.user_id == user.id, AuthSession.id != requester.session_id
+    # erase_identifier revokes the sessions that hold a replaced identifier.
+    requester.auth_session.identifier = new_identifier
+    socket_ids = replace_identifier(db, user, new_identifier)
+    return socket_ids + auth_sessions.revoke_sessions(
+        db, AuthSession.user_id == user.id, AuthSession.id != requester.auth_session.id
     )
 
 
@@ -100,9 +100,9 @@ def normalize_new_identifier(user: User, request: IdentifierCodesRequest) -> str
 
 def lock_identifiers(db: Session, user: User, new_identifier: str) -> None:
     """Serialize with sign-ins and other changes. The sorted order prevents a deadlock."""
+    profiles.lock_profile(db, user)
     for identifier in sorted([*user.sign_in_identifiers, new_identifier]):
         acquire_advisory_lock(db, identifier)
-    db.refresh(user, ["sign_in_identifiers"])
 
 
 def require_current_identifier(user: User, request: IdentifierCodesRequest) -> None:
@@ -114,13 +114,16 @@ def require_current_identifier(user: User, request: IdentifierCodesRequest) -> N
         )
 
 
-def replace_identifier(db: Session, user: User, new_identifier: str) -> None:
-    """Make `new_identifier` the only identifier of its kind, e-mail address or phone number."""
+def replace_identifier(db: Session, user: User, new_identifier: str) -> list[str]:
+    """Make `new_identifier` the only one of its kind, and return the socket ids to close."""
     replaced_identifiers = [
         value for value in user.sign_in_identifiers if is_email(value) == is_email(new_identifier)
     ]
     users.attach_identifier(db, user, new_identifier, field="newIdentifier")
-    db.execute(delete(SignInIdentifier).where(SignInIdentifier.value.in_(replaced_identifiers)))
     if user.phone in replaced_identifiers:
         user.phone = new_identifier
+    socket_ids = []
+    for identifier in replaced_identifiers:
+        socket_ids += credentials.erase_identifier(db, user, identifier)
     db.expire(user, ["sign_in_identifiers"])
+    return socket_ids

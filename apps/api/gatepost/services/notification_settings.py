@@ -21,7 +21,7 @@ OPTIONAL_CATEGORIES = {
         NotificationCategory.MESSAGES,
         NotificationCategory.ACCOUNT,
     ],
-    Role.GUARD: [NotificationCategory.ENTRY_REQUESTS, NotificationCategory.MESSAGES],
+    Role.GUARD: [NotificationCategory.VISITORS, NotificationCategory.MESSAGES],
     Role.MANAGER: [
         NotificationCategory.VISITORS,
         NotificationCategory.PAYMENTS,

@@ -6,9 +6,17 @@ from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.users import User, UserStatus
 from gatepost.schemas.base import PageQuery
 from gatepost.schemas.profiles import UpdateProfileRequest
+from gatepost.services import users
 
 
-def update_profile(user: User, request: UpdateProfileRequest) -> None:
+def lock_profile(db: Session, user: User) -> None:
+    """Serialize with account deletion, and with a manager's changes to `user`."""
+    users.lock_user(db, user, user.id, UserStatus.VERIFIED)
+    db.refresh(user, ["estate", "sign_in_identifiers"])
+
+
+def update_profile(db: Session, user: User, request: UpdateProfileRequest) -> None:
+    lock_profile(db, user)
     if request.name is not None:
         user.name = request.name
     if request.phone is not None:

@@ -14,15 +14,19 @@ interface SignOutControlProps {
 function SignOutControl({ translationKey, mutation }: SignOutControlProps) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const label = t(`${translationKey}.action`);
+
   return (
     <>
-      <Button label={label} variant="dangerLink" onPress={confirmation.open} />
+      <Button
+        label={t(`${translationKey}.action`)}
+        variant="dangerLink"
+        onPress={confirmation.open}
+      />
       {confirmation.isOpen && (
         <ConfirmSheet
           title={t(`${translationKey}.title`)}
           description={t(`${translationKey}.description`)}
-          confirmLabel={label}
+          confirmLabel={t(`${translationKey}.confirm`)}
           isBusy={mutation.isPending}
           onConfirm={mutation.mutate}
           onClose={confirmation.close}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MessageComposer } from "@/components/thread/message-composer";
@@ -14,22 +15,27 @@ export function ConversationFooter({ conversation }: { conversation: Conversatio
   const { t } = useTranslation();
   const { peer, sendRestriction } = conversation;
   const name = getFirstName(peer.name);
-  if (sendRestriction) {
-    return (
-      <>
-        <ThreadNotice message={t(`conversations.restrictions.${sendRestriction}`, { name })} />
-        {sendRestriction === "blockedByCaller" && (
-          <UnblockButton userId={peer.id} name={peer.name} />
-        )}
-      </>
-    );
-  }
+  // Once shown, the composer stays mounted, so that a new restriction does not discard its draft.
+  const [hasComposer, setHasComposer] = useState(false);
+  if (!sendRestriction && !hasComposer) setHasComposer(true);
+
   return (
-    <MessageComposer
-      label={t("conversations.messagePerson", { name })}
-      maxLength={MAX_DIRECT_MESSAGE_LENGTH}
-      sendMessage={(draft) => sendMessageToPeer(peer.id, draft)}
-      invalidates={CONVERSATION_OPERATIONS}
-    />
+    <>
+      {sendRestriction && (
+        <ThreadNotice message={t(`conversations.restrictions.${sendRestriction}`, { name })} />
+      )}
+      {sendRestriction === "blockedByCaller" ? (
+        <UnblockButton userId={peer.id} name={peer.name} />
+      ) : (
+        hasComposer && (
+          <MessageComposer
+            label={t("conversations.messagePerson", { name })}
+            maxLength={MAX_DIRECT_MESSAGE_LENGTH}
+            sendMessage={(draft) => sendMessageToPeer(peer.id, draft)}
+            invalidates={CONVERSATION_OPERATIONS}
+          />
+        )
+      )}
+    </>
   );
 }
