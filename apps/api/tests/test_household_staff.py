@@ -190,3 +190,11 @@ def test_visitor_page_shows_the_next_working_hours(client, clock):
     clock.shift(timedelta(hours=4))
 
     assert "11 Jan, 08:00 to 17:00" in client.get(f"/p/{staff.qr_token}").text
+
+
+def test_move_out_cancels_the_passcode(manager_client, guard_client):
+    staff = HouseholdStaffFactory()
+
+    manager_client.post(f"/units/{staff.unit_id}/move-out")
+
+    assert check_passcode(guard_client, staff) == "cancelled"

@@ -52,7 +52,9 @@ class Entry(ChangeTracked, HouseholdRecord):
     )
 
     invite_id: Mapped[UUID | None] = mapped_column(ForeignKey("invites.id"))
-    request_id: Mapped[UUID | None] = mapped_column(unique=True)
+    request_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("entry_requests.id", ondelete="SET NULL"), unique=True
+    )
     guard_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     visitor_name: Mapped[str]
     visitor_name_key: Mapped[str]

@@ -5,8 +5,9 @@ import type { GateCheckResponse } from "@/lib/api/types";
 import { useDeviceStore } from "@/stores/device-store";
 import { createFakeDeviceServices } from "@/testing/device-services";
 import { buildInvite } from "@/testing/factories";
+import { typePasscode } from "@/testing/gate";
 import { mockResponse } from "@/testing/mock-server";
-import { renderRoute, type TestUser } from "@/testing/render-route";
+import { renderRoute } from "@/testing/render-route";
 
 const QR_TOKEN = "a".repeat(21);
 
@@ -18,10 +19,6 @@ function mockCheck(fields: Partial<GateCheckResponse> = {}): jest.Mock {
     lockSeconds: null,
     ...fields,
   });
-}
-
-async function typePasscode(user: TestUser): Promise<void> {
-  for (const digit of "004217") await user.press(screen.getByLabelText(digit));
 }
 
 test("checks the passcode, with its leading zeros, on the sixth digit", async () => {
@@ -47,6 +44,17 @@ test("shows an early guest when the invite starts", async () => {
   await typePasscode(await renderRoute("/gate", { role: "guard" }));
 
   expect(await screen.findByText("Tomorrow, 08:00")).toBeOnTheScreen();
+});
+
+test("a rejected result opens the entry request form with the visitor", async () => {
+  mockCheck({ result: "expired" });
+  const user = await renderRoute("/gate", { role: "guard" });
+  await typePasscode(user);
+
+  await user.press(await screen.findByLabelText("Ask the resident instead"));
+
+  expect(await screen.findByLabelText("Visitor's name")).toHaveDisplayValue("Chidi Eze");
+  expect(screen.getByLabelText("Unit: B12")).toBeOnTheScreen();
 });
 
 test("keeps the keypad locked, with a countdown, after a restart", async () => {

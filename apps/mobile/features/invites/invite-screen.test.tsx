@@ -34,3 +34,13 @@ test("shows a stale active invite as expired once its window has ended", async (
 
   expect(await screen.findByText("Expired")).toBeOnTheScreen();
 });
+
+test("a past invite opens the form with its guest", async () => {
+  mockResponse("get", "/invites/invite-1", buildInvite({ status: "used", plate: "LND 123 AB" }));
+  const user = await renderRoute("/invites/invite-1", { role: "resident" });
+
+  await user.press(await screen.findByLabelText("Invite again"));
+
+  expect(await screen.findByLabelText("Guest's name")).toHaveDisplayValue("Chidi Eze");
+  expect(screen.getByLabelText("Vehicle plate (optional)")).toHaveDisplayValue("LND 123 AB");
+});

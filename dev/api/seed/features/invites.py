@@ -49,7 +49,8 @@ def seed_feature(db: Session, seed: SeedEstate) -> None:
             entry = seed_visit(db, seed, generator.choice(hosts), generator.choice(VISITORS), in_at)
             entry.out_at = in_at + timedelta(minutes=generator.randint(8, 200))
     for index, host in enumerate(hosts[1:5]):
-        seed_visit(db, seed, host, VISITORS[index], seed.now - timedelta(minutes=12 + 17 * index))
+        seed_visit(db, seed, host, VISITORS[index], seed.now - timedelta(minutes=12 + 23 * index))
+    seed_visit(db, seed, hosts[5], VISITORS[4], seed.get_local_time(-2, 11))
 
     ada = seed.users["ada"]
     seed_invite(db, ada, CHIDI, seed.now - timedelta(minutes=5))
