@@ -5,13 +5,16 @@ from sqlalchemy import select
 
 from gatepost.models.polls import Vote, VoterType
 from gatepost.models.vehicles import Vehicle
+from tests.factories.amenities import BookingFactory
 from tests.factories.billing import ChargeFactory
 from tests.factories.entry_requests import EntryRequestFactory
 from tests.factories.forum import PollFactory
+from tests.factories.household_staff import HouseholdStaffFactory
 from tests.factories.maintenance import MaintenanceRequestFactory
 from tests.factories.shifts import ShiftFactory
 from tests.factories.users import ApplicantFactory
 from tests.factories.vehicles import VehicleFactory
+from tests.support.clock import NOW
 from tests.support.notifications import list_notification_titles
 from tests.support.registration import build_registration_body
 
@@ -48,6 +51,19 @@ def test_deactivation_refreshes_the_guards_invites(
     manager_client.post(f"/users/{resident.id}/{operation}")
 
     assert emitted_events["invite.changed", f"estate:{resident.estate_id}:guard"] == [{}]
+
+
+@each_deactivation
+@pytest.mark.parametrize("create_record", [BookingFactory, HouseholdStaffFactory])
+def test_deactivation_cancels_bookings_and_staff_invites(
+    manager_client, resident, db, create_record, operation
+):
+    record = create_record(resident=resident)
+
+    manager_client.post(f"/users/{resident.id}/{operation}")
+
+    db.refresh(record)
+    assert record.cancelled_at == NOW
 
 
 def test_registration_refreshes_the_managers_queue(create_client, estate, emitted_events):

@@ -1,9 +1,11 @@
 """Realtime output of changes to users. Call these functions after the commit."""
 
+from gatepost.models.amenities import AMENITY_RECORD_TYPE
 from gatepost.models.users import Role, User
 from gatepost.runtime.maintenance_events import publish_status_changes
 from gatepost.runtime.realtime import disconnect_sockets, emit_event, publish_notifications
-from gatepost.runtime.rooms import get_household_room, get_role_room
+from gatepost.runtime.rooms import get_household_room, get_record_room, get_role_room
+from gatepost.schemas.bookings import BookingChangedEvent
 from gatepost.schemas.invites import InviteChangedEvent
 from gatepost.schemas.shifts import ShiftChangedEvent
 from gatepost.schemas.users import UsersChangedEvent
@@ -23,5 +25,10 @@ def publish_access_change(change: AccessChange) -> None:
     emit_event(UsersChangedEvent(), manager_room)
     emit_event(InviteChangedEvent(), guard_room, *map(get_household_room, change.household_ids))
     emit_event(ShiftChangedEvent(), guard_room, manager_room)
+    for amenity_id in change.amenity_ids:
+        amenity_room = get_record_room(AMENITY_RECORD_TYPE, amenity_id)
+        emit_event(
+            BookingChangedEvent(amenity_id=amenity_id), amenity_room, guard_room, manager_room
+        )
     publish_status_changes(change.maintenance_changes)
     publish_notifications(manager_room)

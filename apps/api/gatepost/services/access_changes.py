@@ -14,6 +14,7 @@ from gatepost.models.users import Role, User, UserStatus
 from gatepost.schemas.users import UserErrorCode
 from gatepost.services import (
     auth_sessions,
+    bookings,
     credentials,
     entry_request_transitions,
     forum_cleanup,
@@ -34,6 +35,7 @@ class AccessChange:
     estate_id: UUID
     socket_ids: list[str] = field(default_factory=list)
     household_ids: set[UUID] = field(default_factory=set)
+    amenity_ids: set[UUID] = field(default_factory=set)
     maintenance_changes: list[StatusChange] = field(default_factory=list)
 
 
@@ -53,6 +55,7 @@ def deactivate_user(db: Session, change: AccessChange, user: User, now: datetime
         change.maintenance_changes += unassign_worker_requests(db, user.id, now)
     if user.household_id:
         invites.cancel_host_invites(db, user.id, now)
+        change.amenity_ids |= bookings.cancel_resident_bookings(db, user.id, now)
         change.household_ids.add(user.household_id)
     credentials.delete_staff_code(db, user)
     change.socket_ids += auth_sessions.list_socket_ids(db, [user.id])

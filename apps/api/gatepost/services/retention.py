@@ -60,7 +60,7 @@ def delete_visits(db: Session, estate_id: UUID, cutoff: datetime) -> None:
     db.execute(
         delete(Invite).where(
             Invite.estate_id == estate_id,
-            Invite.valid_to <= cutoff,
+            Invite.ends_at <= cutoff,
             ~exists().where(Entry.invite_id == Invite.id),
         )
     )

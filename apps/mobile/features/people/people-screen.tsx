@@ -5,8 +5,11 @@ import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
 import { FilterChips } from "@/components/ui/chip-group";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PendingStaffCards } from "@/features/household-staff/pending-staff-cards";
+import { usePendingStaffQuery } from "@/features/household-staff/queries";
 import { TabHeader } from "@/features/shell/tab-header";
 import { UnitList } from "@/features/units/unit-list";
+import { flattenPages } from "@/lib/api/paging";
 import { joinDetails } from "@/lib/text-format";
 
 import { ApplicantCard } from "./applicant-card";
@@ -21,7 +24,9 @@ export function PeopleScreen() {
     section?: (typeof SECTIONS)[number];
   }>();
   const applicantsQuery = useApplicantsQuery();
-  const applicantCount = applicantsQuery.data?.pages[0]?.totalCount ?? 0;
+  const staffQuery = usePendingStaffQuery();
+  const staffCount = flattenPages(staffQuery.data).length;
+  const applicantCount = (applicantsQuery.data?.pages[0]?.totalCount ?? 0) + staffCount;
   const options = SECTIONS.map((value) => ({
     value,
     label: joinDetails(
@@ -46,15 +51,18 @@ export function PeopleScreen() {
         <PagedList
           query={applicantsQuery}
           layout="cards"
+          header={staffCount > 0 && <PendingStaffCards query={staffQuery} />}
           renderItem={(applicant) => <ApplicantCard key={applicant.id} applicant={applicant} />}
           emptyState={
-            <EmptyState
-              illustration="check"
-              title={t("people.noApplicantsTitle")}
-              description={t("people.noApplicantsDescription")}
-              actionLabel={t("people.seeResidents")}
-              onAction={() => router.setParams({ section: "residents" })}
-            />
+            staffCount === 0 && (
+              <EmptyState
+                illustration="check"
+                title={t("people.noApplicantsTitle")}
+                description={t("people.noApplicantsDescription")}
+                actionLabel={t("people.seeResidents")}
+                onAction={() => router.setParams({ section: "residents" })}
+              />
+            )
           }
         />
       )}

@@ -5,11 +5,11 @@ import { ProfileCard } from "@/components/profile-card";
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
-import { IconButton } from "@/components/ui/icon-button";
 import { CardsSkeleton } from "@/components/ui/skeleton";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 import type { UserDetailResponse } from "@/lib/api/types";
@@ -21,23 +21,42 @@ import { useUserQuery } from "./queries";
 import { SuspensionButton } from "./suspension-button";
 import { UserStatusPill } from "./user-status-pill";
 
+function ContactButtons({ user: { id, phone, status } }: { user: UserDetailResponse }) {
+  const { t } = useTranslation();
+  const callPhone = usePhoneCall();
+  return (
+    <ButtonRow>
+      {phone !== null && (
+        <Button
+          label={t("people.call")}
+          icon="call"
+          variant="secondary"
+          size="small"
+          onPress={() => callPhone(phone)}
+        />
+      )}
+      {status === "verified" && (
+        <Button
+          label={t("people.message")}
+          icon="chat-bubble-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => router.push(`/conversations/with/${id}`)}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
 function UserDetails({ user }: { user: UserDetailResponse }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
-  const callPhone = usePhoneCall();
-  const { name, phone, status } = user;
+  const isCurrentUser = useCurrentUser().id === user.id;
+  const { status } = user;
   return (
     <>
-      <ProfileCard user={user}>
-        {phone !== null && (
-          <IconButton
-            icon="call"
-            variant="success"
-            label={t("people.call", { name })}
-            onPress={() => callPhone(phone)}
-          />
-        )}
-      </ProfileCard>
+      <ProfileCard user={user} />
+      {!isCurrentUser && <ContactButtons user={user} />}
       <Card>
         <DetailRow label={t("common.status")} value={<UserStatusPill status={status} />} />
         <ContactDetails user={user} />
