@@ -449,6 +449,8 @@ def upgrade() -> None:
     op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("estate_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column(
@@ -476,8 +478,6 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
         sa.Column("household_id", sa.Uuid(), nullable=False),
-        sa.Column("unit_id", sa.Uuid(), nullable=False),
-        sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'paid') = (payment_ref IS NOT NULL)",
@@ -487,11 +487,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
         ),
-        sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_charges_estate_id")),
         sa.ForeignKeyConstraint(
             ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
         ),
-        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_charges_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
         sa.UniqueConstraint(
             "household_id", "batch_id", name=op.f("uq_charges_household_id_batch_id")
@@ -757,6 +755,8 @@ def upgrade() -> None:
         sa.Column("uses_count", sa.Integer(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_recurring", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_approved", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column(
             "ends_at",
             sa.DateTime(timezone=True),
@@ -766,10 +766,36 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "occupation",
+            sa.Enum(
+                "nanny",
+                "driver",
+                "cleaner",
+                "cook",
+                "gardener",
+                "other",
+                name="occupation",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("weekdays", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("start_time", sa.Text(), nullable=True),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.CheckConstraint(
             "type <> 'single' OR uses_count <= 1", name=op.f("ck_invites_single_entry_is_used_once")
         ),
@@ -784,6 +810,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("qr_token", name=op.f("uq_invites_qr_token")),
     )
     op.create_index(
+        op.f("ix_invites_estate_id_ends_at"), "invites", ["estate_id", "ends_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invites_estate_id_updated_at"),
+        "invites",
+        ["estate_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_invites_host_id_ends_at"), "invites", ["host_id", "ends_at"], unique=False
     )
     op.create_index(
@@ -791,6 +826,13 @@ def upgrade() -> None:
         "invites",
         ["household_id", "ends_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_invites_unapproved",
+        "invites",
+        ["estate_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_approved"),
     )
     op.create_index(
         "uq_invites_unreleased_code",
@@ -1260,16 +1302,44 @@ def upgrade() -> None:
         sa.Column("plate_key", sa.Text(collation="C"), nullable=True),
         sa.Column(
             "method",
-            sa.Enum("qr", "code", "approval", name="entrymethod", native_enum=False, length=40),
+            sa.Enum(
+                "qr", "code", "approval", "manual", name="entrymethod", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "flag_reason",
+            sa.Enum(
+                "manual",
+                "alreadyUsed",
+                "cancelled",
+                "outsideWindow",
+                name="flagreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("conflict_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conflict_guard_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("out_at >= in_at", name=op.f("ck_entries_exit_follows_entry")),
+        sa.ForeignKeyConstraint(
+            ["conflict_guard_id"], ["users.id"], name=op.f("fk_entries_conflict_guard_id")
+        ),
         sa.ForeignKeyConstraint(["estate_id"], ["estates.id"], name=op.f("fk_entries_estate_id")),
         sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_entries_guard_id")),
         sa.ForeignKeyConstraint(
@@ -1285,6 +1355,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_entries_estate_id_plate_key"), "entries", ["estate_id", "plate_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_entries_estate_id_updated_at"),
+        "entries",
+        ["estate_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_entries_flagged",
+        "entries",
+        ["estate_id", "in_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flag_reason IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_entries_household_id_in_at_id"),
@@ -1393,6 +1476,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("charge_id", sa.Uuid(), nullable=False),
         sa.Column("charge_title", sa.Text(), nullable=False),
+        sa.Column("charge_due_date", sa.Date(), nullable=False),
         sa.Column("payer_id", sa.Uuid(), nullable=True),
         sa.Column(
             "method",
