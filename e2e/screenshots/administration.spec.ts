@@ -57,7 +57,7 @@ captureScreen({
   name: "manager/vacancy-charges",
   getUser,
   path: async (manager) =>
-    `/users/new?role=resident&unitLabel=A2&unitId=${await findUnitId(manager, "A2")}`,
+    `/users/new?role=resident&unitLabel=A1&unitId=${await findUnitId(manager, "A1")}`,
   interact: async (page) => {
     await fillField(page, "Full name", "Temi Alade");
     await fillField(page, "Phone number", "0803 555 0188");

@@ -8,6 +8,7 @@ from dev.api.prepare import seed_empty_database
 from dev.api.seed.estate import TEST_LOGINS
 from gatepost.models.units import Household
 from gatepost.models.users import User, UserStatus
+from tests.factories.billing import ChargeFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.forum import TopicFactory
 from tests.factories.invites import EntryFactory
@@ -47,6 +48,9 @@ def author_client(resident_client, resident, worker, manager, client, message_lo
     request = MaintenanceRequestFactory(resident=resident, worker=worker)
     post = partial(create_record, resident_client)
     post("/invites", **build_invite_body(guestPhone="0803 555 0111"))
+    post("/invites", **build_invite_body(guestPhone="0803 555 0142"))
+    charge_id = ChargeFactory(resident=resident).id
+    post("/payments/transfers", chargeId=charge_id, externalReference="ADA OKAFOR B12")
     post("/topics", title=AUTHORED_TEXT, body=AUTHORED_TEXT)
     post(f"/topics/{TopicFactory().id}/replies", body=AUTHORED_TEXT)
     post("/reports", targetType="topic", targetId=TopicFactory().id, reason=AUTHORED_TEXT)

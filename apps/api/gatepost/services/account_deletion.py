@@ -57,7 +57,8 @@ def erase_content(db: Session, user: User, now: datetime) -> None:
     erase_maintenance_content(db, user.id)
     emergency_alerts.erase_resolution_notes(db, user.id)
     vehicles.delete_user_vehicles(db, user.id)
-    # The photo of a bank transfer shows the payer's name.
+    # The photo and the typed reference of a bank transfer can hold the payer's name.
+    db.execute(update(Payment).filter_by(payer_id=user.id).values(external_reference=None))
     photos.detach_photos(db, select(Payment.id).filter_by(payer_id=user.id))
     uploads = update(Photo).filter_by(uploader_id=user.id)
     db.execute(uploads.values(download_name=ANONYMOUS_PHOTO_NAME))
@@ -75,6 +76,9 @@ def erase_notifications(db: Session, user: User) -> None:
             OutboxMessage.body.contains(Invite.qr_token),
         )
     )
+    # A host can have sent an invite to their own number.
+    sent_invites = update(Invite).where(Invite.host_id == user.id, Invite.guest_phone.is_not(None))
+    db.execute(sent_invites.values(guest_phone=None))
 
 
 def anonymize_user(user: User) -> None:

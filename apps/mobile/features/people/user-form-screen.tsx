@@ -5,7 +5,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/form-screen";
-import { ChipGroup } from "@/components/ui/chip-group";
+import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Field } from "@/components/ui/field";
 import { UnitPickerField } from "@/features/units/unit-picker-field";
 import { useUnitAssignment } from "@/features/units/use-unit-assignment";
@@ -64,7 +64,7 @@ export function UserFormScreen() {
       mutation={{ ...createMutation, isPending: assignment.isPending || createMutation.isPending }}
     >
       <Field label={t("people.role")} hint={t(`people.roleHints.${role}`)}>
-        <ChipGroup
+        <SegmentedControl
           label={t("people.role")}
           options={ROLES.map((value) => ({ value, label: t(`people.roleOptions.${value}`) }))}
           value={role}

@@ -64,7 +64,7 @@ function BalanceRow({ unit: { balance, householdId } }: UnitProps) {
 
 function MoveOutRow({ unit }: UnitProps) {
   const { t } = useTranslation();
-  const names = unit.members.map(({ name }) => name).join(", ");
+  const name = unit.members[0]?.name;
   return (
     <ConfirmedActionRow
       icon="local-shipping"
@@ -73,7 +73,7 @@ function MoveOutRow({ unit }: UnitProps) {
       subtitle={t("moveOut.hint")}
       confirmation={{
         title: t("moveOut.title", { label: unit.label }),
-        description: t("moveOut.description", { names, count: unit.members.length }),
+        description: t("moveOut.description", { name, count: unit.members.length }),
         confirmLabel: t("moveOut.confirm"),
       }}
       mutation={useMoveOutMutation(unit)}
