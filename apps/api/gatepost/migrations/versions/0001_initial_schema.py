@@ -1346,6 +1346,12 @@ def upgrade() -> None:
             ["household_id"], ["households.id"], name=op.f("fk_entries_household_id")
         ),
         sa.ForeignKeyConstraint(["invite_id"], ["invites.id"], name=op.f("fk_entries_invite_id")),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["entry_requests.id"],
+            name=op.f("fk_entries_request_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entries_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
         sa.UniqueConstraint("request_id", name=op.f("uq_entries_request_id")),
