@@ -38,7 +38,7 @@ export function OutcomeCard({
         <Text variant="heading" color={color} className="pr-7">
           {t(`entryRequests.outcomes.${outcome}`)}
         </Text>
-        <Text variant="label" color={color} numberOfLines={3}>
+        <Text variant="label" color={color}>
           {description}
         </Text>
         {footnote ? (

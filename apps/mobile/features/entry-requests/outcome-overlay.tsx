@@ -46,7 +46,11 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
         />
       ))}
       {latestRequest && (
-        <View className="absolute inset-x-3" style={{ top: insets.top + 4 }}>
+        // The backing separates the card from a check result of the same color.
+        <View
+          className="absolute inset-x-2 rounded-sheet bg-background p-1"
+          style={{ top: insets.top }}
+        >
           <GuardOutcomeCard
             request={latestRequest}
             now={now}

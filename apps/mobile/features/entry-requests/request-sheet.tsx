@@ -5,7 +5,6 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { PhotoGallery } from "@/features/photos/photo-gallery";
 import type { EntryRequestResponse } from "@/lib/api/types";
-import { joinDetails } from "@/lib/text-format";
 
 import { GuardOutcomeCard } from "./guard-outcome-card";
 import { HouseholdContacts } from "./household-contacts";
@@ -38,7 +37,7 @@ export function RequestSheet({ request, now, onClose }: RequestSheetProps) {
   }
 
   return (
-    <Sheet title={joinDetails(request.visitorName, request.unitLabel)} onClose={onClose}>
+    <Sheet title={t("entryRequests.sheetTitle", { unit: request.unitLabel })} onClose={onClose}>
       {outcome !== "pending" && <GuardOutcomeCard request={request} now={now} />}
       {isCallable(request, now) ? (
         <HouseholdContacts requestId={request.id} />
