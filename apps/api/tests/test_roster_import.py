@@ -1,8 +1,9 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
-from tests.factories.estates import OtherEstateFactory, UnitFactory
+from tests.factories.estates import HouseholdFactory, OtherEstateFactory, UnitFactory
 from tests.factories.users import ResidentFactory, SignInIdentifierFactory
 from tests.support.concurrency import run_concurrently
 from tests.support.roster import export_rows, list_row_codes, post_roster, post_rows
@@ -118,3 +119,16 @@ def test_filled_template_imports(manager_client):
     content = manager_client.get("/roster/template").data + ROW.encode()
 
     assert post_roster(manager_client, content).json["residentCount"] == 1
+
+
+def test_imported_resident_does_not_inherit_vacancy_charges(manager_client, client, message_log):
+    HouseholdFactory(unit__label="B12")
+    terms = {"kind": "dues", "title": "Dues", "amountMinor": 100, "dueDate": "2027-01-31"}
+    batch = manager_client.post(
+        "/charge-batches", json={"id": str(uuid4()), "scope": "allUnits", **terms}
+    )
+
+    post_rows(manager_client, ROW)
+
+    create_session(client, message_log, PHONE)
+    assert (batch.json["chargeCount"], client.get("/charges").json["items"]) == (1, [])

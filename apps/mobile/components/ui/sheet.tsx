@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, View } from "react-native";
@@ -21,8 +22,11 @@ export interface SheetProps extends PropsWithChildren {
 export function SheetFrame({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <Modal
+      // A push or an entry request can open another screen, which the sheet must not cover.
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

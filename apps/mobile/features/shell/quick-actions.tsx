@@ -1,12 +1,22 @@
 import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { IllustratedTile } from "@/components/ui/illustrated-tile";
 import { GroupTitle } from "@/components/ui/section-title";
 import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
 import { VisitorKindTiles } from "@/components/visitor-kinds";
+import { EmergencyKindTiles } from "@/features/emergency-alerts/emergency-kinds";
 import { useDisclosure } from "@/hooks/use-disclosure";
+
+const SHORTCUTS = [
+  { name: "reportFault", illustration: "tools", href: "/maintenance-requests/new" },
+  { name: "post", illustration: "chat", href: "/topics/new" },
+  { name: "book", illustration: "pool", href: "/amenities" },
+  { name: "callGate", illustration: "shield", href: "/on-duty" },
+] as const;
 
 export function QuickActions() {
   const { t } = useTranslation();
@@ -31,6 +41,21 @@ export function QuickActions() {
         <Sheet title={t("quickActions.title")} onClose={sheet.close}>
           <GroupTitle title={t("quickActions.invite")} />
           <VisitorKindTiles onSelect={(kind) => openRoute(`/invites/new?visitorKind=${kind}`)} />
+          <GroupTitle title={t("quickActions.other")} />
+          <View className="flex-row gap-2">
+            {SHORTCUTS.map(({ name, illustration, href }) => (
+              <IllustratedTile
+                key={name}
+                illustration={illustration}
+                label={t(`quickActions.${name}`)}
+                onPress={() => openRoute(href)}
+              />
+            ))}
+          </View>
+          <GroupTitle title={t("emergencyAlerts.emergency")} />
+          <EmergencyKindTiles
+            onSelect={(kind) => openRoute(`/emergency-alerts/new?kind=${kind}`)}
+          />
         </Sheet>
       )}
     </>

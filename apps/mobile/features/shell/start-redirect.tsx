@@ -6,8 +6,8 @@ import { useSessionStore } from "@/stores/session-store";
 const START_ROUTES: Record<Role, Href> = {
   resident: "/home",
   guard: "/gate",
-  manager: "/people",
-  worker: "/worker-settings",
+  manager: "/overview",
+  worker: "/jobs",
 };
 
 export function StartRedirect() {

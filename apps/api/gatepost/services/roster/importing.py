@@ -14,6 +14,7 @@ from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import acquire_advisory_lock
 from gatepost.services.roster.parsing import Roster
 from gatepost.services.roster.planning import ImportPlan, build_plan
+from gatepost.services.vacancies import separate_vacancy_charges
 
 
 def import_roster(db: Session, manager: User, roster: Roster, now: datetime) -> ImportPlan:
@@ -21,10 +22,12 @@ def import_roster(db: Session, manager: User, roster: Roster, now: datetime) -> 
     estate_id = manager.estate_id
     # The locks exclude another import, a new unit and a move-out until this import commits.
     acquire_advisory_lock(db, f"unit_labels:{estate_id}")
-    units = select(Unit.id).filter_by(estate_id=estate_id).order_by(Unit.id)
-    db.execute(units.with_for_update(key_share=True))
+    estate_units = select(Unit.id, Unit.label_key).filter_by(estate_id=estate_id).order_by(Unit.id)
+    units = db.execute(estate_units.with_for_update(key_share=True)).all()
 
     plan = build_plan(db, estate_id, roster)
+    unit_keys = {item.unit_key for item, _person in plan.new_residents}
+    separate_vacancy_charges(db, [unit.id for unit in units if unit.label_key in unit_keys], now)
     create_units(db, estate_id, plan, now)
     create_residents(db, estate_id, plan, now)
     if plan.new_unit_labels or plan.new_residents:

@@ -5,6 +5,11 @@ import { RoleTabs } from "@/features/shell/role-tabs";
 export default function WorkerTabsLayout() {
   const { t } = useTranslation();
   return (
-    <RoleTabs tabs={[{ name: "worker-settings", label: t("settings.title"), icon: "settings" }]} />
+    <RoleTabs
+      tabs={[
+        { name: "jobs", label: t("tabs.jobs"), icon: "handyman" },
+        { name: "worker-settings", label: t("settings.title"), icon: "settings" },
+      ]}
+    />
   );
 }

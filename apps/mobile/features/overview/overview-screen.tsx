@@ -1,0 +1,34 @@
+import { QueryBody } from "@/components/query-body";
+import { Screen } from "@/components/screen";
+import { CardsSkeleton } from "@/components/ui/skeleton";
+import { GreetingHeader } from "@/features/shell/tab-header";
+import type { OverviewResponse } from "@/lib/api/types";
+
+import { OverviewCharts, OverviewCounts } from "./overview-figures";
+import { useOverviewQuery } from "./queries";
+import { QueueList } from "./queue-list";
+import { SetupChecklist } from "./setup-checklist";
+
+function OverviewContent({ overview }: { overview: OverviewResponse }) {
+  const hasFigures =
+    overview.setup === null || overview.dailyVisitors.some((day) => day.visitorCount > 0);
+  return (
+    <>
+      {overview.setup && <SetupChecklist progress={overview.setup} />}
+      {hasFigures && <OverviewCounts overview={overview} />}
+      <QueueList counts={overview.queues} />
+      {hasFigures && <OverviewCharts overview={overview} />}
+    </>
+  );
+}
+
+export function OverviewScreen() {
+  const overviewQuery = useOverviewQuery();
+  return (
+    <Screen header={<GreetingHeader />}>
+      <QueryBody query={overviewQuery} skeleton={<CardsSkeleton heights={[190, 220, 150]} />}>
+        {(overview) => <OverviewContent overview={overview} />}
+      </QueryBody>
+    </Screen>
+  );
+}
