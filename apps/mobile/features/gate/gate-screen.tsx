@@ -12,11 +12,13 @@ import { VisitorKindTiles } from "@/components/visitor-kinds";
 import { GateStatusLine } from "@/features/gate-offline/gate-status-line";
 import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { TabHeader } from "@/features/shell/tab-header";
+import { useIsOnDuty } from "@/features/shifts/queries";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { useNow } from "@/hooks/use-now";
 import { getApiError, getRetryAfterSeconds } from "@/lib/api/errors";
 import { formatCountdown } from "@/lib/estate-time";
+import { joinDetails } from "@/lib/text-format";
 import { CODE_LENGTH } from "@/lib/validation";
 import { lockKeypad, recordUnknownPasscode, useDeviceStore } from "@/stores/device-store";
 
@@ -30,6 +32,8 @@ export function GateScreen() {
   const guard = useCurrentUser();
   const { qrScanner } = useDeviceServices();
   const isOnline = useIsGateOnline();
+  const isOnDuty = useIsOnDuty();
+  const caption = joinDetails(guard.name, isOnDuty && t("shifts.onDuty"));
   const [code, setCode] = useState("");
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const lockRemainingMs = useDeviceStore((state) => state.keypadLockedUntil) - useNow(1000);
@@ -64,7 +68,7 @@ export function GateScreen() {
 
   return (
     <Screen
-      header={<TabHeader caption={guard.name} title={t("tabs.gate")} />}
+      header={<TabHeader caption={caption} title={t("tabs.gate")} />}
       banner={<GateStatusLine isChecking={checkMutation.isPending} />}
     >
       <ScrollBody>
