@@ -104,7 +104,7 @@ def test_post_has_a_unit_label_only_while_its_author_is_in_the_directory(
     author = ResidentFactory(household__unit__label="C4", directory_visible=directory_visible)
     reply = ReplyFactory(author=author, topic__author=author)
 
-    responses = [resident_client.get(p) for p in ("/topics", f"/topics/{reply.topic_id}/replies")]
+    responses = map(resident_client.get, ["/topics", f"/topics/{reply.topic_id}/replies"])
 
     labels = [get_item_values(response, "authorUnitLabel") for response in responses]
     assert labels == [[expected_label], [expected_label]]

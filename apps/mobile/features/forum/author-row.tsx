@@ -17,7 +17,7 @@ export function AuthorRow({ name, details, tone, children }: AuthorRowProps) {
     <View className="flex-row items-center gap-3">
       <Avatar name={name} tone={tone} size={40} />
       <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="label" color="foreground" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="secondary">{details}</Text>

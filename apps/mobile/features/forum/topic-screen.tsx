@@ -31,6 +31,8 @@ import { MAX_BODY_LENGTH } from "./topic-form";
 
 function TopicFallback({ query }: { query: ReturnType<typeof useTopicQuery> }) {
   const { t } = useTranslation();
+  // The replies failed along with the topic, so Retry refetches both.
+  const threadState = { error: query.error, isPaused: query.isPaused, refetch: useRefreshThread() };
   return (
     <ScrollBody>
       {getApiError(query.error)?.code === "notFound" ? (
@@ -42,7 +44,7 @@ function TopicFallback({ query }: { query: ReturnType<typeof useTopicQuery> }) {
           onAction={closeScreen}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<CardsSkeleton heights={[200, 90, 90]} />} />
+        <QueryFallback query={threadState} skeleton={<CardsSkeleton heights={[200, 90, 90]} />} />
       )}
     </ScrollBody>
   );
