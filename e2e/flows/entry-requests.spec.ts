@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { EntryPage } from "@/lib/api/types";
 
 import { fillField, findText, pressButton, pressSheetButton, selectTab } from "../support/actions";
+import { listSentMessages } from "../support/api";
 import { createEntryRequest } from "../support/entry-requests";
 import { expect, test } from "../support/fixtures";
 import { createInvite, typePasscode } from "../support/gate";
@@ -112,4 +113,20 @@ test("a resident who closed the prompt answers from Home", async ({ estate, open
   await pressButton(residentApp, "Approve");
 
   await expect(findText(guardApp, "Approved")).toBeVisible();
+});
+
+test("without an answer, the household is reminded and the guard can call", async ({
+  estate,
+  openApp,
+}) => {
+  const [resident, guard] = [await estate.addResident(), await estate.addGuard()];
+  await createEntryRequest(guard, resident);
+  const guardApp = await openApp(guard, "/requests");
+
+  await guardApp.getByRole("button", { name: "Call B12" }).click({ timeout: 60_000 });
+
+  await expect(guardApp.getByRole("button", { name: "Call Ada Okafor" })).toBeVisible();
+  await expect
+    .poll(async () => (await listSentMessages(resident.user.id))[0]?.title)
+    .toBe("Sani Bello is still waiting");
 });

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable
 from typing import cast
-from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, disconnect
@@ -11,11 +10,9 @@ from socketio import RedisManager
 
 from gatepost.core.redis_options import NO_RETRY, REDIS_TIMEOUTS
 from gatepost.core.settings import Settings
-from gatepost.runtime.context import get_db
 from gatepost.runtime.task_queue import enqueue_outbox_delivery
 from gatepost.schemas.events import RealtimeEvent
 from gatepost.schemas.notifications import NotificationCreatedEvent
-from gatepost.services import auth_sessions
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 
@@ -56,8 +53,3 @@ def publish_notifications(*rooms: str) -> None:
 def disconnect_sockets(socket_ids: Iterable[str]) -> None:
     for socket_id in socket_ids:
         disconnect(socket_id, namespace="/")
-
-
-def disconnect_users(*user_ids: UUID) -> None:
-    """Close the users' sockets after their access changed. An app that may reconnect does."""
-    disconnect_sockets(auth_sessions.list_socket_ids(get_db(), user_ids))
