@@ -95,3 +95,17 @@ test("a resident unblocks a neighbour in Settings", async ({ estate, openApp }) 
 
   await expect(findText(app, "Nobody is blocked")).toBeVisible();
 });
+
+test("a reported message reaches the moderation queue", async ({ estate, openApp }) => {
+  const [resident, neighbour] = [await estate.addResident(), await addListedNeighbour(estate)];
+  await sendMessage(resident, neighbour, "Buy my generator");
+  const neighbourApp = await openApp(neighbour, getConversationPath(resident));
+
+  await pressButton(neighbourApp, /^Options for/);
+  await fillField(neighbourApp, "Reason", "Advertising");
+  await pressSheetButton(neighbourApp, "Send report");
+  await findText(neighbourApp, "Report sent. Thank you.").waitFor();
+
+  const managerApp = await openApp(estate.manager, "/moderation");
+  await expect(findText(managerApp, "Buy my generator")).toBeVisible();
+});

@@ -62,7 +62,7 @@ export function ConversationScreen() {
       }
       footer={<ConversationFooter conversation={conversation} />}
     >
-      <DirectMessageThread peerId={peer.id} />
+      <DirectMessageThread conversation={conversation} />
     </Screen>
   );
 }

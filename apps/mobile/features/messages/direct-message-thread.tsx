@@ -6,13 +6,14 @@ import type { ThreadMessage } from "@/components/thread/thread-message";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ReportSheet } from "@/features/reports/report-sheet";
 import { flattenPages } from "@/lib/api/paging";
-import type { DirectMessageResponse } from "@/lib/api/types";
+import type { ConversationResponse, DirectMessageResponse } from "@/lib/api/types";
 
 import { useDirectMessagesQuery } from "./queries";
 import { useMarkRead } from "./use-mark-read";
 
-export function DirectMessageThread({ peerId }: { peerId: string }) {
+export function DirectMessageThread({ conversation }: { conversation: ConversationResponse }) {
   const { t } = useTranslation();
+  const peerId = conversation.peer.id;
   const messagesQuery = useDirectMessagesQuery(peerId);
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
   useMarkRead(peerId, flattenPages(messagesQuery.data));
@@ -29,11 +30,13 @@ export function DirectMessageThread({ peerId }: { peerId: string }) {
         query={messagesQuery}
         buildMessage={buildMessage}
         emptyState={
-          <EmptyState
-            illustration="guest"
-            title={t("conversations.startTitle")}
-            description={t("conversations.startDescription")}
-          />
+          !conversation.sendRestriction && (
+            <EmptyState
+              illustration="guest"
+              title={t("conversations.startTitle")}
+              description={t("conversations.startDescription")}
+            />
+          )
         }
       />
       {reportedMessageId !== null && (
