@@ -72,13 +72,16 @@ for (const status of ["processing", "failed"]) {
   });
 }
 
-for (const section of ["debtors", "review", "batches", "schedules", "payments"]) {
+for (const section of ["debtors", "review", "batches"]) {
   captureScreen({
     name: `manager/billing-${section}`,
     getUser: getManager,
     path: `/billing?section=${section}`,
   });
 }
+
+for (const route of ["debtors", "charge-schedules", "estate-payments"])
+  captureScreen({ name: `manager/${route}`, getUser: getManager, path: `/${route}` });
 
 const MANAGER_DETAIL_PATHS = {
   "billing-charge": getChargePath,
@@ -115,4 +118,10 @@ captureScreen({
   name: "manager/billing-export",
   path: "/billing",
   interact: openSheetWith("Export"),
+});
+captureScreen({
+  ...MANAGER_FORM,
+  name: "manager/billing-menu",
+  path: "/billing",
+  interact: openSheetWith("More in billing"),
 });

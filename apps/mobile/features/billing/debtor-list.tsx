@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PagedList } from "@/components/paged-list";
-import { SearchSheet } from "@/components/search-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useMoney } from "@/hooks/use-money";
-import { useSearchText } from "@/hooks/use-search-text";
 import type { DebtorResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -20,16 +18,7 @@ import { useDebtorsQuery } from "./queries";
 
 const MAX_BADGE_LABEL_LENGTH = 4;
 
-function openStatement(debtor: DebtorResponse): void {
-  router.push(`/statements/${debtor.id}`);
-}
-
-interface DebtorRowProps {
-  debtor: DebtorResponse;
-  onSelect: (debtor: DebtorResponse) => void;
-}
-
-function DebtorRow({ debtor, onSelect }: DebtorRowProps) {
+export function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
   const { t } = useTranslation();
   const money = useMoney();
   const estateTime = useEstateTime();
@@ -40,7 +29,10 @@ function DebtorRow({ debtor, onSelect }: DebtorRowProps) {
       : t("charges.due", { date: estateTime.formatDate(debtor.earliestDueDate) });
   const isLabelInBadge = debtor.unitLabel.length <= MAX_BADGE_LABEL_LENGTH;
   return (
-    <Touchable className="flex-row items-center gap-3 px-4 py-3.5" onPress={() => onSelect(debtor)}>
+    <Touchable
+      className="flex-row items-center gap-3 px-4 py-3.5"
+      onPress={() => router.push(`/statements/${debtor.id}`)}
+    >
       <View className="h-11 w-11 items-center justify-center rounded-full bg-surface-raised">
         {isLabelInBadge ? (
           <Text variant="label" maxFontSizeMultiplier={1}>
@@ -77,7 +69,7 @@ export function DebtorList({ header }: { header: ReactNode }) {
     <PagedList
       query={useDebtorsQuery()}
       header={header}
-      renderItem={(debtor) => <DebtorRow debtor={debtor} onSelect={openStatement} />}
+      renderItem={(debtor) => <DebtorRow debtor={debtor} />}
       emptyState={
         <EmptyState
           illustration="check"
@@ -86,36 +78,5 @@ export function DebtorList({ header }: { header: ReactNode }) {
         />
       }
     />
-  );
-}
-
-export function DebtorSearchSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
-  const search = useSearchText();
-
-  function selectDebtor(debtor: DebtorResponse): void {
-    onClose();
-    openStatement(debtor);
-  }
-
-  return (
-    <SearchSheet
-      title={t("billing.findDebtor")}
-      searchLabel={t("billing.searchDebtors")}
-      search={search}
-      onClose={onClose}
-    >
-      <PagedList
-        query={useDebtorsQuery(search.term)}
-        renderItem={(debtor) => <DebtorRow debtor={debtor} onSelect={selectDebtor} />}
-        emptyState={
-          <EmptyState
-            illustration="search"
-            title={t("common.noMatchesTitle")}
-            description={t("billing.noDebtorMatches")}
-          />
-        }
-      />
-    </SearchSheet>
   );
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { EstateSettingsResponse } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
+import { formatIdentifier } from "@/lib/phone";
 import {
   buildOptionalText,
   buildRequiredText,
@@ -37,8 +38,8 @@ export function buildSettingsValues(
 ): z.input<typeof estateSettingsSchema> {
   return {
     name: settings.name,
-    gatePhone: settings.gatePhone ?? "",
-    officePhone: settings.officePhone ?? "",
+    gatePhone: formatIdentifier(settings.gatePhone ?? ""),
+    officePhone: formatIdentifier(settings.officePhone ?? ""),
     bankName: settings.bankName ?? "",
     bankAccountName: settings.bankAccountName ?? "",
     bankAccountNumber: settings.bankAccountNumber ?? "",

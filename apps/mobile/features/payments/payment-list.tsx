@@ -45,7 +45,7 @@ export function PaymentRow({ payment }: { payment: PaymentResponse }) {
 
 interface PaymentListProps {
   filters?: ListPaymentsData["query"];
-  header: ReactNode;
+  header?: ReactNode;
 }
 
 export function PaymentList({ filters, header }: PaymentListProps) {

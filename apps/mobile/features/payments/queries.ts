@@ -39,6 +39,7 @@ export const BILLING_OPERATIONS: OperationName[] = [
   "getCharge",
   "getChargeBatch",
   "getHome",
+  "getOverview",
   "getPayment",
   "getStatement",
   "listChargeBatches",

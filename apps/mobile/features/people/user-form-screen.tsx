@@ -5,8 +5,8 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/form-screen";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Field } from "@/components/ui/field";
+import { SegmentedControl } from "@/components/ui/segmented-control";
 import { UnitPickerField } from "@/features/units/unit-picker-field";
 import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import { useRecordId } from "@/hooks/use-record-id";

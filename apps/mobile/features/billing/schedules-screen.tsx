@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/paged-list";
+import { Screen } from "@/components/screen";
+import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -63,22 +64,23 @@ function ScheduleRow({ schedule }: { schedule: ChargeScheduleResponse }) {
   );
 }
 
-export function ScheduleList({ header }: { header: ReactNode }) {
+export function SchedulesScreen() {
   const { t } = useTranslation();
   return (
-    <PagedList
-      query={useSchedulesQuery()}
-      header={header}
-      renderItem={(schedule) => <ScheduleRow key={schedule.id} schedule={schedule} />}
-      emptyState={
-        <EmptyState
-          illustration="calendar"
-          title={t("billing.noSchedulesTitle")}
-          description={t("billing.noSchedulesDescription")}
-          actionLabel={t("billing.addSchedule")}
-          onAction={() => router.push("/charge-batches/new?recurrence=monthly")}
-        />
-      }
-    />
+    <Screen header={<StackHeader title={t("billing.menu.schedules")} />}>
+      <PagedList
+        query={useSchedulesQuery()}
+        renderItem={(schedule) => <ScheduleRow key={schedule.id} schedule={schedule} />}
+        emptyState={
+          <EmptyState
+            illustration="calendar"
+            title={t("billing.noSchedulesTitle")}
+            description={t("billing.noSchedulesDescription")}
+            actionLabel={t("billing.addSchedule")}
+            onAction={() => router.push("/charge-batches/new?recurrence=monthly")}
+          />
+        }
+      />
+    </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { DebtorSearchScreen as default } from "@/features/billing/debtor-search-screen";

@@ -1,0 +1,1 @@
+export { EstatePaymentsScreen as default } from "@/features/billing/estate-payments-screen";

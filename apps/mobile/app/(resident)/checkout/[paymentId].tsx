@@ -1,1 +1,0 @@
-export { CheckoutScreen as default } from "@/features/payments/checkout-screen";

@@ -1,1 +1,0 @@
-export { TransferFormScreen as default } from "@/features/payments/transfer-form-screen";
