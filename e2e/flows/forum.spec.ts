@@ -184,3 +184,12 @@ test("the manager removes a direct message that its recipient reported", async (
 
   await expect(findText(recipientApp, /^This message was removed\./)).toBeVisible();
 });
+
+test("a new announcement appears on the resident's open Home", async ({ estate, openApp }) => {
+  const app = await openApp(await estate.addResident(), "/home");
+  await app.waitForLoadState("networkidle");
+
+  await createTopic(estate.manager, { title: "Water off", isAnnouncement: true });
+
+  await expect(findText(app, "Water off")).toBeVisible();
+});
