@@ -1,4 +1,5 @@
 import { View } from "react-native";
+// Pinned to 6.3.1: newer releases bundle a CSS parser for SVG logos, which this app does not use.
 import QrCodeSvg from "react-native-qrcode-svg";
 
 const SYMBOL_SIZE = 164;
