@@ -13,6 +13,14 @@ const iosServicesFile = process.env.GOOGLE_SERVICES_PLIST;
 const CAMERA_PERMISSION =
   "Gatepost uses the camera to scan passes and take photos that you attach.";
 
+// Expo's template and modules request these by default. WRITE_EXTERNAL_STORAGE stays, because
+// expo-image-picker cannot take a photo without it on Android 9 and older.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.RECEIVE_BOOT_COMPLETED",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+];
+
 // These plugins fail without the Firebase services files.
 const CRASHLYTICS_PLUGINS: Plugins = [
   "@react-native-firebase/app",
@@ -29,13 +37,24 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
-  ios: { bundleIdentifier: applicationId, buildNumber, googleServicesFile: iosServicesFile },
+  primaryColor: tokens.dark.accent,
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber,
+    googleServicesFile: iosServicesFile,
+    infoPlist: {
+      // The share sheet's Save Image action requires this key.
+      NSPhotoLibraryAddUsageDescription:
+        "Gatepost saves a pass or a receipt to your photos when you ask it to.",
+    },
+  },
   android: {
     package: applicationId,
     versionCode: Number(buildNumber),
     googleServicesFile: androidServicesFile,
     // The cache holds passcodes, which must not reach a cloud backup.
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
@@ -43,7 +62,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-font",
     [
       "expo-image-picker",
