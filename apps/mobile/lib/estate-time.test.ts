@@ -14,6 +14,15 @@ test.each([
   expect(buildEstateTime().formatWindow(NOW, end)).toBe(expected);
 });
 
+test.each([
+  ["Europe/London", "2027-03-28T00:59:00Z", "28 Mar, 00:59"],
+  ["Europe/London", "2027-03-28T01:00:00Z", "28 Mar, 02:00"],
+  ["Asia/Kathmandu", "2027-01-09T18:15:00.123456Z", "Tomorrow, 00:00"],
+  ["America/St_Johns", "2027-01-01T03:29:00Z", "31 Dec 2026, 23:59"],
+])("formats the local time in %s at %s", (timeZone, instant, expected) => {
+  expect(buildEstateTime(timeZone).formatDateTime(instant)).toBe(expected);
+});
+
 test("keeps a calendar date in a zone west of UTC", () => {
   expect(buildEstateTime("America/Sao_Paulo").formatDate("2027-03-31")).toBe("31 Mar");
 });

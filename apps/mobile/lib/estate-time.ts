@@ -1,10 +1,12 @@
-import { tz, type TZDate } from "@date-fns/tz";
+import { tz, type TZDate, tzOffset } from "@date-fns/tz";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import { i18n } from "./i18n";
+
+const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** A date, epoch milliseconds, an ISO 8601 instant, or a `YYYY-MM-DD` date in the estate. */
 export type TimeValue = Date | number | string;
@@ -26,13 +28,36 @@ export class EstateTime {
     return typeof value === "string" ? parseISO(value, { in: convertDate }) : convertDate(value);
   }
 
+  private toInstant(value: TimeValue): Date {
+    const isCalendarDate = typeof value === "string" && !value.includes("T");
+    return isCalendarDate ? this.toZonedDate(value) : new Date(value);
+  }
+
+  /**
+   * Returns the estate's local time in ISO 8601 form, with one offset lookup. A TZDate makes
+   * several, which is too slow for list rows, because on Hermes each runs the Intl polyfill.
+   */
+  private toLocalIsoString(value: TimeValue): string {
+    const instant = this.toInstant(value);
+    const offsetMs = tzOffset(this.timeZone, instant) * MILLISECONDS_PER_MINUTE;
+    return new Date(instant.getTime() + offsetMs).toISOString();
+  }
+
   toIsoDate(value: TimeValue): string {
-    return this.formatPattern(value, "yyyy-MM-dd");
+    return this.toLocalIsoString(value).slice(0, 10);
+  }
+
+  /** Returns the estate's date of `value` as midnight in the phone's zone. */
+  private toCalendarDate(value: TimeValue): Date {
+    return parseISO(this.toIsoDate(value));
   }
 
   /** Returns 0 for today, 1 for tomorrow and -1 for yesterday. */
   getDayOffset(value: TimeValue): number {
-    return differenceInCalendarDays(this.toZonedDate(value), this.getNow());
+    return differenceInCalendarDays(
+      this.toCalendarDate(value),
+      this.toCalendarDate(this.getCurrentTime()),
+    );
   }
 
   formatPattern(value: TimeValue, pattern: string): string {
@@ -40,12 +65,13 @@ export class EstateTime {
   }
 
   formatTime(value: TimeValue): string {
-    return this.formatPattern(value, "HH:mm");
+    return this.toLocalIsoString(value).slice(11, 16);
   }
 
   formatDate(value: TimeValue): string {
-    const isCurrentYear = this.toZonedDate(value).getFullYear() === this.getNow().getFullYear();
-    return this.formatPattern(value, isCurrentYear ? "d MMM" : "d MMM yyyy");
+    const date = this.toCalendarDate(value);
+    const today = this.toCalendarDate(this.getCurrentTime());
+    return format(date, date.getFullYear() === today.getFullYear() ? "d MMM" : "d MMM yyyy");
   }
 
   formatDay(value: TimeValue): string {
@@ -67,7 +93,7 @@ export class EstateTime {
 
   /** Includes the date only when `value` is not today. */
   formatRecentTime(value: TimeValue): string {
-    return this.formatWindowEnd(this.getNow(), value);
+    return this.formatWindowEnd(this.getCurrentTime(), value);
   }
 
   formatWindow(start: TimeValue, end: TimeValue): string {
@@ -85,7 +111,7 @@ export class EstateTime {
   }
 
   formatAge(value: TimeValue): string {
-    const minuteCount = differenceInMinutes(this.getNow(), this.toZonedDate(value));
+    const minuteCount = differenceInMinutes(this.getCurrentTime(), this.toInstant(value));
     const dayCount = -this.getDayOffset(value);
     if (minuteCount < 1) return i18n.t("time.justNow");
     if (minuteCount < 60) return i18n.t("time.minutesAgo", { count: minuteCount });
