@@ -1,10 +1,10 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 
 import { DateTimePicker } from "./date-time-picker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
@@ -42,6 +42,18 @@ test("confirms only the result of the time dialog", () => {
   confirmDialog(new Date("2027-01-12T08:00Z"));
 
   expect(handlers.onConfirm.mock.calls).toEqual([[new Date("2027-01-12T08:00Z")]]);
+});
+
+test("closes the open dialog when it unmounts", () => {
+  screen.unmount();
+
+  expect(DateTimePickerAndroid.dismiss).toHaveBeenLastCalledWith("time");
+});
+
+test("dismisses when a dialog fails to open", () => {
+  openDialog.mock.lastCall?.[0].onError?.(new Error("E_NO_ACTIVITY"));
+
+  expect(handlers.onDismiss).toHaveBeenCalledTimes(1);
 });
 
 test("dismisses when the time dialog is cancelled", () => {

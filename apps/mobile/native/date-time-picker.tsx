@@ -44,10 +44,15 @@ function AndroidPicker({ mode, value, timeZone, onConfirm, onDismiss }: DateTime
       is24Hour: true,
       onValueChange: (_event, date) => (isLastStep ? onConfirm(date) : setPickedDate(date)),
       onDismiss,
+      // A picker that stayed mounted without its dialog could not be opened again.
+      onError: () => onDismiss(),
     });
   });
 
-  useEffect(() => openDialog(), [step]);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(step);
+  }, [step]);
 
   return null;
 }
