@@ -22,6 +22,7 @@ export const configuration: AppConfiguration = {
     CheckoutView: FakeCheckoutView,
     photoPicker: fakePhotoPicker,
     filePicker: fakeFilePicker,
+    fileCache: { deleteFiles: () => Promise.resolve() },
     sharing: fakeSharing,
     pushService: createBrowserPushService(apiUrl),
     crashReporter: fakeCrashReporter,

@@ -60,6 +60,11 @@ export interface FilePicker {
   chooseFile: () => Promise<LocalFile | null>;
 }
 
+export interface FileCache {
+  /** Deletes the app's copies of picked photos, picked files and shared exports. */
+  deleteFiles: () => Promise<void>;
+}
+
 /** A press on a push, or on one of its buttons. */
 export interface PushResponse {
   action: "open" | "approve" | "decline";
@@ -91,6 +96,7 @@ export interface DeviceServices {
   CheckoutView: ComponentType<CheckoutViewProps>;
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
+  fileCache: FileCache;
   sharing: Sharing;
   pushService: PushService;
   crashReporter: CrashReporter;

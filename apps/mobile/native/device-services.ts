@@ -3,6 +3,7 @@ import type { DeviceServices } from "@/lib/device-services";
 import { CheckoutView } from "./checkout-view";
 import { crashReporter } from "./crash-reporter";
 import { DateTimePicker } from "./date-time-picker";
+import { fileCache } from "./file-cache";
 import { filePicker } from "./file-picker";
 import { photoPicker } from "./photo-picker";
 import { pushService } from "./push-service";
@@ -17,6 +18,7 @@ export const nativeDeviceServices: DeviceServices = {
   CheckoutView,
   photoPicker,
   filePicker,
+  fileCache,
   sharing,
   pushService,
   crashReporter,

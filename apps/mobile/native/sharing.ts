@@ -5,6 +5,8 @@ import { captureRef } from "react-native-view-shot";
 
 import type { Sharing } from "@/lib/device-services";
 
+import { EXPORT_DIRECTORY_NAME } from "./file-cache";
+
 export const sharing: Sharing = {
   // expo-sharing accepts only files.
   shareText: async (message) => {
@@ -17,9 +19,9 @@ export const sharing: Sharing = {
     await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
   },
   shareFile: async (fileName, mimeType, content) => {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    await file.write(new Uint8Array(content));
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType });
   },
 };

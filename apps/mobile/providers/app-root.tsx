@@ -10,7 +10,7 @@ import type { DeviceServices } from "@/lib/device-services";
 import { FONTS } from "@/lib/fonts";
 import { i18n } from "@/lib/i18n";
 import { useDeviceStore } from "@/stores/device-store";
-import { restoreSession } from "@/stores/session-store";
+import { restoreSession, useSessionStore } from "@/stores/session-store";
 
 import { configureApiClient } from "./api-client";
 import { monitorConnectivity } from "./connectivity";
@@ -26,7 +26,7 @@ export interface AppConfiguration {
 
 export function AppRoot({ apiUrl, deviceServices, children }: PropsWithChildren<AppConfiguration>) {
   const [isReady, setIsReady] = useState(false);
-  const { tokenStorage, crashReporter } = deviceServices;
+  const { tokenStorage, fileCache, crashReporter } = deviceServices;
 
   useEffect(() => {
     configureApiClient(apiUrl, tokenStorage);
@@ -39,6 +39,15 @@ export function AppRoot({ apiUrl, deviceServices, children }: PropsWithChildren<
     ];
     void Promise.allSettled(startupSteps).then(() => setIsReady(true));
   }, [apiUrl, tokenStorage]);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session, previousSession) => {
+        if (previousSession.isSignedIn && !session.isSignedIn)
+          fileCache.deleteFiles().catch(crashReporter.recordError);
+      }),
+    [fileCache, crashReporter],
+  );
 
   useEffect(() => {
     if (isReady) void hideSplashScreen();

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren } from "react";
+import { colorScheme } from "nativewind";
+import { type PropsWithChildren, useEffect } from "react";
 import { useColorScheme } from "react-native";
 
 import { ThemeRoot } from "@/components/ui/theme-root";
@@ -20,6 +21,10 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const preference = useSessionStore((state) => state.themePreference);
   const systemThemeName = useColorScheme() === "light" ? "light" : "dark";
   const themeName = preference === "system" ? systemThemeName : preference;
+
+  // Native dialogs and Android's navigation bar would otherwise follow the phone's theme.
+  useEffect(() => colorScheme.set(preference), [preference]);
+
   return (
     <ThemeContext value={themeName}>
       <NavigationThemeProvider value={NAVIGATION_THEMES[themeName]}>

@@ -21,6 +21,7 @@ export function createFakeDeviceServices(): DeviceServices {
       choosePhotos: jest.fn().mockResolvedValue([]),
     },
     filePicker: { chooseFile: jest.fn().mockResolvedValue(null) },
+    fileCache: { deleteFiles: jest.fn().mockResolvedValue(undefined) },
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
