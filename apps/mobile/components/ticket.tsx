@@ -3,13 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 
-import { useCopyText } from "@/hooks/use-copy-text";
 import { useThemeColors } from "@/hooks/use-theme";
 import type { IllustrationName } from "@/lib/illustrations";
-import { formatPasscode } from "@/lib/text-format";
 
+import { CopyableCode } from "./copyable-code";
 import { AccentGradient } from "./ui/accent-gradient";
-import { IconButton } from "./ui/icon-button";
 import { Illustration } from "./ui/illustration";
 import { QrCode } from "./ui/qr-code";
 import { Text } from "./ui/text";
@@ -72,24 +70,13 @@ export function Ticket({ caption, title, illustration, details, ref, children }:
 
 export function GateCredentials({ qrToken, code }: { qrToken: string; code: string }) {
   const { t } = useTranslation();
-  const copyText = useCopyText();
   return (
     <>
       <QrCode value={qrToken} label={t("invites.qrCode")} />
       <Text variant="overline" className="pt-4">
         {t("invites.passcode")}
       </Text>
-      <View className="flex-row items-center pl-4">
-        <Text variant="display" color="accent-text" className="tracking-[3px]">
-          {formatPasscode(code)}
-        </Text>
-        <IconButton
-          icon="content-copy"
-          variant="plain"
-          label={t("invites.copyPasscode")}
-          onPress={() => copyText(code)}
-        />
-      </View>
+      <CopyableCode code={code} copyLabel={t("invites.copyPasscode")} />
     </>
   );
 }

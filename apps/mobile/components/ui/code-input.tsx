@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { TextInput, View } from "react-native";
 
 import { CODE_LENGTH } from "@/lib/validation";
@@ -12,17 +13,20 @@ interface CodeInputProps extends FieldProps {
 }
 
 export function CodeInput({ code, onChange, autoFocus, ...fieldProps }: CodeInputProps) {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...fieldProps}>
       <View>
         <View aria-hidden>
-          <CodeBoxes code={code} />
+          <CodeBoxes code={code} isFocused={isFocused} />
         </View>
         {/* One input covers the boxes, so paste and autofill work. iOS ignores taps at opacity 0. */}
         <TextInput
           aria-label={fieldProps.label}
           value={code}
           onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, CODE_LENGTH))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus={autoFocus}

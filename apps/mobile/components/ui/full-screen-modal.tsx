@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
-import { Modal, View } from "react-native";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ThemeRoot } from "./theme-root";
+import { ModalWindow, type ModalWindowProps } from "./modal-window";
 import { ToastHost } from "./toast-host";
 
 function SafeContent({ children }: PropsWithChildren) {
@@ -19,25 +19,10 @@ function SafeContent({ children }: PropsWithChildren) {
 }
 
 /** Covers whichever screen is open, for as long as it is mounted. */
-export function FullScreenModal({
-  label,
-  onClose,
-  children,
-}: PropsWithChildren<{ label: string; onClose: () => void }>) {
+export function FullScreenModal({ children, ...props }: ModalWindowProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <SafeAreaProvider>
-        <ThemeRoot>
-          <SafeContent>{children}</SafeContent>
-        </ThemeRoot>
-      </SafeAreaProvider>
-    </Modal>
+    <ModalWindow {...props}>
+      <SafeContent>{children}</SafeContent>
+    </ModalWindow>
   );
 }

@@ -20,6 +20,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       trailing={
         <Switch
           aria-label={title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
           thumbColor={colors["fill-foreground"]}

@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
@@ -18,6 +19,9 @@ export function TextInput({ className = "", ...props }: TextInputProps) {
       className={`min-w-0 flex-1 py-3 font-semibold text-[16px] text-foreground ${className}`}
       placeholderTextColor={colors["foreground-muted"]}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes its cursor color from this prop. Android would draw an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent })}
       keyboardAppearance={useThemeName()}
       maxFontSizeMultiplier={2}
       {...props}

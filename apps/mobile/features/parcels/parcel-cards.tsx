@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CopyableCode } from "@/components/copyable-code";
 import { Ticket } from "@/components/ticket";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
-import { IconButton } from "@/components/ui/icon-button";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { PhotoGallery } from "@/features/photos/photo-gallery";
-import { useCopyText } from "@/hooks/use-copy-text";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { ParcelResponse } from "@/lib/api/types";
-import { formatPasscode, joinDetails } from "@/lib/text-format";
+import { joinDetails } from "@/lib/text-format";
 
 import { ParcelStatusPill } from "./parcel-status-pill";
 
@@ -41,21 +40,10 @@ function ParcelDetails({ parcel }: { parcel: ParcelResponse }) {
 
 function CollectionCode({ code }: { code: string }) {
   const { t } = useTranslation();
-  const copyText = useCopyText();
   return (
     <View className="items-center gap-1 py-3">
       <Text variant="overline">{t("parcels.collectionCode")}</Text>
-      <View className="flex-row items-center pl-4">
-        <Text variant="display" color="accent-text" className="tracking-[3px]">
-          {formatPasscode(code)}
-        </Text>
-        <IconButton
-          icon="content-copy"
-          variant="plain"
-          label={t("parcels.copyCode")}
-          onPress={() => copyText(code)}
-        />
-      </View>
+      <CopyableCode code={code} copyLabel={t("parcels.copyCode")} />
       <Text className="text-center">{t("parcels.codeHint")}</Text>
     </View>
   );
