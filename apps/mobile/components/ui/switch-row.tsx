@@ -19,6 +19,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       subtitle={subtitle}
       trailing={
         <Switch
+          accessible
           aria-label={title}
           accessibilityState={{ checked: value }}
           value={value}
