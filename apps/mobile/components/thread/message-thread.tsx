@@ -64,7 +64,7 @@ function MessageList<Item extends ThreadItem>({
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const { hasContentBelow, onLayout, ...scrollHandlers } = useContentBelow();
+  const { hasContentBelow, isScrolled, onLayout, ...scrollHandlers } = useContentBelow();
   const newestItem = items.at(-1);
   const ownNewestId = newestItem && buildMessage(newestItem).kind === "own" ? newestItem.id : null;
   const isLoaded = query.data !== undefined;
@@ -103,7 +103,8 @@ function MessageList<Item extends ThreadItem>({
         refreshControl={useRefreshControl(onRefresh)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: !header,
-          autoscrollToBottomThreshold: items.length > 0 ? AUTOSCROLL_THRESHOLD : undefined,
+          // Before its first layout, a list at its header also counts as near its end.
+          autoscrollToBottomThreshold: !header || isScrolled ? AUTOSCROLL_THRESHOLD : undefined,
         }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -124,7 +125,7 @@ function MessageList<Item extends ThreadItem>({
         }
       />
       {hasContentBelow && items.length > 0 && (
-        <View className="absolute bottom-2 self-center rounded-full border border-border-strong">
+        <View className="absolute bottom-2 right-6 rounded-full border border-border-strong">
           <IconButton
             icon="arrow-downward"
             label={t("thread.showLatest")}
