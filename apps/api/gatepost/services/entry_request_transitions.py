@@ -53,13 +53,16 @@ def cancel_request(db: Session, guard: User, request_id: UUID, now: datetime) ->
     return entry_request
 
 
-def cancel_household_requests(db: Session, household_id: UUID, now: datetime) -> None:
-    """Cancel the pending requests of a household that has ended."""
-    pending = select(EntryRequest).filter_by(household_id=household_id, resolved_at=None)
-    for entry_request in db.scalars(
-        pending.where(~build_expiry_filter(now)).with_for_update(of=EntryRequest)
-    ).all():
+def cancel_household_requests(
+    db: Session, household_id: UUID, now: datetime
+) -> Sequence[EntryRequest]:
+    """Cancel and return the pending requests of a household that has ended."""
+    unresolved = select(EntryRequest).filter_by(household_id=household_id, resolved_at=None)
+    pending = unresolved.where(~build_expiry_filter(now)).with_for_update(of=EntryRequest)
+    pending_requests = db.scalars(pending).all()
+    for entry_request in pending_requests:
         resolve_request(db, entry_request, EntryRequestStatus.CANCELLED, now)
+    return pending_requests
 
 
 def remind_households(db: Session, now: datetime) -> Sequence[EntryRequest]:
