@@ -1,27 +1,18 @@
 from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
 from gatepost.models.notifications import MutedCategory, NotificationCategory
-from gatepost.tasks.emergency_alerts import repeat_emergency_alerts
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import AuthSessionFactory, GuardFactory, HouseholdMemberFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
+from tests.support.emergency_alerts import post_alert_action, send_alert
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values
-
-
-def send_alert(client, **fields):
-    return client.post("/emergency-alerts", json={"id": str(uuid4()), "kind": "fire"} | fields)
-
-
-def post_action(client, alert, action, note="Put out."):
-    return client.post(f"/emergency-alerts/{alert.id}/{action}", json={"note": note})
 
 
 @pytest.mark.parametrize(
@@ -90,7 +81,7 @@ def test_new_alert_is_sent_while_an_earlier_one_is_acknowledged(resident_client,
 def test_resident_sees_who_acknowledged(guard_client, resident_client, resident):
     alert = EmergencyAlertFactory(resident=resident)
 
-    post_action(guard_client, alert, "acknowledge")
+    post_alert_action(guard_client, alert, "acknowledge")
 
     body = resident_client.get(f"/emergency-alerts/{alert.id}").json
     assert (body["status"], body["responderName"]) == ("acknowledged", "Musa Ibrahim")
@@ -101,14 +92,14 @@ def test_first_of_concurrent_acknowledgements_wins(create_client):
     clients = [create_client(guard) for guard in GuardFactory.create_batch(3)]
 
     responses = run_concurrently(
-        [partial(post_action, client, alert, "acknowledge") for client in clients]
+        [partial(post_alert_action, client, alert, "acknowledge") for client in clients]
     )
 
     assert len({response.json["responderName"] for response in responses}) == 1
 
 
 def test_acknowledgement_does_not_reopen_a_cancelled_alert(guard_client):
-    response = post_action(guard_client, EmergencyAlertFactory(cancelled=True), "acknowledge")
+    response = post_alert_action(guard_client, EmergencyAlertFactory(cancelled=True), "acknowledge")
 
     assert response.json["status"] == "cancelled"
 
@@ -118,19 +109,21 @@ def test_acknowledgement_does_not_reopen_a_cancelled_alert(guard_client):
     [("acknowledge", "Your alert has been seen"), ("resolve", "Your alert is resolved")],
 )
 def test_response_notifies_the_sender(guard_client, resident, db, action, expected):
-    post_action(guard_client, EmergencyAlertFactory(resident=resident), action)
+    post_alert_action(guard_client, EmergencyAlertFactory(resident=resident), action)
 
     assert list_notification_titles(db, resident) == [expected]
 
 
 def test_sender_cancels_the_alert(resident_client, resident):
-    response = post_action(resident_client, EmergencyAlertFactory(resident=resident), "cancel")
+    response = post_alert_action(
+        resident_client, EmergencyAlertFactory(resident=resident), "cancel"
+    )
 
     assert (response.json["status"], response.json["isOpen"]) == ("cancelled", False)
 
 
 def test_cancellation_notifies_the_guards(resident_client, resident, guard, db):
-    post_action(resident_client, EmergencyAlertFactory(resident=resident), "cancel")
+    post_alert_action(resident_client, EmergencyAlertFactory(resident=resident), "cancel")
 
     assert list_notification_titles(db, guard) == ["Cancelled: Fire at B12"]
 
@@ -138,25 +131,27 @@ def test_cancellation_notifies_the_guards(resident_client, resident, guard, db):
 def test_another_household_member_cannot_cancel(create_client, resident):
     member_client = create_client(HouseholdMemberFactory(resident=resident))
 
-    response = post_action(member_client, EmergencyAlertFactory(resident=resident), "cancel")
+    response = post_alert_action(member_client, EmergencyAlertFactory(resident=resident), "cancel")
 
     assert response.status_code == 404
 
 
 def test_resolution_stores_the_note_and_its_author(manager_client):
-    body = post_action(manager_client, EmergencyAlertFactory(acknowledged=True), "resolve").json
+    body = post_alert_action(
+        manager_client, EmergencyAlertFactory(acknowledged=True), "resolve"
+    ).json
 
     assert (body["resolverName"], body["resolutionNote"]) == ("Ngozi Eze", "Put out.")
 
 
 def test_resolution_requires_a_note(guard_client):
-    response = post_action(guard_client, EmergencyAlertFactory(), "resolve", note="  ")
+    response = post_alert_action(guard_client, EmergencyAlertFactory(), "resolve", note="  ")
 
     assert get_error(response) == (422, "invalidInput")
 
 
 def test_cancelled_alert_cannot_be_resolved(guard_client):
-    response = post_action(guard_client, EmergencyAlertFactory(cancelled=True), "resolve")
+    response = post_alert_action(guard_client, EmergencyAlertFactory(cancelled=True), "resolve")
 
     assert get_error(response) == (409, "alertClosed")
 
@@ -164,14 +159,14 @@ def test_cancelled_alert_cannot_be_resolved(guard_client):
 def test_resolved_alert_cannot_be_cancelled(resident_client, resident):
     alert = EmergencyAlertFactory(resident=resident, resolved=True)
 
-    assert get_error(post_action(resident_client, alert, "cancel")) == (409, "alertClosed")
+    assert get_error(post_alert_action(resident_client, alert, "cancel")) == (409, "alertClosed")
 
 
 @pytest.mark.parametrize("action", ["acknowledge", "resolve"])
 def test_alert_of_another_estate_is_not_found(guard_client, action):
     alert = EmergencyAlertFactory(estate=OtherEstateFactory())
 
-    assert post_action(guard_client, alert, action).status_code == 404
+    assert post_alert_action(guard_client, alert, action).status_code == 404
 
 
 def test_history_omits_other_households(resident_client, resident):
@@ -189,53 +184,6 @@ def test_history_pages_from_open_alerts_to_closed_ones(guard_client):
     response = guard_client.get("/emergency-alerts", query_string={"cursor": cursor})
 
     assert get_item_values(response, "status") == ["resolved"]
-
-
-@pytest.mark.parametrize(
-    ("age_seconds", "expected"),
-    [(59, []), (60, ["Fire at B12"]), (659, ["Fire at B12"]), (660, [])],
-)
-def test_alert_repeats_from_the_first_to_the_tenth_minute(
-    run_task, resident, guard, db, age_seconds, expected
-):
-    EmergencyAlertFactory(resident=resident, created_at=NOW - timedelta(seconds=age_seconds))
-
-    run_task(repeat_emergency_alerts)
-
-    assert list_notification_titles(db, guard) == expected
-
-
-@pytest.fixture
-def run_schedule(run_task, clock):
-    def run_for_twelve_minutes():
-        for _ in range(24):
-            clock.shift(timedelta(seconds=30))
-            run_task(repeat_emergency_alerts)
-            run_task(deliver_outbox)
-
-    return run_for_twelve_minutes
-
-
-@pytest.mark.parametrize(
-    ("traits", "expected"), [({}, 10), ({"acknowledged": True}, 0), ({"cancelled": True}, 0)]
-)
-def test_only_an_unacknowledged_alert_is_pushed_each_minute(
-    run_schedule, guard, message_log, traits, expected
-):
-    AuthSessionFactory(user=guard)
-    EmergencyAlertFactory(**traits)
-
-    run_schedule()
-
-    assert len(message_log.list_messages()) == expected
-
-
-def test_repeats_leave_one_inbox_item(run_schedule, resident_client, guard, db):
-    send_alert(resident_client)
-
-    run_schedule()
-
-    assert list_notification_titles(db, guard) == ["Fire at B12"]
 
 
 def test_move_out_leaves_an_unacknowledged_alert_open(manager_client, resident):

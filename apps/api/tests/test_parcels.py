@@ -89,6 +89,15 @@ def test_release_notifies_the_household(guard_client, resident, db):
     assert list_notification_titles(db, resident) == ["Your parcel was collected"]
 
 
+def test_release_leaves_only_its_own_notification_unread(guard_client, resident_client, resident):
+    parcel_id = record_parcel(guard_client, resident.unit_id).json["id"]
+    code = resident_client.get(f"/parcels/{parcel_id}").json["code"]
+
+    guard_client.post(f"/parcels/{parcel_id}/release", json={"code": code})
+
+    assert resident_client.get("/notifications/summary").json == {"unreadCount": 1}
+
+
 def test_release_is_emitted_to_the_household(guard_client, emitted_events):
     parcel = ParcelFactory()
 

@@ -4,7 +4,9 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from gatepost.services.photos import UPLOAD_LIMIT
 from gatepost.tasks.photos import purge_unattached_photos
+from tests.support.clock import NOW
 from tests.support.photos import encode_image, post_photo, upload_photo
 from tests.support.responses import get_error
 
@@ -66,6 +68,26 @@ def test_image_over_fifty_megapixels_is_rejected(resident_client):
 )
 def test_file_that_is_not_a_complete_image_is_rejected(resident_client, content):
     assert get_error(post_photo(resident_client, content)) == (422, "photoInvalid")
+
+
+def test_large_rotated_jpeg_is_reduced_to_2048_pixels(resident_client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    response = post_photo(resident_client, encode_image((8192, 4096), mode="L", exif=exif))
+
+    assert download_image(resident_client, response).size == (1024, 2048)
+
+
+@pytest.mark.parametrize(
+    ("upload_count", "expected"), [(119, (201, None)), (120, (429, "rateLimited"))]
+)
+def test_user_may_upload_120_photos_an_hour(db, resident, resident_client, upload_count, expected):
+    for _ in range(upload_count):
+        UPLOAD_LIMIT.record_event(db, str(resident.id), NOW)
+    db.commit()
+
+    assert get_error(post_photo(resident_client, encode_image())) == expected
 
 
 def test_path_is_removed_from_the_download_name(resident_client):

@@ -83,7 +83,7 @@ def test_answer_on_another_process_reaches_the_guard(
     post_answer(resident_client, request_id, "approved")
 
     event = guard_device.wait_for_event("entryRequest.answered")
-    assert event == {"requestId": request_id, "status": "approved"}
+    assert event == {"requestId": request_id, "status": "approved", "leaveAtGate": False}
 
 
 def test_resident_gets_no_event_of_another_household(create_device, guard, resident):

@@ -14,6 +14,7 @@ export function buildAlert(fields: Partial<EmergencyAlertResponse> = {}): Emerge
     senderName: "Ada Okafor",
     senderPhone: "+2348035550142",
     createdAt: NOW,
+    resentAt: null,
     responderName: null,
     acknowledgedAt: null,
     resolverName: null,

@@ -45,7 +45,9 @@ class EmergencyAlert(HouseholdRecord):
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[EmergencyKind]
     status: Mapped[AlertStatus] = mapped_column(default=AlertStatus.SENT)
-    # The number of repeat intervals from `created_at` to the latest notification.
+    # The sender sent the same kind again while the alert was unacknowledged.
+    resent_at: Mapped[datetime | None]
+    # The number of repeat intervals from `resent_at` or `created_at` to the latest notification.
     repeat_index: Mapped[int] = mapped_column(default=0)
     responder_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     acknowledged_at: Mapped[datetime | None]

@@ -12,5 +12,7 @@ def emit_request_changed(entry_request: EntryRequest) -> None:
 
 
 def emit_request_answered(entry_request: EntryRequest, status: EntryRequestStatus) -> None:
-    event = EntryRequestAnsweredEvent(request_id=entry_request.id, status=status)
+    event = EntryRequestAnsweredEvent(
+        request_id=entry_request.id, status=status, leave_at_gate=entry_request.leave_at_gate
+    )
     emit_event(event, *list_gate_rooms(entry_request))

@@ -36,6 +36,7 @@ class EmergencyAlertResponse(ResponseModel):
     sender_name: str
     sender_phone: str | None
     created_at: datetime
+    resent_at: datetime | None
     responder_name: str | None
     acknowledged_at: datetime | None
     resolver_name: str | None

@@ -88,10 +88,13 @@ class HouseholdContactList(ResponseModel):
 
 
 class EntryRequestAnsweredEvent(RealtimeEvent):
+    """Carries the whole outcome, so that the guard's screen shows it without a request."""
+
     event_name = "entryRequest.answered"
 
     request_id: UUID
     status: EntryRequestStatus
+    leave_at_gate: bool
 
 
 class EntryRequestChangedEvent(RealtimeEvent):

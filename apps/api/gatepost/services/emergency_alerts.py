@@ -14,7 +14,7 @@ from gatepost.schemas.emergency_alerts import (
     EmergencyAlertQuery,
 )
 from gatepost.services import emergency_alert_notifications as alert_notifications
-from gatepost.services.notifications import withdraw_notifications
+from gatepost.services import inbox
 from gatepost.services.records import (
     acquire_advisory_lock,
     find_repeated_create,
@@ -46,8 +46,12 @@ def create_alert(
         "kind": request.kind,
         "status": AlertStatus.SENT,
     }
-    alert = db.scalar(select(EmergencyAlert).filter_by(**unique_columns))
-    if alert is None:
+    # The row lock keeps the new alert from merging into one that is being closed.
+    unacknowledged = select(EmergencyAlert).filter_by(**unique_columns)
+    if alert := db.scalar(unacknowledged.with_for_update(of=EmergencyAlert)):
+        alert.resent_at, alert.repeat_index = now, 0
+        inbox.supersede_notifications(db, alert.id, now)
+    else:
         alert = EmergencyAlert(
             id=request.id, unit_id=sender.unit_id, created_at=now, **unique_columns
         )
@@ -83,6 +87,7 @@ def acknowledge_alert(
         alert.status = AlertStatus.ACKNOWLEDGED
         alert.responder_id = responder.id
         alert.acknowledged_at = now
+        inbox.mark_source_read(db, alert.id, now)
         alert_notifications.notify_alert_acknowledged(db, alert, responder, now)
     return alert
 
@@ -90,9 +95,7 @@ def acknowledge_alert(
 def cancel_alert(db: Session, sender: User, alert_id: UUID, now: datetime) -> EmergencyAlert:
     # An alert can be about another member of the household, so only its sender may cancel it.
     scope = build_scope(sender) & (EmergencyAlert.sender_id == sender.id)
-    alert = lock_open_alert(db, alert_id, scope)
-    alert.status = AlertStatus.CANCELLED
-    alert.closed_at = now
+    alert = close_alert(db, alert_id, scope, AlertStatus.CANCELLED, now)
     alert_notifications.notify_alert_cancelled(db, alert, now)
     return alert
 
@@ -100,37 +103,40 @@ def cancel_alert(db: Session, sender: User, alert_id: UUID, now: datetime) -> Em
 def resolve_alert(
     db: Session, resolver: User, alert_id: UUID, note: str, now: datetime
 ) -> EmergencyAlert:
-    alert = lock_open_alert(db, alert_id, build_scope(resolver))
-    alert.status = AlertStatus.RESOLVED
+    alert = close_alert(db, alert_id, build_scope(resolver), AlertStatus.RESOLVED, now)
     alert.resolver_id = resolver.id
     alert.resolution_note = note
-    alert.closed_at = now
     alert_notifications.notify_alert_resolved(db, alert, resolver, now)
     return alert
 
 
-def lock_open_alert(db: Session, alert_id: UUID, scope: ColumnElement[bool]) -> EmergencyAlert:
+def close_alert(
+    db: Session, alert_id: UUID, scope: ColumnElement[bool], status: AlertStatus, now: datetime
+) -> EmergencyAlert:
     alert = lock_record(db, EmergencyAlert, alert_id, scope)
     if not alert.is_open:
         raise ConflictError(
             EmergencyAlertErrorCode.ALERT_CLOSED,
             f"alert_id={alert_id} has status={alert.status}; expected sent or acknowledged",
         )
+    # A retried push must not announce the emergency after its end.
+    inbox.mark_source_read(db, alert.id, now)
+    alert.status, alert.closed_at = status, now
     return alert
 
 
 def repeat_due_alerts(db: Session, now: datetime) -> list[EmergencyAlert]:
     """Notify responders once per `REPEAT_INTERVAL`, and return the alerts that were repeated."""
+    last_sent_at = func.coalesce(EmergencyAlert.resent_at, EmergencyAlert.created_at)
     candidates = select(EmergencyAlert).where(
         EmergencyAlert.status == AlertStatus.SENT,
-        EmergencyAlert.created_at > now - REPEAT_INTERVAL * (MAX_REPEAT_COUNT + 1),
+        last_sent_at > now - REPEAT_INTERVAL * (MAX_REPEAT_COUNT + 1),
     )
     repeated_alerts = []
     for alert in db.scalars(candidates.with_for_update(of=EmergencyAlert, skip_locked=True)).all():
-        repeat_index = (now - alert.created_at) // REPEAT_INTERVAL
+        repeat_index = (now - (alert.resent_at or alert.created_at)) // REPEAT_INTERVAL
         if repeat_index > alert.repeat_index:
-            # Each inbox keeps one item for the alert, however often it is pushed.
-            withdraw_notifications(db, alert.id)
+            inbox.supersede_notifications(db, alert.id, now)
             alert_notifications.notify_alert_sent(db, alert, now)
             alert.repeat_index = repeat_index
             repeated_alerts.append(alert)

@@ -3,11 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.notifications import Notification
+from gatepost.models.outbox import OutboxMessage
 from gatepost.models.users import User
 from gatepost.schemas.base import PageQuery
 from gatepost.services.records import get_record
@@ -38,6 +39,14 @@ def mark_inbox_read(db: Session, user: User, source_id: UUID | None, now: dateti
 def mark_source_read(db: Session, source_id: UUID, now: datetime) -> None:
     """Mark every recipient's notifications about a record that needs no more attention."""
     set_read_time(db, now, Notification.source_id == source_id)
+
+
+def supersede_notifications(db: Session, source_id: UUID, now: datetime) -> None:
+    """Clear every recipient's notifications about a record, before a reminder replaces them."""
+    # Deleting an undelivered one would wait for a slow PushSender, so it is only marked as read.
+    is_undelivered = exists().where(OutboxMessage.notification_id == Notification.id)
+    db.execute(delete(Notification).where(Notification.source_id == source_id, ~is_undelivered))
+    mark_source_read(db, source_id, now)
 
 
 def set_read_time(db: Session, now: datetime, *filters: ColumnElement[bool]) -> None:

@@ -14,7 +14,7 @@ from gatepost.models.parcels import Parcel, ParcelStatus
 from gatepost.models.units import Household, Unit
 from gatepost.models.users import Role, User, UserStatus
 from gatepost.schemas.parcels import CreateParcelRequest, ParcelErrorCode, ParcelQuery
-from gatepost.services import photos, units
+from gatepost.services import inbox, photos, units
 from gatepost.services.notifications import Audience, NotificationDraft, notify_users
 from gatepost.services.rate_limits import RateLimit
 from gatepost.services.records import find_repeated_create, get_record, lock_record
@@ -91,9 +91,7 @@ def release_parcel(db: Session, guard: User, parcel_id: UUID, code: str, now: da
         WRONG_CODE_LIMIT.record_event(db, str(parcel.id), now)
         message = f"code does not match parcel_id={parcel_id}"
         raise WrongCollectionCodeError(ParcelErrorCode.COLLECTION_CODE_WRONG, message, field="code")
-    parcel.status = ParcelStatus.COLLECTED
-    parcel.releaser_id = guard.id
-    parcel.released_at = now
+    record_release(db, parcel, ParcelStatus.COLLECTED, guard, now)
     body = "The guard handed it over against your code."
     notify_household(db, parcel, "Your parcel was collected", body, now)
     return parcel
@@ -101,13 +99,19 @@ def release_parcel(db: Session, guard: User, parcel_id: UUID, code: str, now: da
 
 def close_parcel(db: Session, manager: User, parcel_id: UUID, reason: str, now: datetime) -> Parcel:
     parcel = lock_held_parcel(db, manager, parcel_id)
-    parcel.status = ParcelStatus.CLOSED
+    record_release(db, parcel, ParcelStatus.CLOSED, manager, now)
     parcel.closing_reason = reason
-    parcel.releaser_id = manager.id
-    parcel.released_at = now
     body = "The estate office closed it. Open it to see why."
     notify_household(db, parcel, "Your parcel is no longer at the gate", body, now)
     return parcel
+
+
+def record_release(
+    db: Session, parcel: Parcel, status: ParcelStatus, releaser: User, now: datetime
+) -> None:
+    # No other member must be told afterwards that the parcel is waiting.
+    inbox.mark_source_read(db, parcel.id, now)
+    parcel.status, parcel.releaser_id, parcel.released_at = status, releaser.id, now
 
 
 def lock_held_parcel(db: Session, user: User, parcel_id: UUID) -> Parcel:

@@ -40,7 +40,10 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise too_large_error
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        # A large JPEG is decoded at a reduced scale, which saves most of the time and memory.
+        image.draft(None, (MAX_EDGE_PIXELS[PhotoSize.FULL], MAX_EDGE_PIXELS[PhotoSize.FULL]))
+        ImageOps.exif_transpose(image, in_place=True)
+        return image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:

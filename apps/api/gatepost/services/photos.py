@@ -14,8 +14,11 @@ from gatepost.models.photos import Photo
 from gatepost.models.users import User
 from gatepost.schemas.photos import PhotoSize
 from gatepost.services.photo_encoding import encode_photo
-from gatepost.services.records import get_record, lock_record
+from gatepost.services.rate_limits import RateLimit
+from gatepost.services.records import acquire_advisory_lock, get_record, lock_record
 
+# A guard at a busy gate photographs more than one visitor or parcel a minute.
+UPLOAD_LIMIT = RateLimit("photo_uploads_per_user", 120, timedelta(hours=1))
 UNATTACHED_LIFETIME = timedelta(days=1)
 MAX_STEM_LENGTH = 60
 
@@ -27,6 +30,9 @@ def get_storage_name(photo_id: UUID, size: PhotoSize) -> str:
 def create_photo(
     db: Session, storage: FileStorage, user: User, file_name: str, content: bytes, now: datetime
 ) -> Photo:
+    acquire_advisory_lock(db, f"photo_uploads:{user.id}")
+    UPLOAD_LIMIT.raise_if_reached(db, str(user.id), now)
+    UPLOAD_LIMIT.record_event(db, str(user.id), now)
     file_stem = PurePath(secure_filename(file_name)).stem[:MAX_STEM_LENGTH] or "photo"
     photo = Photo(
         id=uuid4(),
