@@ -39,7 +39,9 @@ function SenderCard({ alert }: { alert: EmergencyAlertResponse }) {
         <Avatar name={alert.senderName} tone="accent" />
         <View className="flex-1">
           <Text variant="rowTitle">{alert.senderName}</Text>
-          <Text variant="secondary">{estateTime.formatDateTime(alert.createdAt)}</Text>
+          <Text variant="secondary">
+            {estateTime.formatDateTime(alert.resentAt ?? alert.createdAt)}
+          </Text>
         </View>
       </View>
       <CallSenderButton alert={alert} />

@@ -33,6 +33,9 @@ export function useUnacknowledgedAlertsQuery() {
   return useQuery({
     ...listEmergencyAlertsOptions({ query: { status: "sent" } }),
     refetchInterval: ALERT_POLL_INTERVAL_MS,
+    // One failed reachability probe marks the phone as offline, which must not hold back an alert.
+    networkMode: "always",
+    refetchOnReconnect: true,
   });
 }
 

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
@@ -30,6 +31,8 @@ async function hideAfterFailedAcknowledgement(): Promise<void> {
   await user.press(await screen.findByRole("button", { name: /^Hide/ }));
 }
 
+afterEach(() => act(() => onlineManager.setOnline(true)));
+
 test.each(["guard", "manager"] as const)("covers a shared screen of a %s", async (role) => {
   mockAlerts([buildAlert()]);
 
@@ -54,6 +57,26 @@ test("appears by polling when the event is lost", async () => {
   await act(() => jest.advanceTimersByTimeAsync(ALERT_POLL_INTERVAL_MS));
 
   expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+});
+
+test("appears while the phone wrongly reports that it is offline", async () => {
+  await renderGate([]);
+  act(() => onlineManager.setOnline(false));
+  mockAlerts([buildAlert()]);
+
+  receiveEvent("emergencyAlert.changed", { alertId: "alert-1", status: "sent" });
+
+  expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+});
+
+test("appears while a sheet is open", async () => {
+  const user = await renderRoute("/entry-requests/new", { role: "guard" });
+  await user.press(screen.getByRole("button", { name: /^Unit:/ }));
+  mockAlerts([buildAlert()]);
+
+  receiveEvent("emergencyAlert.changed", { alertId: "alert-1", status: "sent" });
+
+  expect(await screen.findByRole("button", { name: "Acknowledge" })).toBeOnTheScreen();
 });
 
 test("closes when another responder acknowledges", async () => {

@@ -11,6 +11,9 @@ import { OutcomeOverlay } from "./outcome-overlay";
 import { useRecentRequests, useRequestSubscription } from "./queries";
 import { isPending } from "./request-state";
 
+// The previous outcome stays readable, and a repeated press cannot reach the next Approve button.
+const NEXT_PROMPT_DELAY_MS = 1500;
+
 function getAlertKey(request: EntryRequestResponse): string {
   return `${request.id}:${request.remindedAt}`;
 }
@@ -32,10 +35,15 @@ function PromptLauncher({ requests }: { requests: EntryRequestResponse[] }) {
       (request) => !shownAlertKeys.current.has(getAlertKey(request)),
     );
     if (!nextRequest) return;
-    shownAlertKeys.current.add(getAlertKey(nextRequest));
-    Keyboard.dismiss();
-    Vibration.vibrate();
-    router.navigate(getPromptPath(nextRequest.id));
+    const openPrompt = () => {
+      shownAlertKeys.current.add(getAlertKey(nextRequest));
+      Keyboard.dismiss();
+      Vibration.vibrate();
+      router.navigate(getPromptPath(nextRequest.id));
+    };
+    const isOnResolvedPrompt = requests.some(({ id }) => getPromptPath(id) === pathname);
+    const timer = setTimeout(openPrompt, isOnResolvedPrompt ? NEXT_PROMPT_DELAY_MS : 0);
+    return () => clearTimeout(timer);
   }, [requests, pathname]);
 
   return null;

@@ -1,5 +1,5 @@
 import { router, usePathname } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,12 +9,16 @@ import type { EntryRequestResponse } from "@/lib/api/types";
 
 import { GuardOutcomeCard } from "./guard-outcome-card";
 import { OutcomeEffects } from "./outcome-effects";
+import { useAnswerEvents } from "./queries";
 import {
   COUNTDOWN_INTERVAL_MS,
   getOutcome,
   getResolutionTime,
   hasNewOutcome,
 } from "./request-state";
+
+// The card covers the screen's header. Afterwards, the badge of the Requests tab counts it.
+export const OUTCOME_CARD_DURATION_MS = 15_000;
 
 /** Shows the latest outcome of the guard's own `requests` over whichever screen is open. */
 export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] }) {
@@ -23,6 +27,7 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
   const insets = useSafeAreaInsets();
   const isOnRequestsTab = usePathname() === "/requests";
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+  useAnswerEvents();
 
   // A phone that was offline shows a timeout first, and can learn of an answer afterwards.
   const getKey = (request: EntryRequestResponse) => `${request.id}:${getOutcome(request, now)}`;
@@ -36,6 +41,14 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
   // The Requests tab shows these outcomes itself, so they need not follow the guard afterwards.
   if (latestRequest && isOnRequestsTab) setDismissedKeys(resolvedRequests.map(getKey));
 
+  const latestKey = latestRequest && getKey(latestRequest);
+  useEffect(() => {
+    if (!latestKey) return;
+    const dismissCard = () => setDismissedKeys((keys) => [...keys, latestKey]);
+    const timer = setTimeout(dismissCard, OUTCOME_CARD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [latestKey]);
+
   return (
     <>
       {resolvedRequests.map((request) => (
@@ -48,7 +61,7 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
       {latestRequest && (
         // The backing separates the card from a check result of the same color.
         <View
-          className="absolute inset-x-2 rounded-sheet bg-background p-1"
+          className="absolute inset-x-0 rounded-sheet bg-background p-3"
           style={{ top: insets.top }}
         >
           <GuardOutcomeCard

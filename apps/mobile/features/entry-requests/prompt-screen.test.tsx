@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   APPROVAL,
@@ -9,6 +9,8 @@ import {
 import { NOW } from "@/testing/factories";
 import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
+
+import { IDLE_POLL_INTERVAL_MS } from "./queries";
 
 const ANSWER_PATH = "/entry-requests/request-1/answer";
 
@@ -28,6 +30,36 @@ test("opens over a form, which keeps its input", async () => {
   await user.press(screen.getByRole("button", { name: "Close" }));
 
   expect(await screen.findByLabelText("Guest's name")).toHaveDisplayValue("Chidi");
+});
+
+test("opens by polling when the event is lost", async () => {
+  const onList = mockResponse("get", "/entry-requests/recent", { items: [] });
+  await renderRoute("/visitors", { role: "resident" });
+  await waitFor(() => expect(onList).toHaveBeenCalled());
+  mockEntryRequests(buildEntryRequest());
+
+  await act(() => jest.advanceTimersByTimeAsync(IDLE_POLL_INTERVAL_MS));
+
+  expect(await screen.findByText("wants to visit B12")).toBeOnTheScreen();
+});
+
+test("enlarges the visitor's photo", async () => {
+  const user = await renderPrompt(buildEntryRequest({ photoId: "photo-1" }));
+
+  await user.press(screen.getByRole("button", { name: "Enlarge the visitor's photo" }));
+
+  expect(screen.getByRole("heading", { name: "Visitor's photo" })).toBeOnTheScreen();
+});
+
+test("is not covered by an open photo viewer", async () => {
+  const answeredRequest = buildEntryRequest({ ...APPROVAL, photoId: "photo-1" });
+  const user = await renderPrompt(answeredRequest);
+  await user.press(screen.getByRole("button", { name: "Enlarge the visitor's photo" }));
+
+  publishEntryRequests(answeredRequest, buildEntryRequest({ id: "request-2" }));
+  await screen.findByText("wants to visit B12");
+
+  expect(screen.queryByText("Visitor's photo", { includeHiddenElements: true })).toBeNull();
 });
 
 test("reopens when the household is reminded", async () => {
@@ -50,6 +82,17 @@ test("opens a second request only after the first is resolved", async () => {
   publishEntryRequests(buildEntryRequest(APPROVAL), secondRequest);
 
   expect(await screen.findByText("Bisi Alade")).toBeOnTheScreen();
+});
+
+test("shows the first request's outcome before a second request opens", async () => {
+  const secondRequest = buildEntryRequest({ id: "request-2", visitorName: "Bisi Alade" });
+  await renderPrompt();
+
+  publishEntryRequests(buildEntryRequest(APPROVAL), secondRequest);
+  await screen.findByText("Obi Okafor let them in.");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByRole("button", { name: "Approve" })).not.toBeOnTheScreen();
 });
 
 test.each([

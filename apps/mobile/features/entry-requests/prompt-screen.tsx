@@ -9,8 +9,11 @@ import { Button } from "@/components/ui/button";
 import { Illustration } from "@/components/ui/illustration";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { PhotoViewer } from "@/features/photos/photo-viewer";
 import { StoredPhoto } from "@/features/photos/stored-photo";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import { useNow } from "@/hooks/use-now";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 import type { EntryRequestResponse } from "@/lib/api/types";
@@ -31,6 +34,30 @@ interface PromptProps {
   now: number;
 }
 
+function VisitorPhoto({ photoId }: { photoId: string }) {
+  const { t } = useTranslation();
+  const viewer = useDisclosure();
+  return (
+    <>
+      <Touchable
+        aria-label={t("entryRequests.enlargePhoto")}
+        onPress={viewer.open}
+        containerStyle={{ width: "100%", height: "100%" }}
+        className="flex-1"
+      >
+        <StoredPhoto photoId={photoId} size="thumbnail" />
+      </Touchable>
+      {viewer.isOpen && (
+        <PhotoViewer
+          title={t("entryRequests.photoTitle")}
+          photoId={photoId}
+          onClose={viewer.close}
+        />
+      )}
+    </>
+  );
+}
+
 function PromptBody({ request, now }: PromptProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -41,7 +68,7 @@ function PromptBody({ request, now }: PromptProps) {
       <View className="items-center gap-1 py-3">
         <CountdownRing request={request} now={now} size="large">
           {request.photoId ? (
-            <StoredPhoto photoId={request.photoId} size="thumbnail" />
+            <VisitorPhoto photoId={request.photoId} />
           ) : (
             <Illustration name={request.visitorKind} size={96} />
           )}

@@ -5,7 +5,7 @@ import { INBOX_OPERATIONS } from "@/features/notifications/queries";
 import { sendPhoto } from "@/features/photos/queries";
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
-import { useRealtimeInvalidation } from "@/hooks/use-realtime";
+import { useRealtimeEvent, useRealtimeInvalidation } from "@/hooks/use-realtime";
 import {
   answerEntryRequest,
   cancelEntryRequest,
@@ -25,8 +25,10 @@ import type {
   EntryRequestResponse,
 } from "@/lib/api/types";
 import type { LocalFile } from "@/lib/device-services";
+import { getServerTime } from "@/stores/device-store";
 
-// An answer must arrive even when the socket or Redis is down.
+// A new request and its answer must arrive even when the socket or Redis is down.
+export const IDLE_POLL_INTERVAL_MS = 15_000;
 const PENDING_POLL_INTERVAL_MS = 2000;
 // The phone's clock can reach `callableFrom` a few seconds before the server's.
 const CONTACTS_RETRY_COUNT = 2;
@@ -49,19 +51,29 @@ export function useRequestSubscription(): void {
   useRealtimeInvalidation("entryRequest.changed", REQUEST_OPERATIONS);
 }
 
+/** Applies each answer to the recent requests at once. The refetch then adds who answered. */
+export function useAnswerEvents(): void {
+  const queryClient = useQueryClient();
+  useRealtimeEvent("entryRequest.answered", ({ requestId, status, leaveAtGate }) => {
+    const resolvedAt = new Date(getServerTime()).toISOString();
+    const applyAnswer = (request: EntryRequestResponse) =>
+      request.id === requestId ? { ...request, status, leaveAtGate, resolvedAt } : request;
+    queryClient.setQueryData(
+      listRecentEntryRequestsOptions().queryKey,
+      (list) => list && { items: list.items.map(applyAnswer) },
+    );
+  });
+}
+
 /** Returns the requests of the last few minutes, oldest first. */
 export function useRecentRequests(): EntryRequestResponse[] {
   const { data } = useQuery({
     ...listRecentEntryRequestsOptions(),
     refetchInterval: ({ state }) =>
-      state.data?.items.some(hasPendingStatus) ? PENDING_POLL_INTERVAL_MS : false,
+      state.data?.items.some(hasPendingStatus) ? PENDING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS,
     meta: { persist: false },
   });
   return data?.items ?? [];
-}
-
-export function usePendingRequestCount(): number {
-  return useRecentRequests().filter(hasPendingStatus).length;
 }
 
 export function useRequestHistoryQuery() {

@@ -12,6 +12,11 @@ export function RequestDetails({ request }: { request: EntryRequestResponse }) {
   const estateTime = useEstateTime();
   return (
     <Card>
+      {request.note ? (
+        <View className="rounded-input bg-surface-raised p-3">
+          <Text variant="emphasis">{t("entryRequests.quotedNote", { note: request.note })}</Text>
+        </View>
+      ) : null}
       <DetailRow
         label={t("entryRequests.visit")}
         value={t(`visitorKinds.${request.visitorKind}`)}
@@ -24,11 +29,6 @@ export function RequestDetails({ request }: { request: EntryRequestResponse }) {
           value={estateTime.formatDateTime(request.createdAt)}
         />
       )}
-      {request.note ? (
-        <View className="rounded-input bg-surface-raised p-3">
-          <Text variant="emphasis">{t("entryRequests.quotedNote", { note: request.note })}</Text>
-        </View>
-      ) : null}
     </Card>
   );
 }

@@ -37,6 +37,10 @@ export function hasNewOutcome(request: EntryRequestResponse, now: number): boole
   );
 }
 
+export function isActive(request: EntryRequestResponse, now: number): boolean {
+  return isPending(request, now) || hasNewOutcome(request, now);
+}
+
 export function getResolutionTime(request: EntryRequestResponse): number {
   return Date.parse(request.resolvedAt ?? request.expiresAt);
 }

@@ -6,8 +6,11 @@ import {
   mockEntryRequests,
   publishEntryRequests,
 } from "@/testing/entry-requests";
-import { mockResponse } from "@/testing/mock-server";
+import { receiveEvent } from "@/testing/fake-socket";
+import { mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
+
+import { OUTCOME_CARD_DURATION_MS } from "./outcome-overlay";
 
 const GUARD = { id: "guard-1", role: "guard" } as const;
 const CANCEL_PATH = "/entry-requests/request-1/cancel";
@@ -34,6 +37,31 @@ test("removes the answer from the Gate screen when it is dismissed", async () =>
   expect(screen.queryByText("Approved")).not.toBeOnTheScreen();
 });
 
+test("removes the answer from the Gate screen after 15 seconds", async () => {
+  mockEntryRequests(buildEntryRequest(APPROVAL));
+  await renderRoute("/gate", GUARD);
+  await screen.findByText("Approved");
+
+  await act(() => jest.advanceTimersByTimeAsync(OUTCOME_CARD_DURATION_MS));
+
+  expect(screen.queryByText("Approved")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["Approved", { status: "approved", leaveAtGate: false }],
+  ["Leave at gate", { status: "declined", leaveAtGate: true }],
+] as const)("shows %s from the socket event alone", async (expected, answer) => {
+  mockEntryRequests(buildEntryRequest());
+  const user = await renderRoute("/requests", GUARD);
+  await screen.findByText("Delivery · B12");
+  await user.press(screen.getByRole("button", { name: "New walk-in" }));
+  mockNetworkError("get", "/entry-requests/recent");
+
+  receiveEvent("entryRequest.answered", { requestId: "request-1", ...answer });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test("shows the answer without a socket event", async () => {
   mockEntryRequests(buildEntryRequest());
   await renderRoute("/requests", GUARD);
@@ -53,6 +81,14 @@ test("acceptance 6: shows No answer when five minutes have passed", async () => 
   await act(() => jest.advanceTimersByTimeAsync(20_000));
 
   expect(screen.getByText("No answer")).toBeOnTheScreen();
+});
+
+test("acceptance 6: shows No answer on the Gate screen", async () => {
+  mockEntryRequests(buildEntryRequest({}, 295));
+
+  await renderRoute("/gate", GUARD);
+
+  expect(await screen.findByText("No answer")).toBeOnTheScreen();
 });
 
 test("has no Call button for a new request", async () => {

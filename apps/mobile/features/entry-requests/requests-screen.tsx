@@ -7,6 +7,7 @@ import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { GroupTitle } from "@/components/ui/section-title";
+import { PushDeniedBanner } from "@/features/notifications/push-denied-banner";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useNow } from "@/hooks/use-now";
 
@@ -28,6 +29,7 @@ export function RequestsScreen() {
 
   const listHeader = (
     <>
+      <PushDeniedBanner />
       {pendingRequests.length > 0 && <GroupTitle title={t("entryRequests.waiting")} />}
       {pendingRequests.map((request) => (
         <WaitingCard

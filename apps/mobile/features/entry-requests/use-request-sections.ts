@@ -1,8 +1,9 @@
+import { useNow } from "@/hooks/use-now";
 import { flattenPages, type PagedQuery } from "@/lib/api/paging";
 import type { EntryRequestResponse } from "@/lib/api/types";
 
 import { useRecentRequests, useRequestHistoryQuery } from "./queries";
-import { hasNewOutcome, isPending } from "./request-state";
+import { hasNewOutcome, isActive, isPending } from "./request-state";
 
 interface RequestSections {
   allRequests: EntryRequestResponse[];
@@ -11,6 +12,12 @@ interface RequestSections {
   newlyResolvedRequests: EntryRequestResponse[];
   /** The history without the two lists above. */
   earlierQuery: PagedQuery<EntryRequestResponse>;
+}
+
+/** Counts the requests that are pending or newly resolved, for the badge of the Requests tab. */
+export function useActiveRequestCount(): number {
+  const now = useNow();
+  return useRecentRequests().filter((request) => isActive(request, now)).length;
 }
 
 /** Splits the guard's requests into the sections of the Requests tab. */
@@ -23,9 +30,7 @@ export function useRequestSections(now: number): RequestSections {
     ...recentRequests,
     ...flattenPages(historyQuery.data).filter(({ id }) => !recentIds.has(id)),
   ].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-  const items = allRequests.filter(
-    (request) => !isPending(request, now) && !hasNewOutcome(request, now),
-  );
+  const items = allRequests.filter((request) => !isActive(request, now));
 
   return {
     allRequests,

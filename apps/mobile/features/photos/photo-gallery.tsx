@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { StackHeader } from "@/components/stack-header";
-import { FullScreenModal } from "@/components/ui/full-screen-modal";
 import { Touchable } from "@/components/ui/touchable";
 
+import { PhotoViewer } from "./photo-viewer";
 import { StoredPhoto } from "./stored-photo";
 
 interface ThumbnailsProps {
@@ -41,22 +40,18 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
     number: photoIds.indexOf(openPhotoId ?? "") + 1,
     total: photoIds.length,
   });
-  const closeViewer = () => setOpenPhotoId(null);
+
   return (
     <>
       <Thumbnails photoIds={photoIds} onSelect={setOpenPhotoId} />
       {openPhotoId !== null && (
-        <FullScreenModal label={title} onClose={closeViewer}>
-          <StackHeader title={title} navigation="close" onNavigate={closeViewer} />
-          <View className="flex-1">
-            <StoredPhoto photoId={openPhotoId} size="full" />
-          </View>
+        <PhotoViewer title={title} photoId={openPhotoId} onClose={() => setOpenPhotoId(null)}>
           {photoIds.length > 1 && (
             <View className="items-center p-4">
               <Thumbnails photoIds={photoIds} onSelect={setOpenPhotoId} />
             </View>
           )}
-        </FullScreenModal>
+        </PhotoViewer>
       )}
     </>
   );

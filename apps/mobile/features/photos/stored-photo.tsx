@@ -20,6 +20,7 @@ export function StoredPhoto({ photoId, size }: { photoId: string; size: PhotoSiz
       {/* A disk cache would outlive sign-out. */}
       <Image
         source={source}
+        recyclingKey={photoId}
         cachePolicy="memory"
         contentFit={size === "full" ? "contain" : "cover"}
         style={StyleSheet.absoluteFill}

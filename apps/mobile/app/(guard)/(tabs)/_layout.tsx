@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { usePendingRequestCount } from "@/features/entry-requests/queries";
+import { useActiveRequestCount } from "@/features/entry-requests/use-request-sections";
 import { GateSyncMonitor } from "@/features/gate-offline/gate-sync-monitor";
 import { RoleTabs } from "@/features/shell/role-tabs";
 
 export default function GuardTabsLayout() {
   const { t } = useTranslation();
-  const pendingRequestCount = usePendingRequestCount();
+  const activeRequestCount = useActiveRequestCount();
   return (
     <>
       <RoleTabs
@@ -16,7 +16,7 @@ export default function GuardTabsLayout() {
             name: "requests",
             label: t("tabs.requests"),
             icon: "hourglass-top",
-            badgeCount: pendingRequestCount,
+            badgeCount: activeRequestCount,
           },
           { name: "on-premises", label: t("tabs.onPremises"), icon: "groups" },
           { name: "guard-more", label: t("tabs.more"), icon: "menu" },
