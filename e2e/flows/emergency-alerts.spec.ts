@@ -42,6 +42,20 @@ test("an acknowledgement closes the alert on the other responders' phones", asyn
   await expect(findText(guardApp, "Medical emergency")).toBeHidden();
 });
 
+test("an alert covers an open sheet, which stays hidden behind the alert's screen", async ({
+  estate,
+  openApp,
+}) => {
+  const guardApp = await openApp(await estate.addGuard(), "/entry-requests/new");
+  await pressButton(guardApp, /^Unit:/);
+  await sendAlert(await estate.addResident());
+
+  await pressButton(guardApp, "Acknowledge");
+
+  await expect(guardApp.getByRole("button", { name: "Resolve alert" })).toBeVisible();
+  await expect(guardApp.getByRole("dialog")).toBeHidden();
+});
+
 test("an alert that was sent while the guard was offline appears on reconnection", async ({
   estate,
   openApp,

@@ -50,6 +50,18 @@ test("the guard sees the answer while checking a pass", async ({ estate, openApp
   await expect(findText(guardApp, "Valid pass")).toBeVisible();
 });
 
+test("the answer's card opens Requests from a shared screen", async ({ estate, openApp }) => {
+  const [resident, guard] = [await estate.addResident(), await estate.addGuard()];
+  const guardApp = await openApp(guard);
+  await pressButton(guardApp, "Settings");
+  const request = await createEntryRequest(guard, resident);
+  await resident.api.post(`/entry-requests/${request.id}/answer`, { status: "approved" });
+
+  await pressButton(guardApp, /Approved/);
+
+  await expect(guardApp.getByRole("heading", { name: "Requests" })).toBeVisible();
+});
+
 test("another member's prompt shows who answered", async ({ estate, openApp }) => {
   const resident = await estate.addResident();
   const { unitId } = resident.user;

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fillField, findText, pressButton, pressSheetButton } from "../support/actions";
+import { fillField, findText, pressButton, pressSheetButton, selectTab } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test("the guard finds the unit of a listed plate in another spacing", async ({
@@ -28,6 +28,27 @@ test("an unlisted plate starts an entry request", async ({ estate, openApp }) =>
   await pressButton(guardApp, "New walk-in");
 
   await expect(guardApp.getByLabel("Vehicle plate (optional)")).toHaveValue("KJA 482 XY");
+});
+
+test("an entry request from the lookup returns to the guard's own tabs", async ({
+  estate,
+  openApp,
+}) => {
+  await estate.addResident();
+  const guardApp = await openApp(await estate.addGuard());
+  await selectTab(guardApp, "More");
+  await pressButton(guardApp, "Look up a plate");
+  await fillField(guardApp, "Vehicle plate", "KJA 482 XY");
+  await pressButton(guardApp, "Look up");
+  await pressButton(guardApp, "New walk-in");
+  await fillField(guardApp, "Visitor's name", "Sani Bello");
+  await pressButton(guardApp, /^Unit:/);
+  await pressSheetButton(guardApp, /B12/);
+
+  await pressButton(guardApp, "Ask the resident");
+
+  await expect(findText(guardApp, "Guest · B12 · KJA 482 XY")).toBeVisible();
+  await expect(guardApp.getByRole("tablist", { includeHidden: true })).toHaveCount(1);
 });
 
 test("a resident removes a vehicle", async ({ estate, openApp }) => {

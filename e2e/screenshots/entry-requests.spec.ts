@@ -1,11 +1,17 @@
+import { openAsBlob } from "node:fs";
+
 import type { Page } from "@playwright/test";
+
+import type { EntryRequestPage, PhotoResponse } from "@/lib/api/types";
 
 import { findText, pressButton } from "../support/actions";
 import type { Account } from "../support/api";
 import { createEntryRequest } from "../support/entry-requests";
+import { API_URL } from "../support/environment";
 import { TestEstate } from "../support/estate";
 import {
   captureScreen,
+  DETAIL_STATES,
   openSheetWith,
   selectSeedUser,
   STATIC_STATES,
@@ -33,6 +39,18 @@ async function createActiveGate(): Promise<{ resident: Account; guard: Account }
 
 const getActiveGuard = async () => (await createActiveGate()).guard;
 const getPromptedResident = async () => (await createActiveGate()).resident;
+
+async function getResidentWithPhoto(): Promise<Account> {
+  const estate = await TestEstate.create("Palm Grove Estate");
+  const [resident, guard] = [await estate.addResident(), await estate.addGuard()];
+  const body = new FormData();
+  body.append("file", await openAsBlob("apps/mobile/assets/images/icon.png"));
+  const headers = { Authorization: `Bearer ${guard.api.token}` };
+  const response = await fetch(`${API_URL}/photos`, { method: "POST", headers, body });
+  const photo = (await response.json()) as PhotoResponse;
+  await createEntryRequest(guard, resident, { photoId: photo.id });
+  return resident;
+}
 
 function waitForText(text: string): (page: Page) => Promise<void> {
   return (page) => findText(page, text).waitFor();
@@ -73,6 +91,20 @@ captureScreen({
   states: STATIC_STATES,
 });
 captureScreen({
+  name: "resident/request-prompt-photo",
+  getUser: getResidentWithPhoto,
+  path: "/",
+  interact: waitForText("wants to visit B12"),
+  states: STATIC_STATES,
+});
+captureScreen({
+  name: "resident/request-photo-viewer",
+  getUser: getResidentWithPhoto,
+  path: "/",
+  interact: openSheetWith("Enlarge the visitor's photo"),
+  states: STATIC_STATES,
+});
+captureScreen({
   name: "resident/request-approved",
   getUser: getPromptedResident,
   path: "/visitors",
@@ -81,6 +113,13 @@ captureScreen({
     await findText(page, "You let them in.").waitFor();
   },
   states: STATIC_STATES,
+});
+captureScreen({
+  name: "resident/request-past",
+  getUser: selectSeedUser("ada"),
+  path: async ({ api }) =>
+    `/entry-requests/${(await api.get<EntryRequestPage>("/entry-requests")).items[0]?.id}`,
+  states: DETAIL_STATES,
 });
 captureScreen({
   name: "resident/request-card",

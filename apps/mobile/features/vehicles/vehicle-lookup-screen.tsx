@@ -60,7 +60,8 @@ function LookupResult({ plate }: { plate: string }) {
           title={t("vehicles.notListedTitle", { plate })}
           description={t("vehicles.notListedDescription")}
           actionLabel={isGuard ? t("vehicles.createEntryRequest") : undefined}
-          onAction={() => router.push({ pathname: "/entry-requests/new", params: { plate } })}
+          // A push from this route group would stack a second copy of the guard's tabs.
+          onAction={() => router.dismissTo({ pathname: "/entry-requests/new", params: { plate } })}
         />
       }
     />
