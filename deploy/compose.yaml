@@ -13,6 +13,8 @@ x-gatepost: &gatepost
     - ./gunicorn.conf.py:/etc/gatepost/gunicorn.conf.py:ro
   ulimits: { nofile: 20000 }
   restart: unless-stopped
+  # Longer than gunicorn's graceful_timeout and a sender's network timeout.
+  stop_grace_period: 30s
   depends_on:
     migrate: { condition: service_completed_successfully }
     redis: { condition: service_started }

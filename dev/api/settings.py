@@ -26,6 +26,8 @@ def get_state_directory(database_url: str) -> Path:
 def build_dev_settings(database_url: str) -> Settings:
     return Settings(
         database_url=database_url,
+        # The benchmarks load their datasets, and a debugger pauses, on this app's connections.
+        database_timeout_seconds=3600,
         redis_url=REDIS_URL,
         redis_key_prefix=get_database_name(database_url),
         secret_key=SecretStr(DEV_SECRET_KEY),

@@ -7,11 +7,10 @@ from flask_jwt_extended import JWTManager
 from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from gatepost.core.database import create_database_engine, create_session_factory
 from gatepost.core.modules import import_submodules
 from gatepost.core.settings import Settings
 from gatepost.integrations.container import Integrations
-from gatepost.runtime.context import Runtime, close_db
+from gatepost.runtime.context import close_db, create_runtime
 from gatepost.runtime.error_handlers import register_error_handlers
 from gatepost.runtime.openapi import process_document
 from gatepost.runtime.realtime import create_socketio
@@ -41,9 +40,7 @@ def create_app(settings: Settings, integrations: Integrations) -> APIFlask:
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     JWTManager(app)
 
-    engine = create_database_engine(settings.database_url)
-    session_factory = create_session_factory(engine)
-    app.extensions["gatepost"] = Runtime(settings, integrations, engine, session_factory)
+    app.extensions["gatepost"] = create_runtime(settings, integrations)
     app.teardown_appcontext(close_db)
 
     register_error_handlers(app)

@@ -50,3 +50,26 @@ def test_weak_setting_is_named_without_its_value(monkeypatch, name, value):
         load_production_settings()
 
     assert value not in str(error_info.value)
+
+
+def test_smtp_username_requires_a_password(monkeypatch):
+    monkeypatch.setenv("SMTP_USERNAME", "gatepost")
+
+    with pytest.raises(SettingsError, match=r"SMTP_PASSWORD: .* is required"):
+        load_production_settings()
+
+
+def test_smtp_password_requires_encryption_to_a_remote_host(monkeypatch):
+    monkeypatch.setenv("SMTP_PASSWORD", "password")
+    monkeypatch.setenv("SMTP_SECURITY", "none")
+
+    with pytest.raises(SettingsError, match="set SMTP_SECURITY"):
+        load_production_settings()
+
+
+@pytest.mark.parametrize("import_path", ["missing_module:create_sender", "gatepost:create_sender"])
+def test_factory_that_cannot_be_imported_is_named(monkeypatch, import_path):
+    monkeypatch.setenv("SMS_SENDER", import_path)
+
+    with pytest.raises(SettingsError, match="SMS_SENDER"):
+        load_production_settings()

@@ -1,9 +1,10 @@
 """The checks that a production process applies to its environment before it starts."""
 
+import pkgutil
 from urllib.parse import urlsplit
 
 from email_validator import validate_email
-from pydantic import SecretStr, ValidationError, field_validator
+from pydantic import SecretStr, ValidationError, ValidationInfo, field_validator
 
 from gatepost.core.settings import IntegrationSettings, Settings
 
@@ -53,6 +54,26 @@ class ProductionSettings(Settings, IntegrationSettings):
     def validate_smtp_from(cls, address: str) -> str:
         validate_email(address, allow_display_name=True, check_deliverability=False)
         return address
+
+    @field_validator("smtp_password")
+    @classmethod
+    def validate_smtp_password(cls, password: SecretStr, info: ValidationInfo) -> SecretStr:
+        if info.data.get("smtp_username") and not password:
+            raise ValueError("is required when SMTP_USERNAME is set")
+        is_remote = info.data.get("smtp_host") not in LOOPBACK_HOSTS
+        if password and is_remote and info.data.get("smtp_security") == "none":
+            raise ValueError("would be sent unencrypted; set SMTP_SECURITY to starttls or tls")
+        return password
+
+    @field_validator("sms_sender", "push_sender", "payment_gateway")
+    @classmethod
+    def validate_factory_path(cls, import_path: str | None) -> str | None:
+        if import_path:
+            try:
+                pkgutil.resolve_name(import_path)
+            except (ImportError, AttributeError) as error:
+                raise ValueError(f"expected an importable module:function ({error})") from error
+        return import_path
 
 
 def load_production_settings() -> ProductionSettings:

@@ -24,6 +24,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    database_timeout_seconds: int = Field(default=5, ge=1)
     redis_url: str
     redis_key_prefix: str = "gatepost"
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)

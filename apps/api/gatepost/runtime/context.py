@@ -1,15 +1,26 @@
 """The current app's settings, integrations and database session."""
 
+import logging
 from dataclasses import dataclass
 from typing import cast
 
 from flask import current_app, g
 from sqlalchemy import Engine
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, sessionmaker
 
+from gatepost.core.database import create_database_engine, create_session_factory
+from gatepost.core.database_timeouts import DatabaseTimeouts
 from gatepost.core.settings import Settings
 from gatepost.integrations.container import Integrations
 from gatepost.schemas.system import CapabilitiesResponse
+
+logger = logging.getLogger(__name__)
+
+# A request can encode a photo or parse a roster between two statements.
+IDLE_TO_STATEMENT_TIMEOUT_RATIO = 6
+# Retention can delete years of rows, and the outbox holds a row lock while a sender runs.
+TASK_TIMEOUTS = DatabaseTimeouts(statement_seconds=1800, idle_transaction_seconds=120)
 
 
 @dataclass
@@ -18,6 +29,23 @@ class Runtime:
     integrations: Integrations
     engine: Engine
     session_factory: sessionmaker[Session]
+    task_session_factory: sessionmaker[Session]
+
+
+def create_runtime(settings: Settings, integrations: Integrations) -> Runtime:
+    statement_seconds = settings.database_timeout_seconds
+    request_timeouts = DatabaseTimeouts(
+        statement_seconds, statement_seconds * IDLE_TO_STATEMENT_TIMEOUT_RATIO
+    )
+    engine = create_database_engine(settings.database_url, request_timeouts)
+    task_engine = create_database_engine(settings.database_url, TASK_TIMEOUTS)
+    return Runtime(
+        settings,
+        integrations,
+        engine,
+        session_factory=create_session_factory(engine),
+        task_session_factory=create_session_factory(task_engine),
+    )
 
 
 def get_runtime() -> Runtime:
@@ -49,6 +77,15 @@ def get_db() -> Session:
     return cast(Session, g.db)
 
 
+def open_task_db() -> None:
+    """Make `get_db` return a session with `TASK_TIMEOUTS` in the current app context."""
+    g.db = get_runtime().task_session_factory()
+
+
 def close_db(_error: BaseException | None) -> None:
     if db := g.pop("db", None):
-        db.close()
+        try:
+            db.close()
+        # The response is complete, and PostgreSQL rolls back a lost connection by itself.
+        except DBAPIError as error:
+            logger.warning("rollback failed: error=%s", type(error.orig).__name__)

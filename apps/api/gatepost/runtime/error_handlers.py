@@ -8,6 +8,7 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from sqlalchemy import exc as database_errors
 
+from gatepost.core.database import is_database_outage
 from gatepost.core.errors import ApiError, CommonErrorCode, ErrorCode, RateLimitError
 from gatepost.core.logs import format_redacted_traceback
 
@@ -28,8 +29,6 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(RecursionError, handle_deep_nesting)
     app.register_error_handler(database_errors.DataError, handle_unstorable_value)
-    app.register_error_handler(database_errors.OperationalError, handle_database_outage)
-    app.register_error_handler(database_errors.TimeoutError, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)
 
 
@@ -77,5 +76,7 @@ def handle_database_outage(error: Exception) -> Response:
 
 
 def handle_unexpected_error(error: Exception) -> Response:
+    if is_database_outage(error):
+        return handle_database_outage(error)
     logger.error("unhandled exception\n%s", format_redacted_traceback(error))
     return build_error_response(500, CommonErrorCode.INTERNAL_ERROR, "unhandled exception", {})

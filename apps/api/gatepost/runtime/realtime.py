@@ -1,15 +1,15 @@
 """Socket.IO output. Call these functions after the commit."""
 
+import logging
 from collections.abc import Iterable
 from typing import cast
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, disconnect
 from gevent.monkey import is_module_patched
-from socketio import RedisManager
 
-from gatepost.core.redis_options import NO_RETRY, REDIS_TIMEOUTS
 from gatepost.core.settings import Settings
+from gatepost.runtime.socket_manager import RedisChannelManager
 from gatepost.runtime.task_queue import enqueue_outbox_delivery
 from gatepost.schemas.events import RealtimeEvent
 from gatepost.schemas.notifications import NotificationCreatedEvent
@@ -18,14 +18,18 @@ MAX_SOCKET_MESSAGE_BYTES = 4096
 
 
 def create_socketio(app: Flask, settings: Settings) -> SocketIO:
+    # Without a logger, both libraries add a handler that prints exceptions' messages.
+    library_logger = logging.getLogger("socketio")
+    # At INFO, they log each packet, including the one with the session's token.
+    library_logger.setLevel(logging.ERROR)
     return SocketIO(  # type: ignore[call-arg]  # the stubs lack `transports`
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        client_manager=RedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_key_prefix}:socketio",
-            redis_options={**REDIS_TIMEOUTS, "retry": NO_RETRY},
+        client_manager=RedisChannelManager(
+            settings.redis_url, channel=f"{settings.redis_key_prefix}:socketio"
         ),
+        logger=library_logger,
+        engineio_logger=library_logger,
         # Without long polling, several processes need no sticky routing.
         transports=["websocket"],
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.

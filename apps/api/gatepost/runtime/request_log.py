@@ -1,15 +1,13 @@
 """JSON logs, with an id that ties together the lines of one request."""
 
-import json
 import logging
 import re
 import time
-from datetime import UTC, datetime
 from uuid import uuid4
 
 from flask import Flask, Response, g, has_app_context, request
 
-from gatepost.core.logs import format_redacted_traceback
+from gatepost.core.logs import JsonFormatter
 
 logger = logging.getLogger(__name__)
 
@@ -17,26 +15,20 @@ REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[0-9a-f-]{16,36}")
 
 
-class JsonFormatter(logging.Formatter):
-    def format(self, record: logging.LogRecord) -> str:
-        line = {
-            "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
-            "level": record.levelname,
-            "logger": record.name,
-            "message": record.getMessage(),
-            **getattr(record, "fields", {}),
-        }
-        if has_app_context() and "request_id" in g:
-            line["requestId"] = g.request_id
-        if record.exc_info and record.exc_info[1]:
-            line["traceback"] = format_redacted_traceback(record.exc_info[1])
-        return json.dumps(line)
+def add_request_id(record: logging.LogRecord) -> bool:
+    if has_app_context() and "request_id" in g:
+        record.fields = {**getattr(record, "fields", {}), "requestId": g.request_id}
+    return True
 
 
 def configure_json_logging() -> None:
     handler = logging.StreamHandler()
+    handler.addFilter(add_request_id)
     handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=logging.INFO, handlers=[handler])
+    logging.basicConfig(level=logging.WARNING, handlers=[handler])
+    logging.captureWarnings(capture=True)
+    # At INFO, an integration's HTTP library can log URLs that hold phone numbers.
+    logging.getLogger("gatepost").setLevel(logging.INFO)
 
 
 def register_request_log(app: Flask) -> None:

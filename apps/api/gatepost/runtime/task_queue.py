@@ -14,6 +14,7 @@ from kombu.exceptions import OperationalError
 from gatepost.core.logs import format_redacted_traceback
 from gatepost.core.redis_options import REDIS_TIMEOUTS
 from gatepost.core.settings import Settings
+from gatepost.runtime.context import open_task_db
 
 logger = logging.getLogger(__name__)
 
@@ -41,6 +42,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
+        # By default, the worker and beat exit after 100 attempts to reach Redis.
+        broker_connection_max_retries=None,
         # The entry point configures logging.
         worker_hijack_root_logger=False,
         broker_transport_options={
@@ -65,6 +68,7 @@ def bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:
     @wraps(function)
     def wrapper(*arguments: str) -> None:
         with app.app_context():
+            open_task_db()
             try:
                 function(*arguments)
             # Celery would log the exception's message, which can quote user data.

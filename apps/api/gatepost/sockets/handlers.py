@@ -7,6 +7,7 @@ from flask_socketio import SocketIO, join_room, leave_room
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
+from gatepost.core.database import is_database_outage
 from gatepost.core.errors import ApiError, CommonErrorCode, ErrorCode, UnauthenticatedError
 from gatepost.core.logs import format_redacted_traceback
 from gatepost.models.auth import AuthSession
@@ -80,5 +81,7 @@ def handle_error(error: BaseException) -> Acknowledgement:
         return {"code": error.code}
     if isinstance(error, ValidationError):
         return {"code": CommonErrorCode.INVALID_INPUT}
+    if is_database_outage(error):
+        return {"code": CommonErrorCode.SERVICE_UNAVAILABLE}
     logger.error("socket handler failed\n%s", format_redacted_traceback(error))
     return {"code": CommonErrorCode.INTERNAL_ERROR}
