@@ -1,26 +1,15 @@
-import { randomUUID } from "node:crypto";
-
 import {
   fillField,
   findText,
   pressButton,
   pressSheetButton,
   selectOption,
+  selectTab,
   submitSignIn,
 } from "../support/actions";
-import { generatePhone, type TestEstate } from "../support/estate";
+import { chargeAllUnits } from "../support/billing";
+import { generatePhone } from "../support/estate";
 import { expect, test } from "../support/fixtures";
-
-async function chargeAllUnits(estate: TestEstate): Promise<void> {
-  const terms = { kind: "levy", title: "Road levy", amountMinor: 2_500_000 };
-  const dueDate = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
-  await estate.manager.api.post("/charge-batches", {
-    id: randomUUID(),
-    scope: "allUnits",
-    dueDate,
-    ...terms,
-  });
-}
 
 test("a new applicant appears in the open queue", async ({ estate, openApp }) => {
   const managerApp = await openApp(estate.manager, "/people");
@@ -75,6 +64,23 @@ test("a household moves out with its debt shown, and a former member registers a
   await pressButton(residentApp, "Ask to join");
 
   await expect(findText(residentApp, "Waiting for the estate office")).toBeVisible();
+});
+
+test("the Owing list names a household after its move-out", async ({ estate, openApp }) => {
+  await estate.addResident();
+  await chargeAllUnits(estate);
+  const app = await openApp(estate.manager, "/billing");
+  await findText(app, "Ada Okafor").waitFor();
+
+  await selectTab(app, "People");
+  await selectOption(app, "Units");
+  await pressButton(app, /^B12/);
+  await pressButton(app, /^Move everyone out/);
+  await pressSheetButton(app, "Move out");
+  await pressButton(app, "Back");
+  await selectTab(app, "Billing");
+
+  await expect(findText(app, "Former: Ada Okafor")).toBeVisible();
 });
 
 test("a vacant unit's first resident starts without its charges", async ({ estate, openApp }) => {

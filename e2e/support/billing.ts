@@ -8,18 +8,21 @@ import type { Account } from "./api";
 import { API_URL } from "./environment";
 import type { TestEstate } from "./estate";
 
-/** Adds a resident whose unit has one unpaid charge of 25,000.00. */
-export async function addChargedResident(estate: TestEstate): Promise<Account> {
-  const resident = await estate.addResident();
+/** Gives each unit one unpaid charge of 25,000.00. */
+export async function chargeAllUnits(estate: TestEstate): Promise<void> {
   await estate.manager.api.post("/charge-batches", {
     id: randomUUID(),
-    scope: "unit",
-    unitId: resident.user.unitId,
+    scope: "allUnits",
     kind: "dues",
     title: "Estate dues",
     amountMinor: 2_500_000,
     dueDate: `${new Date().getFullYear() + 1}-01-31`,
   });
+}
+
+export async function addChargedResident(estate: TestEstate): Promise<Account> {
+  const resident = await estate.addResident();
+  await chargeAllUnits(estate);
   return resident;
 }
 

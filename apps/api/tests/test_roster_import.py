@@ -1,10 +1,10 @@
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory, UnitFactory
 from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.support.billing import build_batch_body
 from tests.support.concurrency import run_concurrently
 from tests.support.roster import export_rows, list_row_codes, post_roster, post_rows
 from tests.support.sign_in import create_session
@@ -65,6 +65,24 @@ def test_old_file_does_not_move_a_former_tenant_back_in(manager_client, resident
     assert export_rows(manager_client) == ["B12,,,"]
 
 
+def test_former_tenants_detached_number_gets_no_account(manager_client, resident):
+    SignInIdentifierFactory(value=PHONE, user_id=resident.id)
+    manager_client.post(f"/users/{resident.id}/detach-identifier", json={"identifier": PHONE})
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+    response = post_rows(manager_client, f"B12,Ada Okafor,{PHONE},")
+
+    assert list_row_codes(response) == [(2, "formerMember")]
+
+
+def test_preview_lists_an_addition_to_a_deleted_accounts_unit(manager_client, resident_client):
+    resident_client.delete("/me")
+
+    response = post_rows(manager_client, f"B12,Ada Okafor,{PHONE},", dryRun=True)
+
+    assert list_row_codes(response, "rowWarnings") == [(2, "unitVacated")]
+
+
 def test_account_in_another_estate_is_not_changed(manager_client):
     user = ResidentFactory(estate=OtherEstateFactory(), household__unit__label="B12")
     SignInIdentifierFactory(value=PHONE, user_id=user.id)
@@ -121,14 +139,25 @@ def test_filled_template_imports(manager_client):
     assert post_roster(manager_client, content).json["residentCount"] == 1
 
 
-def test_imported_resident_does_not_inherit_vacancy_charges(manager_client, client, message_log):
+@pytest.fixture
+def charged_vacancy(manager_client):
     HouseholdFactory(unit__label="B12")
-    terms = {"kind": "dues", "title": "Dues", "amountMinor": 100, "dueDate": "2027-01-31"}
-    batch = manager_client.post(
-        "/charge-batches", json={"id": str(uuid4()), "scope": "allUnits", **terms}
-    )
+    manager_client.post("/charge-batches", json=build_batch_body())
 
-    post_rows(manager_client, ROW)
+
+@pytest.mark.usefixtures("charged_vacancy")
+def test_preview_lists_the_charges_of_a_vacant_unit(manager_client):
+    [warning] = post_rows(manager_client, ROW, dryRun=True).json["rowWarnings"]
+
+    assert (warning["code"], warning["vacancyAmountMinor"]) == ("vacancyCharges", 2_500_000)
+
+
+@pytest.mark.usefixtures("charged_vacancy")
+@pytest.mark.parametrize(("query", "expected"), [({}, 0), ({"inheritsVacancyCharges": True}, 1)])
+def test_imported_resident_inherits_vacancy_charges_only_on_request(
+    manager_client, client, message_log, query, expected
+):
+    post_rows(manager_client, ROW, **query)
 
     create_session(client, message_log, PHONE)
-    assert (batch.json["chargeCount"], client.get("/charges").json["items"]) == (1, [])
+    assert client.get("/billing/balance").json["outstandingCount"] == expected

@@ -6,6 +6,7 @@ from sqlalchemy import (
     BigInteger,
     CheckConstraint,
     ForeignKey,
+    ForeignKeyConstraint,
     Index,
     UniqueConstraint,
     func,
@@ -60,6 +61,10 @@ class ChargeTerms:
 class Charge(ChargeTerms, HouseholdRecord):
     __tablename__ = "charges"
     __table_args__ = (
+        ForeignKeyConstraint(
+            ["household_id", "unit_id", "estate_id"],
+            ["households.id", "households.unit_id", "households.estate_id"],
+        ),
         UniqueConstraint("household_id", "batch_id"),
         Index(None, "batch_id", "status"),
         Index(None, "estate_id", "status"),
@@ -68,7 +73,8 @@ class Charge(ChargeTerms, HouseholdRecord):
         CheckConstraint("(status = 'paid') = (payment_ref IS NOT NULL)", name="paid_has_payment"),
     )
 
-    # Both are copied from the household's row. Foreign keys would recheck them for each unit.
+    # One composite key replaces the three inherited ones, so a batch does one lookup per unit.
+    household_id: Mapped[UUID] = mapped_column()
     estate_id: Mapped[UUID] = mapped_column()
     unit_id: Mapped[UUID] = mapped_column()
     batch_id: Mapped[UUID] = mapped_column(ForeignKey("charge_batches.id"))

@@ -6,8 +6,8 @@ from sqlalchemy.orm import Mapped, column_property
 
 from gatepost.models.base import Base
 from gatepost.models.charges import OUTSTANDING_STATUSES, Charge
+from gatepost.models.former_members import select_billed_names
 from gatepost.models.units import Household, Unit
-from gatepost.models.users import User
 
 OUTSTANDING_TOTALS = (
     select(
@@ -43,11 +43,5 @@ class Debtor(Base):
         select(Household.ended_at.is_not(None)).where(IS_DEBTOR_HOUSEHOLD).scalar_subquery()
     )
     member_names: Mapped[list[str]] = column_property(
-        func.array(
-            select(User.name)
-            .where(User.household_id == OUTSTANDING_TOTALS.c.id)
-            .order_by(User.name_key)
-            .correlate_except(User)
-            .scalar_subquery()
-        )
+        func.array(select_billed_names(OUTSTANDING_TOTALS.c.id).scalar_subquery())
     )

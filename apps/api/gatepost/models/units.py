@@ -43,6 +43,8 @@ class Household(EstateRecord):
             unique=True,
             postgresql_where=text("ended_at IS NULL"),
         ),
+        # The target of the composite foreign key of `charges`.
+        UniqueConstraint("id", "unit_id", "estate_id"),
     )
 
     unit_id: Mapped[UUID] = mapped_column(ForeignKey("units.id"))

@@ -8,6 +8,7 @@ from gatepost.runtime.auth import get_current_user, token_auth
 from gatepost.runtime.context import build_capabilities, get_db
 from gatepost.runtime.downloads import BINARY_FILE, send_csv
 from gatepost.runtime.uploads import FileUpload, allow_uploads
+from gatepost.runtime.user_events import publish_user_change
 from gatepost.schemas.roster import RosterImportQuery, RosterImportResponse
 from gatepost.services.roster import export, importing, parsing, planning
 from gatepost.services.roster.spreadsheet import MAX_FILE_BYTES
@@ -27,8 +28,9 @@ def import_roster(query: RosterImportQuery, upload: FileUpload) -> RosterImportR
     if query.dry_run:
         plan = planning.build_plan(db, manager.estate_id, roster)
     else:
-        plan = importing.import_roster(db, manager, roster, datetime.now(UTC))
+        plan = importing.import_roster(db, manager, roster, query, datetime.now(UTC))
         db.commit()
+        publish_user_change(manager)
     return planning.describe_plan(plan, build_capabilities())
 
 

@@ -41,15 +41,19 @@ class RosterRowErrorCode(StrEnum):
     IDENTIFIER_REPEATED = "identifierRepeated"
     ACCOUNT_EXISTS = "accountExists"
     NAME_EXISTS = "nameExists"
+    FORMER_MEMBER = "formerMember"
 
 
 class RosterWarningCode(StrEnum):
     UNIT_OCCUPIED = "unitOccupied"
+    UNIT_VACATED = "unitVacated"
+    VACANCY_CHARGES = "vacancyCharges"
     EMAIL_MISSING = "emailMissing"
 
 
 class RosterImportQuery(RequestModel):
     dry_run: bool = False
+    inherits_vacancy_charges: bool = False
 
 
 class RosterColumn(ResponseModel):
@@ -70,6 +74,7 @@ class RosterRowWarning(ResponseModel):
     code: RosterWarningCode
     name: str
     unit_label: str
+    vacancy_amount_minor: int
 
 
 class RosterImportResponse(ResponseModel):

@@ -8,6 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
+from gatepost.models.former_members import FormerMember
 from gatepost.models.notifications import Notification
 from gatepost.models.units import Household
 from gatepost.models.users import Role, User, UserStatus
@@ -65,6 +66,8 @@ def release_membership(db: Session, change: AccessChange, user: User, now: datet
     """Deactivate `user`, and drop what a suspension would keep for their reinstatement."""
     deactivate_user(db, change, user, now)
     db.execute(delete(Notification).filter_by(user_id=user.id))
+    if user.household_id:
+        db.merge(FormerMember(household_id=user.household_id, user_id=user.id))
 
 
 def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:

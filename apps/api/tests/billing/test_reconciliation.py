@@ -28,6 +28,27 @@ def test_unclosed_checkout_is_released_after_30_minutes(
     assert checkout.get_statuses() == expected
 
 
+def test_unclosed_checkout_is_released_while_the_gateway_is_unreachable(
+    checkout, gateway, monkeypatch, reconcile_after
+):
+    monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
+
+    reconcile_after(minutes=30)
+
+    assert checkout.get_statuses() == ("abandoned", "unpaid")
+
+
+def test_closed_checkout_stays_pending_while_the_gateway_is_unreachable(
+    checkout, gateway, monkeypatch, reconcile_after
+):
+    monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
+    checkout.close()
+
+    reconcile_after(hours=71)
+
+    assert checkout.get_statuses() == ("initiated", "pending")
+
+
 def test_backoff_does_not_delay_the_release(checkout, reconcile_after):
     reconcile_after(minutes=29)
 

@@ -8,6 +8,7 @@ import pytest
 from gatepost.core.money import format_money
 from gatepost.services.billing.reports import list_monthly_collections
 from tests.factories.billing import ChargeFactory
+from tests.factories.users import HouseholdMemberFactory
 from tests.support.billing import record_cash_payment, report_transfer
 from tests.support.clock import NOW
 from tests.support.responses import get_item_values
@@ -46,10 +47,30 @@ def test_debtors_are_paged_by_descending_amount(manager_client, resident):
     assert get_item_values(second_page, "outstandingAmountMinor") == [100]
 
 
-def test_former_household_stays_among_the_debtors(manager_client):
-    ChargeFactory(resident__household__ended_at=NOW)
+@pytest.mark.parametrize("search", ["", "okafor"])
+def test_former_household_stays_among_the_debtors_with_its_names(manager_client, charge, search):
+    manager_client.post(f"/units/{charge.unit_id}/move-out")
 
-    assert get_item_values(manager_client.get("/billing/debtors"), "isFormer") == [True]
+    [debtor] = manager_client.get(f"/billing/debtors?search={search}").json["items"]
+
+    assert (debtor["isFormer"], debtor["memberNames"]) == (True, ["Ada Okafor"])
+
+
+def test_deleted_accounts_debt_stays_without_the_name(manager_client, resident_client, charge):
+    resident_client.delete("/me")
+
+    statement = manager_client.get(f"/billing/statements/{charge.household_id}").json
+
+    assert statement["memberNames"] == ["Deleted account"]
+    assert statement["balance"]["outstandingAmountMinor"] == 2_500_000
+
+
+def test_current_household_is_not_listed_under_a_removed_member(manager_client, resident, charge):
+    manager_client.post(f"/users/{HouseholdMemberFactory(resident=resident).id}/remove")
+
+    response = manager_client.get("/billing/debtors")
+
+    assert get_item_values(response, "memberNames") == [["Ada Okafor"]]
 
 
 @pytest.mark.parametrize("search", ["b-12", "okafor"])

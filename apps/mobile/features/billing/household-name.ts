@@ -5,6 +5,7 @@ export function formatHouseholdName(
   { isFormer, memberNames }: Pick<DebtorResponse, "isFormer" | "memberNames">,
   maxNameCount = memberNames.length,
 ): string {
-  if (isFormer) return i18n.t("billing.formerHousehold");
-  return memberNames.slice(0, maxNameCount).join(", ") || i18n.t("billing.vacantUnit");
+  const names = memberNames.slice(0, maxNameCount).join(", ");
+  if (names === "") return i18n.t(isFormer ? "billing.formerVacancy" : "billing.vacantUnit");
+  return isFormer ? i18n.t("billing.formerHousehold", { names }) : names;
 }

@@ -20,11 +20,12 @@ export function usePreviewRosterMutation() {
   });
 }
 
-export function useImportRosterMutation() {
+export function useImportRosterMutation(inheritsVacancyCharges: boolean) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useApiMutation({
-    sendRequest: (file: LocalFile) => importRoster(buildUploadOptions(file)),
+    sendRequest: (file: LocalFile) =>
+      importRoster({ ...buildUploadOptions(file), query: { inheritsVacancyCharges } }),
     failureMessage: t("roster.importFailed"),
     onSuccess: () => void refetchServerData(queryClient),
   });

@@ -1,10 +1,13 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
 import { closeScreen } from "@/lib/navigation";
@@ -18,7 +21,8 @@ export function RosterImportScreen() {
   const { t } = useTranslation();
   const { filePicker } = useDeviceServices();
   const previewMutation = usePreviewRosterMutation();
-  const importMutation = useImportRosterMutation();
+  const [inheritsVacancyCharges, setInheritsVacancyCharges] = useState(false);
+  const importMutation = useImportRosterMutation(inheritsVacancyCharges);
   const header = <StackHeader title={t("roster.title")} navigation="close" />;
 
   function chooseFile(): void {
@@ -66,7 +70,18 @@ export function RosterImportScreen() {
           </>
         }
       >
-        <RosterPreview fileName={file.name} preview={preview} />
+        <RosterPreview fileName={file.name} preview={preview}>
+          {preview.rowWarnings.some(({ code }) => code === "vacancyCharges") && (
+            <RowGroup>
+              <SwitchRow
+                title={t("roster.inheritCharges")}
+                subtitle={t("roster.inheritChargesHint")}
+                value={inheritsVacancyCharges}
+                onChange={setInheritsVacancyCharges}
+              />
+            </RowGroup>
+          )}
+        </RosterPreview>
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,14 +12,17 @@ import { GroupTitle } from "@/components/ui/section-title";
 import { StatTile } from "@/components/ui/stat-tile";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
+import { useMoney } from "@/hooks/use-money";
 import type { RosterImportResponse, RosterRowError, RosterRowWarning } from "@/lib/api/types";
 
 interface RosterPreviewProps {
   fileName: string;
   preview: RosterImportResponse;
+  /** The import's options, shown under the counts. */
+  children: ReactNode;
 }
 
-function PreviewSummary({ fileName, preview }: RosterPreviewProps) {
+function PreviewSummary({ fileName, preview, children }: RosterPreviewProps) {
   const { t } = useTranslation();
   const { rowErrors, rowWarnings, existingResidentCount } = preview;
   return (
@@ -54,6 +58,7 @@ function PreviewSummary({ fileName, preview }: RosterPreviewProps) {
           message={t("roster.existingCount", { count: existingResidentCount })}
         />
       )}
+      {children}
       <Card>
         <Text variant="rowTitle">{t("roster.columnsIn", { fileName })}</Text>
         {preview.columns.map(({ header, field }, index) => (
@@ -76,13 +81,15 @@ function PreviewSummary({ fileName, preview }: RosterPreviewProps) {
 
 function FindingRow({ finding }: { finding: RosterRowError | RosterRowWarning }) {
   const { t } = useTranslation();
+  const money = useMoney();
   const title = t("roster.row", { number: finding.rowNumber });
   if ("unitLabel" in finding) {
+    const amount = money.formatAmount(finding.vacancyAmountMinor);
     return (
       <ListRow
         leading={<IconBadge icon="warning-amber" tone="warning" />}
         title={title}
-        subtitle={t(`roster.rowWarnings.${finding.code}`, finding)}
+        subtitle={t(`roster.rowWarnings.${finding.code}`, { ...finding, amount })}
       />
     );
   }
@@ -95,12 +102,12 @@ function FindingRow({ finding }: { finding: RosterRowError | RosterRowWarning })
   );
 }
 
-export function RosterPreview({ fileName, preview }: RosterPreviewProps) {
+export function RosterPreview({ preview, ...summaryProps }: RosterPreviewProps) {
   const { t } = useTranslation();
   return (
     <FlashList
       data={[...preview.rowErrors, ...preview.rowWarnings]}
-      ListHeaderComponent={<PreviewSummary fileName={fileName} preview={preview} />}
+      ListHeaderComponent={<PreviewSummary preview={preview} {...summaryProps} />}
       renderItem={({ item }) => (
         <View className="gap-3 px-5 pb-2">
           {item === preview.rowErrors[0] && <GroupTitle title={t("roster.errorsTitle")} />}

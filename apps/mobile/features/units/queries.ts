@@ -20,6 +20,9 @@ export const USER_OPERATIONS: OperationName[] = [
   "getUnit",
   "listWorkers",
   "listAuditEvents",
+  "listDebtors",
+  "getStatement",
+  "getBillingSummary",
 ];
 
 export function useUnitQuery(unitId: string) {

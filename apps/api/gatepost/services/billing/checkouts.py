@@ -116,12 +116,12 @@ def settle_checkout(
         store_received_amount(payment, verification)
         settlement.apply_success(db, charge, payment, now)
     elif payment.status is PaymentStatus.INITIATED:
-        if now - payment.created_at >= CHECKOUT_TIMEOUT:
-            payment.is_checkout_closed = True
         if gateway_status is GatewayStatus.FAILED:
             settlement.end_attempt(charge, payment, PaymentStatus.FAILED)
         elif is_abandoned(payment, gateway_status, now):
             settlement.end_attempt(charge, payment, PaymentStatus.ABANDONED)
+        elif now - payment.created_at >= CHECKOUT_TIMEOUT:
+            payment.is_checkout_closed = True
 
 
 def store_received_amount(payment: Payment, verification: Verification) -> None:
@@ -132,10 +132,11 @@ def store_received_amount(payment: Payment, verification: Verification) -> None:
 
 
 def is_abandoned(payment: Payment, gateway_status: GatewayStatus | None, now: datetime) -> bool:
-    if gateway_status is GatewayStatus.NOT_COMPLETED:
-        return payment.is_checkout_closed
-    # Releasing a charge whose outcome is unknown would invite a second payment.
-    return now - payment.created_at >= RECHECK_PERIOD
+    age = now - payment.created_at
+    if gateway_status is not GatewayStatus.PROCESSING and not payment.is_checkout_closed:
+        return age >= CHECKOUT_TIMEOUT
+    # Releasing a charge while its payment is being confirmed would invite a second payment.
+    return gateway_status is GatewayStatus.NOT_COMPLETED or age >= RECHECK_PERIOD
 
 
 def claim_due_checkout(db: Session, now: datetime) -> Payment | None:

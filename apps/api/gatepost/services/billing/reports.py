@@ -12,6 +12,7 @@ from gatepost.core.search_keys import build_search_key, build_unit_key
 from gatepost.models.charges import OUTSTANDING_STATUSES, Charge, ChargeBatch, ChargeStatus
 from gatepost.models.debtors import Debtor
 from gatepost.models.estates import Estate
+from gatepost.models.former_members import BILLED_MEMBERS, select_billed_names
 from gatepost.models.payments import Payment
 from gatepost.models.units import Household, Unit
 from gatepost.models.users import User
@@ -54,11 +55,10 @@ def get_statement(
     db: Session, manager: User, household_id: UUID, now: datetime
 ) -> StatementResponse:
     household = get_record(db, Household, household_id, Household.estate_id == manager.estate_id)
-    member_names = select(User.name).filter_by(household_id=household_id).order_by(User.name_key)
     return StatementResponse.from_record(
         household,
         unit_label=db.get_one(Unit, household.unit_id).label,
-        member_names=db.scalars(member_names).all(),
+        member_names=db.scalars(select_billed_names(household_id)).all(),
         is_former=household.ended_at is not None,
         balance=get_household_balance(db, household_id, manager.estate.get_local_date(now)),
     )
@@ -74,9 +74,9 @@ def list_debtors(db: Session, manager: User, query: DebtorQuery) -> Page[Debtor]
                 Unit.estate_id == manager.estate_id, Unit.label_key == build_unit_key(query.search)
             )
         )
-        name_matches = select(User.household_id).where(
-            User.estate_id == manager.estate_id,
-            User.name_key.contains(build_search_key(query.search), autoescape=True),
+        name_matches = select(BILLED_MEMBERS.c.household_id).where(
+            BILLED_MEMBERS.c.estate_id == manager.estate_id,
+            BILLED_MEMBERS.c.name_key.contains(build_search_key(query.search), autoescape=True),
         )
         statement = statement.where(Debtor.id.in_(union(unit_matches, name_matches)))
     sort_columns = (Debtor.outstanding_amount_minor, Debtor.id)

@@ -9,7 +9,7 @@ from gatepost.core.errors import ConflictError
 from gatepost.models.audit_events import AuditAction
 from gatepost.models.units import Household, Unit
 from gatepost.models.users import Role, SignInIdentifier, User, UserStatus
-from gatepost.schemas.roster import RosterErrorCode
+from gatepost.schemas.roster import RosterErrorCode, RosterImportQuery
 from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import acquire_advisory_lock
 from gatepost.services.roster.parsing import Roster
@@ -17,7 +17,9 @@ from gatepost.services.roster.planning import ImportPlan, build_plan
 from gatepost.services.vacancies import separate_vacancy_charges
 
 
-def import_roster(db: Session, manager: User, roster: Roster, now: datetime) -> ImportPlan:
+def import_roster(
+    db: Session, manager: User, roster: Roster, query: RosterImportQuery, now: datetime
+) -> ImportPlan:
     """Create the roster's new units and residents. No existing account is changed."""
     estate_id = manager.estate_id
     # The locks exclude another import, a new unit and a move-out until this import commits.
@@ -26,8 +28,10 @@ def import_roster(db: Session, manager: User, roster: Roster, now: datetime) -> 
     units = db.execute(estate_units.with_for_update(key_share=True)).all()
 
     plan = build_plan(db, estate_id, roster)
-    unit_keys = {item.unit_key for item, _person in plan.new_residents}
-    separate_vacancy_charges(db, [unit.id for unit in units if unit.label_key in unit_keys], now)
+    if not query.inherits_vacancy_charges:
+        unit_keys = {item.unit_key for item, _person in plan.new_residents}
+        unit_ids = [unit.id for unit in units if unit.label_key in unit_keys]
+        separate_vacancy_charges(db, unit_ids, now)
     create_units(db, estate_id, plan, now)
     create_residents(db, estate_id, plan, now)
     if plan.new_unit_labels or plan.new_residents:
