@@ -54,7 +54,7 @@ class EntryRequest(PhotoOwner, HouseholdRecord):
     # The household declined entry and asked the guard to keep the delivery.
     leave_at_gate: Mapped[bool] = mapped_column(default=False)
 
-    guard_name: Mapped[str] = map_user_name(guard_id)
+    guard_name: Mapped[str] = map_user_name(guard_id, expire_on_flush=False)
     answered_by_name: Mapped[str | None] = map_user_name(answered_by)
 
     @property

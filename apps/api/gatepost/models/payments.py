@@ -80,7 +80,7 @@ class Payment(PhotoOwner, HouseholdRecord):
     charge_title: Mapped[str]
     charge_due_date: Mapped[date]
     # Null when a manager recorded the payment.
-    payer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    payer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
     # What was requested, and after a success what was received.
@@ -102,7 +102,7 @@ class Payment(PhotoOwner, HouseholdRecord):
     # The reason for a rejection or a reversal, or the outcome of a review.
     manager_note: Mapped[str | None]
 
-    payer_name: Mapped[str | None] = map_user_name(payer_id)
+    payer_name: Mapped[str | None] = map_user_name(payer_id, expire_on_flush=False)
 
     @property
     def is_checkout_open(self) -> bool:

@@ -29,4 +29,5 @@ class PhotoOwner:
     @classmethod
     def photo_ids(cls) -> Mapped[list[UUID]]:
         ids = select(Photo.id).where(Photo.owner_id == cls.id).order_by(Photo.position)
-        return column_property(func.array(ids.correlate_except(Photo).scalar_subquery()))
+        id_array = func.array(ids.correlate_except(Photo).scalar_subquery())
+        return column_property(id_array, expire_on_flush=False)

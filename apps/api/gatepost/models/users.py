@@ -107,7 +107,13 @@ class User(EstateRecord):
         return name
 
 
-def map_user_name(user_id: Mapped[UUID] | Mapped[UUID | None]) -> Mapped[str]:
-    """Map a read-only attribute that holds the current name of the user in column `user_id`."""
+def map_user_name(
+    user_id: Mapped[UUID] | Mapped[UUID | None], *, expire_on_flush: bool = True
+) -> Mapped[str]:
+    """Map an unstored attribute that holds the current name of the user in column `user_id`.
+
+    The first read after a flush reloads it. A service avoids that statement by assigning the
+    name, and a model by `expire_on_flush=False` where `user_id` never changes.
+    """
     name = select(User.name).where(User.id == user_id).correlate_except(User)
-    return column_property(name.scalar_subquery())
+    return column_property(name.scalar_subquery(), expire_on_flush=expire_on_flush)

@@ -31,6 +31,7 @@ def record_entry(db: Session, guard: User, request: RecordEntryRequest, now: dat
             f"invite_id={invite.id} has status={status}; expected active",
         )
     entry = add_invite_entry(db, guard, invite, request, now, now)
+    entry.conflict_guard_name = None
     entry_notifications.notify_arrival(db, invite, entry, guard.estate.zone, now)
     return entry
 
@@ -58,8 +59,10 @@ def add_invite_entry(
         estate_id=invite.estate_id,
         household_id=invite.household_id,
         unit_id=invite.unit_id,
+        unit_label=invite.unit_label,
         invite_id=invite.id,
         guard_id=guard.id,
+        guard_name=guard.name,
         visitor_name=invite.guest_name,
         visitor_kind=invite.visitor_kind,
         plate=invite.plate if request.plate is None else request.plate or None,

@@ -41,7 +41,7 @@ def answer_request(
             field="leaveAtGate",
         )
     resolve_request(db, entry_request, answer.status, now)
-    entry_request.answered_by = resident.id
+    entry_request.answered_by, entry_request.answered_by_name = resident.id, resident.name
     entry_request.leave_at_gate = answer.leave_at_gate
     notify_guard(db, entry_request, now)
     return entry_request, record_approved_entry(db, entry_request, now) if is_approval else None

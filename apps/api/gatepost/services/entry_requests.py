@@ -48,8 +48,8 @@ def create_entry_request(
     if stored := find_repeated_create(db, EntryRequest, body.id, build_read_scope(guard, now)):
         return stored
     # The lock serializes creation with a move-out, which cancels the household's requests.
-    household = units.lock_current_household(db, guard.estate_id, body.unit_id)
-    if db.scalar(select(User.id).where(build_member_scope(household.id)).limit(1)) is None:
+    unit = units.lock_unit(db, guard.estate_id, body.unit_id)
+    if (household_id := units.find_occupied_household_id(db, unit)) is None:
         raise ConflictError(
             EntryRequestErrorCode.UNIT_HAS_NO_RESIDENTS,
             f"unit_id={body.unit_id} has no verified resident",
@@ -60,9 +60,13 @@ def create_entry_request(
     entry_request = EntryRequest(
         id=body.id,
         estate_id=guard.estate_id,
-        household_id=household.id,
-        unit_id=body.unit_id,
+        household_id=household_id,
+        unit_id=unit.id,
+        unit_label=unit.label,
         guard_id=guard.id,
+        guard_name=guard.name,
+        answered_by_name=None,
+        photo_ids=[body.photo_id] if body.photo_id else [],
         visitor_name=body.visitor_name,
         visitor_kind=body.visitor_kind,
         plate=body.plate or None,

@@ -12,7 +12,7 @@ from gatepost.core.search_keys import build_unit_key
 from gatepost.models.notifications import NotificationCategory
 from gatepost.models.parcels import Parcel, ParcelStatus
 from gatepost.models.units import Household, Unit
-from gatepost.models.users import Role, User, UserStatus
+from gatepost.models.users import Role, User
 from gatepost.schemas.parcels import CreateParcelRequest, ParcelErrorCode, ParcelQuery
 from gatepost.services import photos, units
 from gatepost.services.notifications import Audience, NotificationDraft, notify_users
@@ -38,14 +38,21 @@ def build_scope(user: User) -> ColumnElement[bool]:
 def create_parcel(db: Session, guard: User, request: CreateParcelRequest, now: datetime) -> Parcel:
     if parcel := find_repeated_create(db, Parcel, request.id, build_scope(guard)):
         return parcel
-    household = units.lock_current_household(db, guard.estate_id, request.unit_id)
-    require_recipient(db, household)
+    unit = units.lock_unit(db, guard.estate_id, request.unit_id)
+    if (household_id := units.find_occupied_household_id(db, unit)) is None:
+        message = f"unit_id={unit.id} has no verified resident to receive the code"
+        raise ConflictError(ParcelErrorCode.PARCEL_UNIT_VACANT, message, field="unitId")
     parcel = Parcel(
         id=request.id,
         estate_id=guard.estate_id,
-        household_id=household.id,
-        unit_id=household.unit_id,
+        household_id=household_id,
+        has_moved_out=False,
+        unit_id=unit.id,
+        unit_label=unit.label,
         guard_id=guard.id,
+        guard_name=guard.name,
+        releaser_name=None,
+        photo_ids=[request.photo_id] if request.photo_id else [],
         description=request.description or None,
         code=generate_numeric_code(),
         created_at=now,
@@ -56,13 +63,6 @@ def create_parcel(db: Session, guard: User, request: CreateParcelRequest, now: d
     body = f"Give the guard the code {parcel.code} to collect it."
     notify_household(db, parcel, "A parcel is waiting at the gate", body, now)
     return parcel
-
-
-def require_recipient(db: Session, household: Household) -> None:
-    members = select(User.id).filter_by(household_id=household.id, status=UserStatus.VERIFIED)
-    if db.scalar(members.limit(1)) is None:
-        message = f"unit_id={household.unit_id} has no verified resident to receive the code"
-        raise ConflictError(ParcelErrorCode.PARCEL_UNIT_VACANT, message, field="unitId")
 
 
 def list_parcels(db: Session, user: User, query: ParcelQuery) -> Page[Parcel]:

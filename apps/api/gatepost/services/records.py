@@ -1,9 +1,10 @@
 """Scoped reads, locks and idempotent creation, shared by all features."""
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select, text
+from sqlalchemy import ColumnElement, Select, bindparam, select, text
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import CommonErrorCode, ConflictError, NotFoundError
@@ -47,15 +48,20 @@ def find_repeated_create(
     """Return the record that an earlier request stored under the client's `record_id`."""
     # A retry can arrive while the first request is still in its transaction.
     acquire_advisory_lock(db, str(record_id))
-    row = db.execute(select(model, and_(*scope)).where(model.id == record_id)).first()
-    if row is None:
+    if db.scalar(select_stored_id(model), {"record_id": record_id}) is None:
         return None
-    record, is_in_scope = row
-    if not is_in_scope:
+    record = db.scalar(select(model).where(model.id == record_id, *scope))
+    if record is None:
         raise ConflictError(
             CommonErrorCode.ID_CONFLICT, f"id={record_id} belongs to another caller's record"
         )
     return record
+
+
+@cache
+def select_stored_id(model: type[Record]) -> Select[UUID]:
+    """Every create runs this statement, so it is built once for each `model`."""
+    return select(model.id).where(model.id == bindparam("record_id"))
 
 
 def _fetch_record(

@@ -37,6 +37,9 @@ def create_reply(
         estate_id=author.estate_id,
         topic_id=topic_id,
         author_id=author.id,
+        author_name=author.name,
+        author_role=author.role,
+        author_unit_label=author.unit_label if author.directory_visible else None,
         body=request.body,
         created_at=now,
     )

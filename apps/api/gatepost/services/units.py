@@ -2,7 +2,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError, InvalidInputError
@@ -10,7 +10,7 @@ from gatepost.core.pagination import Page, fetch_page
 from gatepost.core.search_keys import build_unit_key
 from gatepost.models.audit_events import AuditAction
 from gatepost.models.units import Household, Unit
-from gatepost.models.users import User
+from gatepost.models.users import User, UserStatus
 from gatepost.schemas.units import CreateUnitRequest, UnitErrorCode, UnitQuery, UnitResponse
 from gatepost.services.audit_events import record_audit_event
 from gatepost.services.records import (
@@ -23,6 +23,11 @@ from gatepost.services.records import (
 # Words that applicants put around a label, as in "Block B flat 12".
 ADDRESS_WORDS = frozenset(
     {"apartment", "apt", "block", "flat", "house", "no", "number", "plot", "unit"}
+)
+OCCUPIED_HOUSEHOLD_ID = (
+    select(User.household_id)
+    .filter_by(unit_id=bindparam("unit_id"), status=UserStatus.VERIFIED)
+    .limit(1)
 )
 
 
@@ -119,6 +124,11 @@ def lock_current_household(db: Session, estate_id: UUID, unit_id: UUID) -> House
 
 def get_current_household(db: Session, unit_id: UUID) -> Household:
     return db.scalars(select(Household).filter_by(unit_id=unit_id, ended_at=None)).one()
+
+
+def find_occupied_household_id(db: Session, unit: Unit) -> UUID | None:
+    """Return the id of the locked unit's household, or None if it has no verified member."""
+    return db.scalar(OCCUPIED_HOUSEHOLD_ID, {"unit_id": unit.id})
 
 
 def is_vacant(db: Session, household: Household) -> bool:

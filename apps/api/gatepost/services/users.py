@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError, InvalidInputError
@@ -27,6 +27,12 @@ from gatepost.services.user_search import build_user_search_filter
 
 STAFF_ROLES = [Role.GUARD, Role.MANAGER, Role.WORKER]
 IS_NOT_DELETED = User.status != UserStatus.DELETED
+MEMBERSHIP_LOCK = (
+    select(User.id)
+    .filter_by(id=bindparam("user_id"), status=UserStatus.VERIFIED)
+    .where(User.household_id.is_not_distinct_from(bindparam("household_id")))
+    .with_for_update(read=True)
+)
 
 
 def create_user(db: Session, manager: User, request: CreateUserRequest, now: datetime) -> User:
@@ -124,10 +130,7 @@ def validate_user_role(user: User, *expected_roles: Role) -> None:
 
 def lock_membership(db: Session, user: User) -> None:
     """Block a concurrent suspension or move of `user` until the transaction ends."""
-    membership = select(User.id).filter_by(
-        id=user.id, status=UserStatus.VERIFIED, household_id=user.household_id
-    )
-    if db.scalar(membership.with_for_update(read=True)) is None:
+    if db.scalar(MEMBERSHIP_LOCK, {"user_id": user.id, "household_id": user.household_id}) is None:
         raise ForbiddenError(
             CommonErrorCode.ACCOUNT_NOT_VERIFIED,
             f"user_id={user.id} changed status or household during the request",

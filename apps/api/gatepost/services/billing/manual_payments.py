@@ -53,6 +53,7 @@ def record_payment(
         )
     payment = payments.build_payment(request.id, charge, manager.estate, request.method, now)
     payment.external_reference = request.external_reference
+    payment.payer_name, payment.photo_ids = None, []
     settlement.apply_success(db, charge, payment, now)
     audit_payment(db, manager, payment, AuditAction.PAYMENT_RECORDED, now)
     return payment
@@ -80,8 +81,8 @@ def reverse_payment(
     db: Session, manager: User, payment_id: UUID, reason: str, now: datetime
 ) -> Payment:
     charge, payment = lock_payment(db, manager, payment_id, PaymentStatus.SUCCESS)
-    settlement.apply_reversal(db, charge, payment, now)
     payment.manager_note = reason
+    settlement.apply_reversal(db, charge, payment, now)
     audit_payment(db, manager, payment, AuditAction.PAYMENT_REVERSED, now)
     return payment
 

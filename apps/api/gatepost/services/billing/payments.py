@@ -33,6 +33,7 @@ def build_payment(
         estate_id=charge.estate_id,
         household_id=charge.household_id,
         unit_id=charge.unit_id,
+        unit_label=charge.unit_label,
         charge_id=charge.id,
         charge_title=charge.title,
         charge_due_date=charge.due_date,
