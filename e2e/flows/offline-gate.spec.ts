@@ -16,6 +16,7 @@ import { expect, test } from "../support/fixtures";
 import {
   createInvite,
   disconnectGate,
+  getRelativeInstant,
   scanQrCode,
   typePasscode,
   waitForGateCache,
@@ -70,6 +71,23 @@ test("an entry and its exit survive a cold start while the server is unreachable
   await expect
     .poll(async () => (await estate.manager.api.get<EntryPage>("/entries")).items)
     .toMatchObject([{ flagReason: null, outAt: expect.any(String) }]);
+});
+
+test.describe("on a phone whose zone is 3 hours behind the estate's", () => {
+  test.use({ timezoneId: "America/Noronha" });
+
+  test("an expired invite is rejected offline", async ({ estate, openApp }) => {
+    const invite = await createInvite(await estate.addResident(), {
+      validFrom: getRelativeInstant(-240),
+      validTo: getRelativeInstant(-1),
+    });
+    const guardApp = await openApp(await estate.addGuard());
+    await disconnectGate(guardApp);
+
+    await typePasscode(guardApp, invite.code);
+
+    await expect(findText(guardApp, "Expired")).toBeVisible();
+  });
 });
 
 test("the socket brings a new invite to the cache", async ({ estate, openApp }) => {

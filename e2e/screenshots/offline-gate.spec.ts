@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import type { InvitePage } from "@/lib/api/types";
+import type { GateSyncRequest, InvitePage } from "@/lib/api/types";
 
 import { findText, pressButton, selectTab } from "../support/actions";
+import { API_URL } from "../support/environment";
 import { disconnectGate, typePasscode } from "../support/gate";
 import {
   captureScreen,
@@ -44,6 +45,22 @@ captureScreen({
       .click();
     await pressButton(page, "Offline · 2 waiting to sync");
     await findText(page, "Offline and sync").waitFor();
+  },
+});
+captureScreen({
+  name: "guard/rejected-queue",
+  ...gate,
+  interact: async (page) => {
+    await page.route(`${API_URL}/gate/sync`, (route) => {
+      const { entries = [] } = route.request().postDataJSON() as GateSyncRequest;
+      const results = entries.map(({ id }) => ({ kind: "entry", id, status: "rejected" }));
+      return route.fulfill({ json: { results } });
+    });
+    await checkSeedInviteOffline(page);
+    await pressButton(page, "Record entry");
+    await pressButton(page, "Offline · 1 waiting to sync");
+    await page.context().setOffline(false);
+    await findText(page, "Record again").waitFor();
   },
 });
 captureScreen({ name: "guard/synced-queue", ...gate, path: "/gate-queue" });

@@ -34,6 +34,12 @@ def test_entry_keeps_its_time_and_guard_when_another_guard_syncs_it(
     assert (entry["inAt"], entry["guardName"]) == (IN_AT, "Peter Audu")
 
 
+def test_entry_names_the_guard_who_synced_it(guard_client, manager_client):
+    sync_items(guard_client, build_queued_entry(InviteFactory(), GuardFactory(name="Peter Audu")))
+
+    assert list_entry_values(manager_client, "uploaderName") == ["Musa Ibrahim"]
+
+
 def test_synced_entry_uses_up_a_single_entry_invite(guard_client, guard):
     invite = InviteFactory()
 
@@ -64,6 +70,30 @@ def test_flag_depends_on_the_invite_at_the_entry_time(
     sync_items(guard_client, build_queued_entry(invite, guard))
 
     assert list_entry_values(manager_client, "flagReason") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("window_minutes", "clock_error_minutes", "expected"),
+    [
+        (60, 0, (None, None)),
+        (60, 59, (None, None)),
+        (60, 60, ("clockChanged", "2027-01-09T14:05:00Z")),
+        (60, -30, ("clockChanged", "2027-01-09T12:35:00Z")),
+        (1, 2, (None, None)),
+        (1, 3, ("clockChanged", "2027-01-09T13:08:00Z")),
+    ],
+)
+def test_entry_is_flagged_when_a_changed_clock_made_the_invite_valid(
+    guard_client, manager_client, guard, clock, window_minutes, clock_error_minutes, expected
+):
+    invite = InviteFactory(valid_to=NOW + timedelta(minutes=window_minutes))
+    item = build_queued_entry(invite, guard, ageSeconds=(300 - clock_error_minutes) * 60)
+    clock.shift(timedelta(minutes=300))
+
+    sync_items(guard_client, item)
+
+    [entry] = manager_client.get("/entries").json["items"]
+    assert (entry["flagReason"], entry["conflictAt"]) == expected
 
 
 def test_syncing_twice_changes_nothing(db, guard_client, manager_client, guard, resident):

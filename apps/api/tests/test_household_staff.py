@@ -5,12 +5,14 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.audit_events import AuditEvent
+from gatepost.tasks.retention import enforce_retention
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.household_staff import HouseholdStaffFactory
 from tests.factories.invites import InviteFactory
 from tests.support.invites import build_entry_body
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values
+from tests.support.table_scan import find_tables_matching
 
 
 def register_staff(resident_client, **fields):
@@ -198,3 +200,35 @@ def test_move_out_cancels_the_passcode(manager_client, guard_client):
     manager_client.post(f"/units/{staff.unit_id}/move-out")
 
     assert check_passcode(guard_client, staff) == "cancelled"
+
+
+def test_account_deletion_cancels_the_passcode(resident_client, guard_client, resident):
+    staff = HouseholdStaffFactory(resident=resident)
+
+    resident_client.delete("/me")
+
+    assert check_passcode(guard_client, staff) == "cancelled"
+
+
+def test_retention_erases_the_name_of_revoked_staff(
+    db, manager_client, resident_client, clock, run_task
+):
+    manager_client.put("/retention-policy", json={"entryRetentionDays": 90})
+    staff_id = register_staff(resident_client).json["id"]
+    manager_client.post(f"/household-staff/{staff_id}/approve")
+    resident_client.post(f"/household-staff/{staff_id}/revoke")
+    clock.shift(timedelta(days=90))
+
+    run_task(enforce_retention)
+
+    assert find_tables_matching(db, "Blessing Udo") == set()
+
+
+def test_retention_keeps_a_current_registration(db, manager_client, clock, run_task):
+    manager_client.put("/retention-policy", json={"entryRetentionDays": 90})
+    HouseholdStaffFactory()
+    clock.shift(timedelta(days=91))
+
+    run_task(enforce_retention)
+
+    assert find_tables_matching(db, "Blessing Udo") == {"invites"}

@@ -16,6 +16,8 @@ interface DeviceState {
   deviceId: string | null;
   /** Server time minus phone time. */
   clockOffsetMs: number;
+  /** `performance.now()` at `latestClockReading`. */
+  latestUptimeMs: number;
   /** This and the fields below are server times, in epoch milliseconds. */
   latestClockReading: number;
   keypadLockedUntil: number;
@@ -28,6 +30,7 @@ export const useDeviceStore = create<DeviceState>()(
     (): DeviceState => ({
       deviceId: null,
       clockOffsetMs: 0,
+      latestUptimeMs: 0,
       latestClockReading: 0,
       keypadLockedUntil: 0,
       unknownPasscodeTimes: [],
@@ -51,26 +54,40 @@ export function getServerTime(): number {
   return Date.now() + useDeviceStore.getState().clockOffsetMs;
 }
 
+/**
+ * Returns a lower bound of the server time that does not depend on the phone's clock. React
+ * Native counts `performance.now()` from boot, so it also advances while the app is closed. Sleep
+ * or a reboot can only make the elapsed time too short.
+ */
+function getMinServerTime(): number {
+  const { latestClockReading, latestUptimeMs } = useDeviceStore.getState();
+  return latestClockReading + Math.max(0, performance.now() - latestUptimeMs);
+}
+
+function setClockReading(serverTime: number): void {
+  useDeviceStore.setState({ latestClockReading: serverTime, latestUptimeMs: performance.now() });
+}
+
+/** Returns the time of a new entry or exit. A flat battery can reset the phone's clock to 1970. */
 export function getServerInstant(): string {
-  return new Date(getServerTime()).toISOString();
+  const now = getServerTime();
+  return new Date(isClockSetBack(now) ? getMinServerTime() : now).toISOString();
 }
 
 export function synchronizeClock(serverTime: number): void {
   if (Math.abs(serverTime - getServerTime()) > CLOCK_TOLERANCE_MS) {
     useDeviceStore.setState({ clockOffsetMs: serverTime - Date.now() });
   }
-  if (isClockSetBack(serverTime)) useDeviceStore.setState({ latestClockReading: serverTime });
+  if (getMinServerTime() - serverTime > CLOCK_TOLERANCE_MS) setClockReading(serverTime);
 }
 
 export function recordClockReading(): void {
-  useDeviceStore.setState(({ latestClockReading }) => ({
-    latestClockReading: Math.max(latestClockReading, getServerTime()),
-  }));
+  setClockReading(Math.max(getMinServerTime(), getServerTime()));
 }
 
 /** Offline, a clock that was set back would make expired invites look valid. */
 export function isClockSetBack(now: number): boolean {
-  return now < useDeviceStore.getState().latestClockReading - MAX_CLOCK_CORRECTION_MS;
+  return now < getMinServerTime() - MAX_CLOCK_CORRECTION_MS;
 }
 
 export function lockKeypad(durationSeconds: number): void {

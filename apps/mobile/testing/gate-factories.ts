@@ -26,6 +26,8 @@ export function buildEntry(fields: Partial<EntryResponse> = {}): EntryResponse {
     method: "code",
     guardId: "guard-1",
     guardName: "Musa Ibrahim",
+    uploaderId: null,
+    uploaderName: null,
     inAt: NOW,
     outAt: null,
     reason: null,

@@ -71,6 +71,7 @@ export function buildQueueItem(id: string, estateId = "estate-1"): QueueItem {
   return {
     kind: "entry",
     estateId,
+    queuedAt: Date.parse(NOW),
     body: { id, inviteId: "invite-9", method: "code", guardId: "previous-guard", inAt: NOW },
     entry: buildEntry({ id, visitorName: `Visitor ${id}` }),
   };

@@ -24,6 +24,7 @@ class FlagReason(StrEnum):
     ALREADY_USED = "alreadyUsed"
     CANCELLED = "cancelled"
     OUTSIDE_WINDOW = "outsideWindow"
+    CLOCK_CHANGED = "clockChanged"
 
 
 class Entry(ChangeTracked, HouseholdRecord):
@@ -56,6 +57,8 @@ class Entry(ChangeTracked, HouseholdRecord):
         ForeignKey("entry_requests.id", ondelete="SET NULL"), unique=True
     )
     guard_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The guard whose session synced the entry. Null for an entry that was recorded online.
+    uploader_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     visitor_name: Mapped[str]
     visitor_name_key: Mapped[str]
     visitor_kind: Mapped[VisitorKind]
@@ -68,12 +71,14 @@ class Entry(ChangeTracked, HouseholdRecord):
     # Why the guard admitted the visitor of a manual entry.
     reason: Mapped[str | None]
     flag_reason: Mapped[FlagReason | None]
-    # When the invite of a flagged entry was cancelled, or when and by whom it was used.
+    # When the invite of a flagged entry was cancelled, when and by whom it was used, or the
+    # entry's time after the correction of a changed clock.
     conflict_at: Mapped[datetime | None]
     conflict_guard_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[datetime | None]
 
     guard_name: Mapped[str] = map_user_name(guard_id)
+    uploader_name: Mapped[str | None] = map_user_name(uploader_id)
     conflict_guard_name: Mapped[str | None] = map_user_name(conflict_guard_id)
 
     @validates("plate")

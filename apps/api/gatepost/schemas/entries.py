@@ -48,6 +48,8 @@ class EntryResponse(EntrySummary):
     method: EntryMethod
     guard_id: UUID
     guard_name: str
+    uploader_id: UUID | None
+    uploader_name: str | None
     reason: str | None
     flag_reason: FlagReason | None
     conflict_at: datetime | None

@@ -12,11 +12,14 @@ from gatepost.schemas.entries import RecordEntryRequest
 from gatepost.schemas.fields import Instant, Name, Plate, Reason
 
 MAX_SYNC_ITEM_COUNT = 500
+MAX_AGE_SECONDS = 2**32
 
 
 class QueuedInviteEntry(RecordEntryRequest):
     guard_id: UUID
     in_at: Instant
+    # The time from the entry to this request, by the phone's clock.
+    age_seconds: int | None = Field(default=None, ge=0, le=MAX_AGE_SECONDS)
 
 
 class QueuedManualEntry(RequestModel):

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
@@ -8,7 +8,11 @@ from sqlalchemy.orm import Session
 from gatepost.models.entries import Entry, FlagReason
 from gatepost.models.invites import Invite, InviteStatus
 from gatepost.models.users import User
+from gatepost.schemas.gate_sync import QueuedInviteEntry
 from gatepost.services.records import lock_record
+
+# A slow request delays the phone's reading of the server's time, and the arrival of `ageSeconds`.
+MAX_CLOCK_ERROR = timedelta(minutes=2)
 
 
 class Conflict(NamedTuple):
@@ -26,6 +30,23 @@ def find_conflict(db: Session, invite: Invite, in_at: datetime) -> Conflict | No
         return Conflict(FlagReason.ALREADY_USED, invite.last_used_at, db.scalar(guard_ids))
     if invite.get_window_status(in_at) is not InviteStatus.ACTIVE:
         return Conflict(FlagReason.OUTSIDE_WINDOW, None)
+    return None
+
+
+def find_clock_conflict(
+    db: Session, invite: Invite, item: QueuedInviteEntry, now: datetime
+) -> Conflict | None:
+    """Check `invite` again at the time that `ageSeconds` gives, if that differs from `inAt`.
+
+    The first is right if the phone's clock changed before the entry, the second if it changed
+    afterwards. The server cannot tell which, so it keeps both.
+    """
+    if item.age_seconds is None:
+        return None
+    corrected_in_at = now - timedelta(seconds=item.age_seconds)
+    has_clock_changed = abs(corrected_in_at - item.in_at) > MAX_CLOCK_ERROR
+    if has_clock_changed and find_conflict(db, invite, corrected_in_at):
+        return Conflict(FlagReason.CLOCK_CHANGED, corrected_in_at)
     return None
 
 

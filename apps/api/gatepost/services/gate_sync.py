@@ -44,40 +44,44 @@ class SyncReport:
         self.results.append(result)
 
 
-def sync_queue(db: Session, sender: User, request: GateSyncRequest, now: datetime) -> SyncReport:
+def sync_queue(db: Session, uploader: User, request: GateSyncRequest, now: datetime) -> SyncReport:
     # Two phones could otherwise lock the same invites in opposite orders, and deadlock.
-    acquire_advisory_lock(db, f"gate_sync:{sender.estate_id}")
+    acquire_advisory_lock(db, f"gate_sync:{uploader.estate_id}")
     report = SyncReport()
     for entry_item in request.entries:
-        store = partial(store_entry, db, sender, entry_item, now)
+        store = partial(store_entry, db, uploader, entry_item, now)
         report.apply_item(SyncItemKind.ENTRY, entry_item.id, store)
     for exit_item in request.exits:
-        store = partial(store_exit, db, sender, exit_item, now)
+        store = partial(store_exit, db, uploader, exit_item, now)
         report.apply_item(SyncItemKind.EXIT, exit_item.entry_id, store)
     return report
 
 
 def store_entry(
-    db: Session, sender: User, item: QueuedEntry | MalformedItem, now: datetime
+    db: Session, uploader: User, item: QueuedEntry | MalformedItem, now: datetime
 ) -> Entry:
     if isinstance(item, MalformedItem):
         raise InvalidInputError(CommonErrorCode.INVALID_INPUT, f"entry id={item.id} is malformed")
-    if entry := find_repeated_create(db, Entry, item.id, Entry.estate_id == sender.estate_id):
+    if entry := find_repeated_create(db, Entry, item.id, Entry.estate_id == uploader.estate_id):
         return entry
     # The queue outlives a sign-out, so its author can be another guard, even a suspended one.
     guard = get_record(
-        db, User, item.guard_id, User.estate_id == sender.estate_id, User.role == Role.GUARD
+        db, User, item.guard_id, User.estate_id == uploader.estate_id, User.role == Role.GUARD
     )
     item.in_at = min(item.in_at, now)
     if isinstance(item, QueuedManualEntry):
-        return store_manual_entry(db, guard, item, now)
-    return store_invite_entry(db, guard, item, now)
+        return store_manual_entry(db, uploader, item, now)
+    return store_invite_entry(db, uploader, guard, item, now)
 
 
-def store_invite_entry(db: Session, guard: User, item: QueuedInviteEntry, now: datetime) -> Entry:
+def store_invite_entry(
+    db: Session, uploader: User, guard: User, item: QueuedInviteEntry, now: datetime
+) -> Entry:
     invite = entries.lock_invite(db, guard, item.invite_id)
     conflict = entry_flags.find_conflict(db, invite, item.in_at)
+    conflict = conflict or entry_flags.find_clock_conflict(db, invite, item, now)
     entry = entries.add_invite_entry(db, guard, invite, item, item.in_at, now)
+    entry.uploader_id = uploader.id
     if conflict:
         entry.flag_reason, entry.conflict_at, entry.conflict_guard_id = conflict
         entry_notifications.notify_flagged_entry(db, invite, entry, now)
@@ -85,17 +89,20 @@ def store_invite_entry(db: Session, guard: User, item: QueuedInviteEntry, now: d
     return entry
 
 
-def store_manual_entry(db: Session, guard: User, item: QueuedManualEntry, now: datetime) -> Entry:
+def store_manual_entry(
+    db: Session, uploader: User, item: QueuedManualEntry, now: datetime
+) -> Entry:
     entry = Entry(
         **item.model_dump(exclude={"plate"}),
         plate=item.plate or None,
-        estate_id=guard.estate_id,
-        household_id=get_household_id(db, guard.estate_id, item.unit_id, item.in_at),
+        estate_id=uploader.estate_id,
+        household_id=get_household_id(db, uploader.estate_id, item.unit_id, item.in_at),
+        uploader_id=uploader.id,
         flag_reason=FlagReason.MANUAL,
         created_at=now,
     )
     db.add(entry)
-    entry_notifications.notify_manual_entry(db, entry, guard.estate.zone, now)
+    entry_notifications.notify_manual_entry(db, entry, uploader.estate.zone, now)
     return entry
 
 
@@ -113,8 +120,10 @@ def get_household_id(db: Session, estate_id: UUID, unit_id: UUID, instant: datet
     return household_id
 
 
-def store_exit(db: Session, sender: User, item: QueuedExit | MalformedItem, now: datetime) -> Entry:
+def store_exit(
+    db: Session, uploader: User, item: QueuedExit | MalformedItem, now: datetime
+) -> Entry:
     if isinstance(item, MalformedItem):
         message = f"exit of entryId={item.entry_id} is malformed"
         raise InvalidInputError(CommonErrorCode.INVALID_INPUT, message)
-    return entries.record_exit(db, sender, item.entry_id, min(item.out_at, now))
+    return entries.record_exit(db, uploader, item.entry_id, min(item.out_at, now))

@@ -51,8 +51,9 @@ def register_staff(
     draft = NotificationDraft(
         NotificationCategory.ACCOUNT,
         title="Household staff to approve",
-        body=f"{host.unit_label} registered {staff.name}.",
-        link="/people",
+        # Retention keeps notifications of this category, so the body omits `staff.name`.
+        body=f"{host.unit_label} asked for a staff pass.",
+        link="/people?section=applicants",
         source_id=staff.id,
     )
     notify_users(db, Audience(estate_id=host.estate_id, roles=[Role.MANAGER]), draft, now)

@@ -17,6 +17,15 @@ test("the log shows an old entry without an exit as not recorded, not as inside"
   expect(screen.queryByText("Inside")).toBeNull();
 });
 
+test("a log row names the guard who synced another guard's entry", async () => {
+  const entry = buildEntry({ uploaderId: "guard-2", uploaderName: "Peter Audu" });
+  mockResponse("get", "/entries", buildPage([entry]));
+
+  await renderRoute("/visitors?section=log", { role: "resident" });
+
+  expect(await screen.findByText("Synced by Peter")).toBeOnTheScreen();
+});
+
 test("a log row opens the invite form with its visitor", async () => {
   mockResponse("get", "/entries", buildPage([OLD_ENTRY]));
   const user = await renderRoute("/visitors?section=log", { role: "resident" });

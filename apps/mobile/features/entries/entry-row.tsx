@@ -11,6 +11,7 @@ import { useEstateTime } from "@/hooks/use-estate-time";
 import type { EntryResponse } from "@/lib/api/types";
 import { getFirstName, joinDetails } from "@/lib/text-format";
 
+import { getOtherUploaderName } from "./entry-uploader";
 import { getPresence } from "./presence";
 
 function InviteAgainButton({
@@ -41,10 +42,12 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
     : t("entries.inAt", { time: start });
   const presence = getPresence(entry, estateTime.getNow().getTime());
   const isInside = presence === "inside" || presence === "overstaying";
+  const uploaderName = getOtherUploaderName(entry);
   const detailText = joinDetails(
     role === "manager" && entry.unitLabel,
     entry.plate,
     entry.reason,
+    uploaderName !== null && t("entries.uploader", { name: getFirstName(uploaderName) }),
     presence === "exitNotRecorded" && t("entries.exitNotRecorded"),
   );
 

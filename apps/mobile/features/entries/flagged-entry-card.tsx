@@ -8,16 +8,23 @@ import { Illustration } from "@/components/ui/illustration";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useEstateTime } from "@/hooks/use-estate-time";
-import type { EntryResponse } from "@/lib/api/types";
+import type { EntryResponse, FlagReason } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
+import { getOtherUploaderName } from "./entry-uploader";
 import { useReviewEntryMutation } from "./queries";
+
+function getConflictLabelKey(flagReason: FlagReason) {
+  if (flagReason === "cancelled") return "invites.statuses.cancelled";
+  return flagReason === "clockChanged" ? "flaggedEntries.correctedTime" : "flaggedEntries.otherUse";
+}
 
 export function FlaggedEntryCard({ entry }: { entry: EntryResponse }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const reviewMutation = useReviewEntryMutation();
   const { flagReason, conflictAt, conflictGuardName, reviewedAt } = entry;
+  const uploaderName = getOtherUploaderName(entry);
   if (flagReason === null) return null;
 
   return (
@@ -40,11 +47,12 @@ export function FlaggedEntryCard({ entry }: { entry: EntryResponse }) {
           value={estateTime.formatDateTime(entry.inAt)}
         />
         <DetailRow label={t("roles.guard")} value={entry.guardName} />
+        {uploaderName !== null && (
+          <DetailRow label={t("flaggedEntries.uploader")} value={uploaderName} />
+        )}
         {conflictAt !== null && (
           <DetailRow
-            label={t(
-              flagReason === "cancelled" ? "invites.statuses.cancelled" : "flaggedEntries.otherUse",
-            )}
+            label={t(getConflictLabelKey(flagReason))}
             value={estateTime.formatDateTime(conflictAt)}
           />
         )}

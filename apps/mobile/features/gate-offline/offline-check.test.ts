@@ -60,6 +60,15 @@ test("cannot check after the clock was set back", () => {
   expect(checkPasscode(buildCache(buildInvite())).result).toBe("clockChanged");
 });
 
+test("cannot check after the clock was set back to a time after its last reading", () => {
+  recordClockReading();
+  jest.advanceTimersByTime(6 * 60 * 60 * 1000);
+
+  const check = checkPasscode(buildCache(buildInvite()), "2027-01-09T14:00:00Z");
+
+  expect(check.result).toBe("clockChanged");
+});
+
 test("trusts the clock again once the server has confirmed it", () => {
   jest.setSystemTime(Date.parse("2027-01-09T18:00:00Z"));
   recordClockReading();

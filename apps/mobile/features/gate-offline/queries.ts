@@ -17,7 +17,13 @@ import {
 } from "./cache-storage";
 import { deleteExpiredInviteUses } from "./invite-uses";
 import { loadGateCache, reloadQueue, setGateCache } from "./local-queries";
-import { deleteQueueItem, type QueueItem, readQueue, writeQueueItem } from "./queue-storage";
+import {
+  deleteQueueItem,
+  type NewQueueItem,
+  type QueueItem,
+  readQueue,
+  writeQueueItem,
+} from "./queue-storage";
 
 const GATE_REQUEST_TIMEOUT_MS = 2000;
 const DOWNLOAD_TIMEOUT_MS = 45_000;
@@ -41,16 +47,24 @@ export async function sendGateRequest<Result>(
   }
 }
 
+/** Adds `ageSeconds`, from which the server detects an invite that a changed clock made valid. */
+function buildEntryBody({ body, queuedAt }: Extract<QueueItem, { kind: "entry" }>) {
+  if (body.method === "manual") return body;
+  return { ...body, ageSeconds: Math.max(0, Math.round((Date.now() - queuedAt) / 1000)) };
+}
+
 async function uploadBatch(items: QueueItem[], signal: AbortSignal): Promise<void> {
   const body = {
-    entries: items.filter((item) => item.kind === "entry").map((item) => item.body),
+    entries: items.filter((item) => item.kind === "entry").map(buildEntryBody),
     exits: items.filter((item) => item.kind === "exit").map((item) => item.body),
   };
   const { results } = (await syncGateQueue({ body, signal })).data;
   for (const item of items) {
     const result = results.find(({ kind, id }) => kind === item.kind && id === item.entry.id);
     if (result?.status === "stored") await deleteQueueItem(item);
-    if (result?.status === "rejected") await writeQueueItem({ ...item, isRejected: true });
+    // The guard can have replaced or removed an already rejected item during the request.
+    if (result?.status === "rejected" && !item.isRejected)
+      await writeQueueItem({ ...item, isRejected: true });
   }
 }
 
@@ -121,8 +135,8 @@ export async function requestGateSync(queryClient: QueryClient): Promise<void> {
 }
 
 /** Resolves once `item` is in the phone's storage, without waiting for the server. */
-export async function enqueueItem(queryClient: QueryClient, item: QueueItem): Promise<void> {
-  await writeQueueItem(item);
+export async function enqueueItem(queryClient: QueryClient, item: NewQueueItem): Promise<void> {
+  await writeQueueItem({ ...item, queuedAt: Date.now() });
   await reloadQueue(queryClient);
   void requestGateSync(queryClient);
 }

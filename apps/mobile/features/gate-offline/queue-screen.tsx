@@ -23,6 +23,7 @@ import { LastSyncRow } from "./last-sync-row";
 import { useQueueQuery } from "./local-queries";
 import { requestGateSync, useGateSyncQuery } from "./queries";
 import { getItemTime, type QueueItem } from "./queue-storage";
+import { RejectedItemActions } from "./rejected-item-actions";
 
 function QueueRow({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
@@ -40,11 +41,7 @@ function QueueRow({ item }: { item: QueueItem }) {
         )
       }
     >
-      {item.isRejected && (
-        <Text variant="secondary" color="danger">
-          {t("gateSync.rejectedHint")}
-        </Text>
-      )}
+      {item.isRejected && <RejectedItemActions item={item} />}
     </ListRow>
   );
 }

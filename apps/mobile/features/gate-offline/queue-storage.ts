@@ -10,15 +10,20 @@ import type {
 import { eraseStoredCache } from "./cache-storage";
 import { listStorageKeys, readStoredValues } from "./json-storage";
 
-export type QueueItem = {
+export type NewQueueItem = {
   estateId: string;
   /** What the screens show until the server has the item. */
   entry: EntrySummary;
-  isRejected?: boolean;
 } & (
   | { kind: "entry"; body: QueuedInviteEntry | QueuedManualEntry }
   | { kind: "exit"; body: QueuedExit }
 );
+
+export type QueueItem = NewQueueItem & {
+  /** By the phone's own clock, without the server offset, in epoch milliseconds. */
+  queuedAt: number;
+  isRejected?: boolean;
+};
 
 // The keys lack the account prefix, so the queue outlives a sign-out.
 function getKeyPrefix(estateId: string): string {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { NOW } from "@/testing/factories";
 import {
   buildQueueItem,
   mockSync,
@@ -8,6 +9,7 @@ import {
   renderOfflineGate,
   typePasscode,
 } from "@/testing/gate";
+import { buildEntry } from "@/testing/gate-factories";
 import { mockApiError, mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
 
@@ -75,6 +77,50 @@ test("one rejected item among 40 stays visible, and the others leave the queue",
 
   expect(screen.getByText("Visitor 7")).toBeOnTheScreen();
   expect(await readQueue("estate-1")).toHaveLength(1);
+});
+
+test("a rejected entry is recorded again as a manual one, with its id and time", async () => {
+  await writeQueueItem(buildQueueItem("1"));
+  mockSync("1");
+  const user = await renderRoute("/gate-queue", { role: "guard" });
+  await screen.findByText("Today, 14:05");
+  await user.press(await screen.findByLabelText("Record again"));
+  await user.press(await screen.findByText("Confirmed by phone"));
+  const onSync = mockSync();
+
+  await user.press(screen.getByLabelText("Record entry"));
+  await screen.findByText("Everything is synced");
+
+  expect(onSync.mock.calls).toMatchObject([
+    [{ entries: [{ id: "1", method: "manual", inAt: NOW, unitId: "unit-1" }] }],
+  ]);
+});
+
+test("the guard can remove a rejected exit whose entry no longer exists", async () => {
+  await writeQueueItem({
+    kind: "exit",
+    estateId: "estate-1",
+    queuedAt: Date.parse(NOW),
+    body: { entryId: "entry-1", outAt: NOW },
+    entry: buildEntry(),
+  });
+  const results = [{ kind: "exit", id: "entry-1", status: "rejected" }];
+  mockResponse("post", "/gate/sync", { results });
+  const user = await renderRoute("/gate-queue", { role: "guard" });
+
+  await user.press(await screen.findByLabelText("Remove"));
+
+  expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+});
+
+test("sends an entry's age by the phone's clock", async () => {
+  await writeQueueItem({ ...buildQueueItem("1"), queuedAt: Date.parse("2027-01-09T12:05:00Z") });
+  const onSync = mockSync();
+
+  await renderRoute("/gate-queue", { role: "guard" });
+  await screen.findByText("Everything is synced");
+
+  expect(onSync.mock.calls[0][0].entries[0].ageSeconds).toBeCloseTo(3600, -2);
 });
 
 test("uploads a queue that is longer than one batch", async () => {

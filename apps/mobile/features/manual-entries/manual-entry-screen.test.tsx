@@ -26,6 +26,18 @@ test("syncs the prefilled visitor with the chosen reason", async () => {
   ]);
 });
 
+test("uses the last known time when the phone's clock was reset", async () => {
+  const onSync = mockSync();
+  const user = await renderRoute(PREFILLED_URL, { role: "guard" });
+  await user.press(screen.getByText("Confirmed by phone"));
+  jest.setSystemTime(0);
+
+  await user.press(screen.getByLabelText("Record entry"));
+  await waitFor(() => expect(onSync).toHaveBeenCalled());
+
+  expect(onSync.mock.calls[0][0].entries[0].inAt).toMatch(/^2027-01-09T13:05/);
+});
+
 test("requires a reason", async () => {
   const user = await renderRoute(PREFILLED_URL, { role: "guard" });
 

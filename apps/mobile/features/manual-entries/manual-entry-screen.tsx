@@ -16,13 +16,14 @@ import { useManualEntryMutation } from "./queries";
 
 export function ManualEntryScreen() {
   const { t } = useTranslation();
-  const prefill = visitorPrefillSchema.parse(useLocalSearchParams());
+  const params = useLocalSearchParams<{ replacedEntryId?: string }>();
+  const prefill = visitorPrefillSchema.parse(params);
   const form = useForm<ManualEntryValues>({
     resolver: zodResolver(manualEntrySchema),
     defaultValues: { ...prefill, reasonKind: undefined, otherReason: "" },
   });
   const { field, fieldState } = useController({ control: form.control, name: "reasonKind" });
-  const recordMutation = useManualEntryMutation({ onSuccess: closeScreen });
+  const recordMutation = useManualEntryMutation(params.replacedEntryId, { onSuccess: closeScreen });
 
   return (
     <FormScreen

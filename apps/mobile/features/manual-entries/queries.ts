@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { enqueueItem } from "@/features/gate-offline/queries";
+import { readQueue } from "@/features/gate-offline/queue-storage";
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useRecordId } from "@/hooks/use-record-id";
@@ -9,21 +10,30 @@ import { getServerInstant } from "@/stores/device-store";
 
 import { formatReason, type ManualEntryValues } from "./manual-entry-form";
 
-/** A manual entry needs no verdict from the server, so it always goes through the queue. */
-export function useManualEntryMutation(handlers: MutationHandlers<null>) {
+/**
+ * A manual entry needs no verdict from the server, so it always goes through the queue. It
+ * replaces the rejected item `replacedEntryId` under the same id and time, so its exit syncs too.
+ */
+export function useManualEntryMutation(
+  replacedEntryId: string | undefined,
+  handlers: MutationHandlers<null>,
+) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const guard = useCurrentUser();
-  const id = useRecordId();
+  const newEntryId = useRecordId();
   return useApiMutation({
     sendRequest: async (values: ManualEntryValues) => {
       const { visitorKind, visitorName, unitId, unitLabel } = values;
+      const replacedEntry = (await readQueue(guard.estateId)).find(
+        ({ entry, isRejected }) => isRejected && entry.id === replacedEntryId,
+      )?.entry;
       const visit = {
-        id,
+        id: replacedEntry?.id ?? newEntryId,
         visitorKind,
         visitorName,
         plate: values.plate || null,
-        inAt: getServerInstant(),
+        inAt: replacedEntry?.inAt ?? getServerInstant(),
       };
       await enqueueItem(queryClient, {
         kind: "entry",

@@ -1,0 +1,47 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+
+import { reloadQueue, useGateCache, useQueueQuery } from "./local-queries";
+import { deleteQueueItem, type QueueItem } from "./queue-storage";
+
+/** A rejected entry becomes a manual entry. Only an exit whose entry is gone can be removed. */
+export function RejectedItemActions({ item }: { item: QueueItem }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const cache = useGateCache();
+  const { data: queue = [] } = useQueueQuery();
+  const { id, visitorKind, visitorName, unitLabel, plate } = item.entry;
+
+  function openManualEntryForm(): void {
+    const unitId = cache?.units.find(({ label }) => label === unitLabel)?.id ?? "";
+    const visitor = { visitorKind, visitorName, unitId, unitLabel, plate: plate ?? "" };
+    router.push({ pathname: "/manual-entries/new", params: { ...visitor, replacedEntryId: id } });
+  }
+
+  async function removeExit(): Promise<void> {
+    await deleteQueueItem(item);
+    await reloadQueue(queryClient);
+  }
+
+  const isEntryQueued = queue.some(({ kind, entry }) => kind === "entry" && entry.id === id);
+  if (item.kind === "exit" && isEntryQueued)
+    return <Text variant="secondary">{t("gateSync.awaitingEntry")}</Text>;
+  return (
+    <View className="items-start gap-2">
+      <Text variant="secondary" color="danger">
+        {t(`gateSync.rejectedHints.${item.kind}`)}
+      </Text>
+      <Button
+        label={t(`gateSync.rejectedActions.${item.kind}`)}
+        variant="secondary"
+        size="small"
+        onPress={item.kind === "entry" ? openManualEntryForm : removeExit}
+      />
+    </View>
+  );
+}
