@@ -70,6 +70,19 @@ test("a cancellation frees the slot on another resident's screen", async ({ esta
   await expect(otherApp.getByRole("radio", { name: "09:00 to 10:00 · Free" })).toBeEnabled();
 });
 
+test("the manager cancels one booking from the day's list", async ({ estate, openApp }) => {
+  const { resident, booking } = await createBooking(estate);
+  const residentApp = await openApp(resident, `/bookings/${booking.id}`);
+  const managerApp = await openApp(estate.manager, "/bookings");
+  await pressButton(managerApp, "Next day");
+
+  await pressButton(managerApp, "Cancel the booking of Ada Okafor");
+  await pressSheetButton(managerApp, "Cancel booking");
+
+  await expect(findText(managerApp, "No bookings on this day")).toBeVisible();
+  await expect(findText(residentApp, "The estate office cancelled this booking.")).toBeVisible();
+});
+
 test("closing a date cancels its booking after the manager confirms", async ({
   estate,
   openApp,

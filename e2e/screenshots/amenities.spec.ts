@@ -1,6 +1,6 @@
 import type { BookingPage } from "@/lib/api/types";
 
-import { findText, selectOption } from "../support/actions";
+import { findText, pressButton, selectOption } from "../support/actions";
 import { getTomorrow, submitClosedDate } from "../support/amenities";
 import {
   captureScreen,
@@ -41,6 +41,13 @@ captureScreen({
   states: DETAIL_STATES,
 });
 captureScreen({ name: "guard/bookings", getUser: selectSeedUser("musa"), path: "/bookings" });
+captureScreen({
+  name: "manager/bookings",
+  getUser: getManager,
+  path: "/bookings",
+  interact: (page) => pressButton(page, "Next day"),
+  states: STATIC_STATES,
+});
 captureScreen({ name: "manager/amenities", getUser: getManager, path: "/amenities" });
 captureScreen({
   name: "manager/amenity-form",

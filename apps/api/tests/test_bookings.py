@@ -9,6 +9,7 @@ from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import ResidentFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values, sort_status_codes
 
 HOUR = timedelta(hours=1)
@@ -111,6 +112,49 @@ def test_booking_can_be_cancelled_until_it_starts(resident_client, resident, clo
     clock.move_to(now)
 
     assert get_error(resident_client.post(f"/bookings/{booking.id}/cancel")) == expected
+
+
+def test_retried_cancellation_by_a_manager_notifies_the_household_once(
+    db, manager_client, resident
+):
+    booking = BookingFactory(resident=resident)
+
+    responses = [manager_client.post(f"/bookings/{booking.id}/cancel") for _ in range(2)]
+
+    assert [response.json["isCancelledByManager"] for response in responses] == [True, True]
+    assert list_notification_titles(db, resident) == ["Tennis court booking cancelled"]
+
+
+def test_manager_cannot_cancel_a_booking_of_another_estate(manager_client):
+    booking = BookingFactory(estate=OtherEstateFactory())
+
+    assert manager_client.post(f"/bookings/{booking.id}/cancel").status_code == 404
+
+
+@pytest.fixture
+def rescheduled_amenity(clock):
+    """An amenity with hourly slots, and a two-hour booking in progress from an earlier schedule."""
+    amenity = AmenityFactory()
+    BookingFactory(amenity=amenity, ends_at=SLOT_START + 2 * HOUR)
+    clock.move_to(SLOT_START)
+    return amenity
+
+
+@pytest.mark.parametrize(
+    ("offset", "expected"), [(HOUR, (409, "slotFull")), (2 * HOUR, (201, None))]
+)
+def test_booking_in_progress_holds_the_slots_that_it_overlaps(
+    resident_client, rescheduled_amenity, offset, expected
+):
+    response = post_booking(resident_client, rescheduled_amenity, SLOT_START + offset)
+
+    assert get_error(response) == expected
+
+
+def test_slot_list_counts_an_overlapping_booking(resident_client, rescheduled_amenity):
+    response = resident_client.get(f"/amenities/{rescheduled_amenity.id}/slots?date=2027-01-10")
+
+    assert get_item_values(response, "status")[:2] == ["full", "available"]
 
 
 def test_booking_of_another_household_is_not_found(resident_client):

@@ -151,7 +151,7 @@ def test_resident_starts_at_most_20_conversations_an_hour(resident_client):
     assert sort_status_codes(responses) == [201] * 20 + [429]
 
 
-def test_messages_in_one_conversation_are_not_limited(resident_client, neighbour):
+def test_messages_to_one_peer_count_as_one_conversation(resident_client, neighbour):
     responses = [send_message(resident_client, neighbour) for _ in range(21)]
 
     assert sort_status_codes(responses) == [201] * 21

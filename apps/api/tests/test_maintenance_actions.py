@@ -88,6 +88,39 @@ def test_assignment_returns_the_new_workers_contact(manager_client, create_reque
 def test_repeated_assignment_does_not_restart_the_work(manager_client, create_request, worker):
     response = assign_worker(manager_client, create_request("inProgress").id, worker)
 
+    assert (response.status_code, response.json["status"]) == (200, "inProgress")
+
+
+@pytest.mark.parametrize(
+    ("role", "status", "action"),
+    [
+        ("manager", "open", "assign"),
+        ("worker", "assigned", "start"),
+        ("worker", "inProgress", "resolve"),
+        ("resident", "resolved", "reopen"),
+        ("resident", "resolved", "close"),
+    ],
+)
+def test_retried_action_succeeds_and_is_recorded_once(
+    clients_by_role, create_request, role, status, action
+):
+    client, request = clients_by_role[role], create_request(status)
+    body = {"reason": "Still leaking", "workerId": str(WorkerFactory().id)}
+
+    responses = [post_action(client, request.id, action, **body) for _ in range(2)]
+
+    assert sort_status_codes(responses) == [200, 200]
+    assert get_item_values(get_thread(client, request.id), "action") == [action]
+
+
+def test_action_that_another_user_performed_is_rejected(
+    resident_client, manager_client, create_request
+):
+    request = create_request("resolved")
+    post_action(manager_client, request.id, "close")
+
+    response = post_action(resident_client, request.id, "close")
+
     assert get_error(response) == (409, "maintenanceStatusConflict")
 
 

@@ -181,6 +181,16 @@ def test_remove_marks_a_reported_direct_message(db, resident_client, manager_cli
     assert list_queue_bodies(manager_client) == []
 
 
+def test_account_deletion_takes_the_authors_message_out_of_the_queue(
+    resident, resident_client, manager, manager_client
+):
+    post_report(manager_client, DirectMessageFactory(author=resident, recipient=manager))
+
+    resident_client.delete("/me")
+
+    assert list_queue_bodies(manager_client) == []
+
+
 def test_unreported_direct_message_cannot_be_removed(manager_client, message):
     assert review_target(manager_client, "remove", message).status_code == 404
 

@@ -102,6 +102,16 @@ def test_turnout_follows_the_voter_type(
     assert put_vote(resident_client, poll, 0).json["turnout"] == expected_turnout
 
 
+def test_turnout_of_a_closed_poll_ignores_a_later_resident(clock, resident_client):
+    poll = PollFactory()
+    put_vote(resident_client, poll, 0)
+    clock.move_to(poll.closes_at)
+
+    ResidentFactory()
+
+    assert resident_client.get(f"/polls/{poll.topic_id}").json["turnout"]["eligibleCount"] == 1
+
+
 def test_two_members_voting_at_once_count_once(create_client, resident, manager_client):
     poll = PollFactory(voter_type=VoterType.HOUSEHOLD)
     members = [resident, HouseholdMemberFactory(resident=resident)]

@@ -129,6 +129,14 @@ def test_post_of_another_estate_cannot_be_reported(resident_client):
     assert post_report(resident_client, reply).status_code == 404
 
 
+def test_guard_can_report_a_received_direct_message(guard, guard_client):
+    assert post_report(guard_client, DirectMessageFactory(recipient=guard)).status_code == 201
+
+
+def test_guard_cannot_report_a_post(guard_client):
+    assert post_report(guard_client, TopicFactory()).status_code == 403
+
+
 def test_only_the_recipient_can_report_a_direct_message(create_client, resident, manager):
     author = ResidentFactory()
     message = DirectMessageFactory(author=author, recipient=resident)

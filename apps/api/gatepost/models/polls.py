@@ -39,6 +39,8 @@ class Poll(TopicChild):
     closes_at: Mapped[datetime]
     # A vote that waited for the closing transaction has a `now` before the new `closes_at`.
     is_closed_early: Mapped[bool] = mapped_column(default=False)
+    # Stored at each vote, so that the turnout of a closed poll does not follow later moves.
+    eligible_count: Mapped[int]
 
     options: Mapped[list[PollOption]] = relationship(order_by=PollOption.position, lazy="raise")
 

@@ -76,7 +76,8 @@ def perform_action(
     return commit_change(workflow.perform_action(get_db(), user, request_id, action, reason, now))
 
 
-def commit_change(change: StatusChange) -> MaintenanceRequestResponse:
+def commit_change(change: StatusChange | workflow.RepeatedAction) -> MaintenanceRequestResponse:
     get_db().commit()
-    publish_status_changes([change])
+    if isinstance(change, StatusChange):
+        publish_status_changes([change])
     return queries.describe_request(change.request, get_current_user())

@@ -5,7 +5,7 @@ from apiflask import APIBlueprint
 from gatepost.models.direct_messages import DirectMessage
 from gatepost.models.reports import ReportTarget
 from gatepost.models.users import Role
-from gatepost.runtime.auth import get_current_user, token_auth
+from gatepost.runtime.auth import ALL_ROLES, get_current_user, token_auth
 from gatepost.runtime.context import get_db
 from gatepost.runtime.forum_events import emit_moderation_change, emit_post_change
 from gatepost.runtime.realtime import emit_event, publish_notifications
@@ -19,13 +19,12 @@ from gatepost.schemas.reports import (
     ReportTargetRequest,
 )
 from gatepost.services import moderation, reports
-from gatepost.services.posts import FORUM_ROLES
 
 blueprint = APIBlueprint("moderation", __name__)
 
 
 @blueprint.post("/reports")
-@blueprint.auth_required(token_auth, roles=FORUM_ROLES)
+@blueprint.auth_required(token_auth, roles=ALL_ROLES)
 @blueprint.input(CreateReportRequest, arg_name="body")
 @blueprint.output(ReportResponse, status_code=201)
 def create_report(body: CreateReportRequest) -> ReportResponse:

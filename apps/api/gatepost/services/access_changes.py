@@ -71,7 +71,7 @@ def end_household(db: Session, change: AccessChange, household: Household, now: 
     """Stop what `household` has in progress. Its history and its debt stay with it."""
     entry_request_transitions.cancel_household_requests(db, household.id, now)
     change.maintenance_changes += close_household_requests(db, household.id, now)
-    forum_cleanup.clear_household_forum_data(db, household.id, now)
+    forum_cleanup.clear_household_forum_data(db, household.id)
     vehicles.delete_household_vehicles(db, household.id)
     units.replace_household(db, household, now)
 

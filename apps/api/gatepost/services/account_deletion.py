@@ -51,7 +51,7 @@ def delete_account(db: Session, user: User, now: datetime) -> AccessChange:
 
 
 def erase_content(db: Session, user: User, now: datetime) -> None:
-    forum_cleanup.erase_user_forum_data(db, user.id, now)
+    forum_cleanup.erase_user_forum_data(db, user.id)
     direct_messages.erase_user_messages(db, user.id, now)
     blocks.delete_user_blocks(db, user.id)
     erase_maintenance_content(db, user.id)

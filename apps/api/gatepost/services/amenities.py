@@ -61,13 +61,7 @@ def update_amenity(
     bookings = lock_affected_bookings(db, Amenity(id=amenity_id, **fields), zone, now)
     if not {booking.id for booking in bookings}.issubset(request.confirmed_booking_ids):
         return AmenityUpdate(is_saved=False, affected_bookings=bookings)
-    deliveries = [
-        (Audience(household_id=booking.household_id), build_cancellation_draft(booking, zone))
-        for booking in bookings
-    ]
-    notify_audiences(db, deliveries, now)
-    for booking in bookings:
-        booking.cancelled_at, booking.is_cancelled_by_manager = now, True
+    cancel_bookings_as_manager(db, bookings, zone, now)
     for name, value in fields.items():
         setattr(amenity, name, value)
     return AmenityUpdate(is_saved=True, affected_bookings=bookings)
@@ -92,12 +86,25 @@ def lock_affected_bookings(
     return affected_bookings
 
 
+def cancel_bookings_as_manager(
+    db: Session, bookings: list[Booking], zone: ZoneInfo, now: datetime
+) -> None:
+    """Cancel the locked `bookings`, and notify their households."""
+    deliveries = [
+        (Audience(household_id=booking.household_id), build_cancellation_draft(booking, zone))
+        for booking in bookings
+    ]
+    notify_audiences(db, deliveries, now)
+    for booking in bookings:
+        booking.cancelled_at, booking.is_cancelled_by_manager = now, True
+
+
 def build_cancellation_draft(booking: Booking, zone: ZoneInfo) -> NotificationDraft:
     window = format_visit_window(booking.starts_at, booking.ends_at, zone)
     return NotificationDraft(
         category=NotificationCategory.BOOKINGS,
         title=f"{booking.amenity_name} booking cancelled",
-        body=f"{window} is no longer available. The estate office changed the schedule.",
+        body=f"The estate office cancelled your booking for {window}.",
         link=f"/bookings/{booking.id}",
         source_id=booking.id,
     )

@@ -8,7 +8,7 @@ from gatepost.core.errors import ConflictError
 from gatepost.core.estate_time import get_day_start
 from gatepost.core.pagination import Page, SortColumns, fetch_page
 from gatepost.models.amenities import Amenity, Booking, BookingStatus
-from gatepost.models.users import User
+from gatepost.models.users import Role, User
 from gatepost.schemas.amenities import SlotList, SlotResponse, SlotStatus
 from gatepost.schemas.bookings import (
     BookingErrorCode,
@@ -67,8 +67,13 @@ def resolve_slot(amenity: Amenity, resident: User, starts_at: datetime, now: dat
 
 def reserve_capacity(db: Session, amenity: Amenity, resident: User, slot: Slot) -> int:
     """Return an unused capacity index of `slot`. The caller holds the amenity's lock."""
-    holders = select(Booking.household_id, Booking.capacity_index).filter_by(
-        amenity_id=amenity.id, starts_at=slot.starts_at, cancelled_at=None
+    day = slot.starts_at.astimezone(resident.estate.zone).date()
+    # A booking that was in progress during a schedule change can overlap the new slots.
+    holders = select(Booking.household_id, Booking.capacity_index).where(
+        Booking.amenity_id == amenity.id,
+        build_day_filter(resident, day),
+        Booking.starts_at < slot.ends_at,
+        Booking.ends_at > slot.starts_at,
     )
     indexes_by_household = dict(db.execute(holders).all())
     if resident.household_id in indexes_by_household:
@@ -94,15 +99,20 @@ def is_household_limit_reached(
 def list_slots(db: Session, resident: User, amenity_id: UUID, day: date, now: datetime) -> SlotList:
     amenity = amenities.get_amenity(db, resident, amenity_id)
     holders = (
-        select(Booking.starts_at, func.array_agg(Booking.household_id))
+        select(Booking.starts_at, Booking.ends_at, func.array_agg(Booking.household_id))
         .where(Booking.amenity_id == amenity_id, build_day_filter(resident, day))
-        .group_by(Booking.starts_at)
+        .group_by(Booking.starts_at, Booking.ends_at)
     )
-    household_ids_by_start = dict(db.execute(holders).all())
+    booked_intervals = db.execute(holders).all()
 
     def describe_slot(slot: Slot) -> SlotResponse:
-        household_ids = household_ids_by_start.get(slot.starts_at, [])
-        remaining_capacity = amenity.slot_capacity - len(household_ids)
+        household_ids = [
+            household_id
+            for starts_at, ends_at, holder_ids in booked_intervals
+            if starts_at < slot.ends_at and ends_at > slot.starts_at
+            for household_id in holder_ids
+        ]
+        remaining_capacity = max(amenity.slot_capacity - len(household_ids), 0)
         status = SlotStatus.AVAILABLE if remaining_capacity > 0 else SlotStatus.FULL
         if resident.household_id in household_ids:
             status = SlotStatus.BOOKED
@@ -138,14 +148,23 @@ def get_booking(db: Session, resident: User, booking_id: UUID) -> Booking:
     return get_record(db, Booking, booking_id, build_household_scope(resident))
 
 
-def cancel_booking(db: Session, resident: User, booking_id: UUID, now: datetime) -> Booking:
-    booking = lock_record(db, Booking, booking_id, build_household_scope(resident))
-    if (status := booking.get_status(now)) is not BookingStatus.UPCOMING:
+def cancel_booking(db: Session, user: User, booking_id: UUID, now: datetime) -> Booking:
+    """Cancel an upcoming booking of a resident's household, or of a manager's estate."""
+    is_manager = user.role is Role.MANAGER
+    scope = Booking.estate_id == user.estate_id if is_manager else build_household_scope(user)
+    booking = lock_record(db, Booking, booking_id, scope)
+    status = booking.get_status(now)
+    if status is BookingStatus.CANCELLED:
+        return booking
+    if status is not BookingStatus.UPCOMING:
         raise ConflictError(
             BookingErrorCode.BOOKING_NOT_CANCELLABLE,
             f"booking_id={booking_id} has status={status}; expected upcoming",
         )
-    booking.cancelled_at = now
+    if is_manager:
+        amenities.cancel_bookings_as_manager(db, [booking], user.estate.zone, now)
+    else:
+        booking.cancelled_at = now
     return booking
 
 

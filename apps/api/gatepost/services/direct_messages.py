@@ -5,9 +5,11 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session, defer
 
 from gatepost.core.errors import ConflictError
+from gatepost.core.excerpts import build_excerpt
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.direct_messages import Conversation, DirectMessage, build_pair_key
 from gatepost.models.notifications import Notification, NotificationCategory
+from gatepost.models.reports import Report
 from gatepost.models.users import Role, User
 from gatepost.schemas.base import PageQuery
 from gatepost.schemas.direct_messages import DirectMessageErrorCode, SendDirectMessageRequest
@@ -15,8 +17,8 @@ from gatepost.services import conversations
 from gatepost.services.notifications import Audience, NotificationDraft, notify_users
 from gatepost.services.rate_limits import RateLimit
 from gatepost.services.records import acquire_advisory_lock, find_repeated_create
+from gatepost.services.write_limits import MESSAGE_LIMIT, enforce_write_limit
 
-MAX_PREVIEW_LENGTH = 140
 NEW_CONVERSATION_LIMIT = RateLimit("new_conversations_per_resident", 20, timedelta(hours=1))
 
 
@@ -35,6 +37,7 @@ def send_message(
             DirectMessageErrorCode.RECIPIENT_UNAVAILABLE,
             f"recipient_id={recipient_id} has sendRestriction={conversation.send_restriction}",
         )
+    enforce_write_limit(db, MESSAGE_LIMIT, author, now)
     if not conversation.is_started and author.role is Role.RESIDENT:
         record_new_conversation(db, author, now)
 
@@ -62,11 +65,10 @@ def record_new_conversation(db: Session, resident: User, now: datetime) -> None:
 
 
 def build_notification(author: User, message: DirectMessage) -> NotificationDraft:
-    is_long = len(message.body) > MAX_PREVIEW_LENGTH
     return NotificationDraft(
         category=NotificationCategory.MESSAGES,
         title=f"Message from {author.name}",
-        body=f"{message.body[:MAX_PREVIEW_LENGTH]}…" if is_long else message.body,
+        body=build_excerpt(message.body),
         link=f"/conversations/with/{author.id}",
         actor_id=author.id,
         source_id=message.id,
@@ -108,4 +110,7 @@ def mark_messages_read(db: Session, reader: User, peer_id: UUID, now: datetime) 
 def erase_user_messages(db: Session, user_id: UUID, now: datetime) -> None:
     """Erase the text that a deleted account wrote. Its peers keep their own messages."""
     db.execute(update(DirectMessage).filter_by(author_id=user_id).values(body="", removed_at=now))
+    # A removed message cannot be reviewed, so its reports would never leave the queue.
+    message_ids = select(DirectMessage.id).filter_by(author_id=user_id)
+    db.execute(delete(Report).where(Report.direct_message_id.in_(message_ids)))
     db.execute(delete(Conversation).filter_by(owner_id=user_id))

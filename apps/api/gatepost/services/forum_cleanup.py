@@ -1,10 +1,8 @@
 """What move-out, member removal and account deletion do to the forum and its polls."""
 
-from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from gatepost.models.polls import Poll, Vote
@@ -12,29 +10,42 @@ from gatepost.models.reports import Report
 from gatepost.models.topics import AnnouncementRead, Reply, Topic, TopicLike
 from gatepost.services import posts
 
-
-def withdraw_votes(db: Session, voter_ids: Sequence[UUID], now: datetime) -> None:
-    """Delete the votes of these users and households in open polls, and anonymize the others."""
-    is_theirs = Vote.voter_id.in_(voter_ids)
-    open_poll_ids = select(Poll.topic_id).where(~Poll.is_closed_early, Poll.closes_at > now)
-    db.execute(delete(Vote).where(is_theirs, Vote.topic_id.in_(open_poll_ids)))
-    db.execute(update(Vote).where(is_theirs).values(voter_id=func.gen_random_uuid()))
+ERASED_TOPIC_TITLE = "Deleted topic"
 
 
-def clear_household_forum_data(db: Session, household_id: UUID, now: datetime) -> None:
-    """Withdraw an ended household's votes and reads, so that its unit is not counted twice."""
+def anonymize_votes(db: Session, voter_id: UUID) -> None:
+    # Deleting a vote would disclose it to anyone who read the totals before and after.
+    votes = update(Vote).filter_by(voter_id=voter_id)
+    db.execute(votes.values(voter_id=func.gen_random_uuid()))
+
+
+def clear_household_forum_data(db: Session, household_id: UUID) -> None:
+    """Remove an ended household from the read counts, and anonymize its votes."""
     reads = delete(AnnouncementRead).filter_by(household_id=household_id)
     topic_ids = db.scalars(reads.returning(AnnouncementRead.topic_id)).all()
     read_topics = update(Topic).where(Topic.id.in_(topic_ids))
     db.execute(read_topics.values(read_household_count=Topic.read_household_count - 1))
-    withdraw_votes(db, [household_id], now)
+    anonymize_votes(db, household_id)
 
 
-def erase_user_forum_data(db: Session, user_id: UUID, now: datetime) -> None:
-    """Erase a deleted account's posts, likes, report reasons and votes."""
-    posts.delete_posts(db, Topic, Topic.author_id == user_id)
+def erase_user_forum_data(db: Session, user_id: UUID) -> None:
+    """Erase a deleted account's posts, likes and report reasons, and anonymize its votes."""
     posts.delete_posts(db, Reply, Reply.author_id == user_id)
+    erase_topics(db, user_id)
     db.execute(delete(TopicLike).filter_by(user_id=user_id))
     # The rows stay, so that a post that they hid remains in the moderation queue.
     db.execute(update(Report).filter_by(reporter_id=user_id).values(reason=""))
-    withdraw_votes(db, [user_id], now)
+    anonymize_votes(db, user_id)
+
+
+def erase_topics(db: Session, author_id: UUID) -> None:
+    """Delete the author's topics. One that holds other people's replies or votes loses its text."""
+    is_authored = Topic.author_id == author_id
+    is_poll = exists().where(Poll.topic_id == Topic.id).correlate(Topic)
+    has_replies = exists().where(Reply.topic_id == Topic.id).correlate(Topic)
+    posts.withdraw_post_notifications(db, Topic, is_authored)
+    db.execute(delete(Topic).where(is_authored, ~is_poll, ~has_replies))
+    for topic, has_poll in db.execute(select(Topic, is_poll).where(is_authored)):
+        # A poll's question is the estate's record, and its result means nothing without it.
+        topic.set_text(topic.title if has_poll else ERASED_TOPIC_TITLE, "")
+        topic.is_announcement = topic.pinned = False

@@ -80,7 +80,7 @@ def move_resident(
 
 def end_membership(db: Session, change: AccessChange, user: User, now: datetime) -> None:
     release_membership(db, change, user, now)
-    forum_cleanup.withdraw_votes(db, [user.id], now)
+    forum_cleanup.anonymize_votes(db, user.id)
     if user.role is not Role.RESIDENT:
         # A session that a staff code opened proves no identifier, so it must never register.
         change.socket_ids += credentials.revoke_user_sessions(db, user)

@@ -7,11 +7,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from gatepost.models.polls import Poll, Vote, VoterType
+from gatepost.models.polls import Poll, Vote
 from gatepost.models.users import Role, User
 from gatepost.schemas.polls import PollOptionResponse, PollResponse, TurnoutResponse
 from gatepost.services.polls import get_voter_id
-from gatepost.services.resident_counts import count_occupied_households, count_residents
 
 # One row for each distinct selection, so that all totals come from one snapshot.
 SELECTION_TOTALS = (
@@ -23,10 +22,6 @@ SELECTION_TOTALS = (
     .where(Vote.topic_id == bindparam("topic_id"))
     .group_by(Vote.option_ids)
 )
-ELIGIBLE_VOTER_COUNTERS = {
-    VoterType.RESIDENT: count_residents,
-    VoterType.HOUSEHOLD: count_occupied_households,
-}
 
 
 def build_poll_response(db: Session, viewer: User, poll: Poll, now: datetime) -> PollResponse:
@@ -48,11 +43,11 @@ def build_poll_response(db: Session, viewer: User, poll: Poll, now: datetime) ->
         for option in poll.options
     ]
     voter_count = sum(row.voter_count for row in selections)
-    turnout = build_turnout(db, viewer.estate_id, poll, voter_count) if shows_results else None
+    turnout = build_turnout(poll, voter_count) if shows_results else None
     return PollResponse.from_record(poll, is_closed=is_closed, options=options, turnout=turnout)
 
 
-def build_turnout(db: Session, estate_id: UUID, poll: Poll, voter_count: int) -> TurnoutResponse:
-    # A closed poll keeps the votes of people who have since left.
-    eligible_count = max(ELIGIBLE_VOTER_COUNTERS[poll.voter_type](db, estate_id), voter_count)
+def build_turnout(poll: Poll, voter_count: int) -> TurnoutResponse:
+    # A poll keeps the votes of people who have since left.
+    eligible_count = max(poll.eligible_count, voter_count)
     return TurnoutResponse(voter_count=voter_count, eligible_count=eligible_count)

@@ -12,6 +12,7 @@ from gatepost.models.users import User
 from gatepost.schemas.polls import CreatePollRequest, PollErrorCode
 from gatepost.services import posts, topics, users
 from gatepost.services.records import find_repeated_create
+from gatepost.services.resident_counts import count_occupied_households, count_residents
 
 POLLS_WITH_OPTIONS = select(Poll).join(Topic).options(joinedload(Poll.options, innerjoin=True))
 
@@ -28,6 +29,7 @@ def create_poll(db: Session, manager: User, request: CreatePollRequest, now: dat
         choice_type=request.choice_type,
         voter_type=request.voter_type,
         closes_at=request.closes_at,
+        eligible_count=count_eligible_voters(db, manager.estate_id, request.voter_type),
         options=[
             PollOption(position=index, label=label) for index, label in enumerate(request.options)
         ],
@@ -68,6 +70,12 @@ def fetch_poll(db: Session, statement: Select[Poll], viewer: User, topic_id: UUI
     return poll
 
 
+def count_eligible_voters(db: Session, estate_id: UUID, voter_type: VoterType) -> int:
+    if voter_type is VoterType.HOUSEHOLD:
+        return count_occupied_households(db, estate_id)
+    return count_residents(db, estate_id)
+
+
 def get_voter_id(poll: Poll, user: User) -> UUID | None:
     return user.household_id if poll.voter_type is VoterType.HOUSEHOLD else user.id
 
@@ -76,7 +84,7 @@ def set_vote(
     db: Session, resident: User, topic_id: UUID, option_ids: set[UUID], now: datetime
 ) -> Poll:
     """Store or replace the vote of `resident`, or of their household."""
-    # A move-out must either see this vote and withdraw it, or prevent it.
+    # A move-out must either see this vote and anonymize it, or prevent it.
     users.lock_membership(db, resident)
     poll = lock_open_poll(db, resident, topic_id, now)
     if unknown_ids := option_ids - {option.id for option in poll.options}:
@@ -90,6 +98,7 @@ def set_vote(
         .values(topic_id=topic_id, voter_id=get_voter_id(poll, resident), **selection)
         .on_conflict_do_update(index_elements=[Vote.topic_id, Vote.voter_id], set_=selection)
     )
+    poll.eligible_count = count_eligible_voters(db, resident.estate_id, poll.voter_type)
     return poll
 
 

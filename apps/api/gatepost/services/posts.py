@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, tuple_
 from sqlalchemy.orm import Session
 
+from gatepost.core.excerpts import build_excerpt
 from gatepost.models.blocks import Block
 from gatepost.models.notifications import Notification, NotificationCategory, PendingBroadcast
 from gatepost.models.polls import Poll
@@ -13,7 +14,7 @@ from gatepost.models.users import Role, User
 from gatepost.services.notifications import NotificationDraft
 
 FORUM_ROLES = [Role.RESIDENT, Role.MANAGER]
-MAX_EXCERPT_LENGTH = 140
+
 
 # Announcements and polls come from the estate, so blocking their author does not hide them.
 IS_OFFICIAL_TOPIC = or_(
@@ -41,9 +42,7 @@ def build_post_notification(
     post: Post, category: NotificationCategory, title: str, quoted_text: str
 ) -> NotificationDraft:
     """Return a notification that `withdraw_post_notifications` can find again."""
-    excerpt = " ".join(quoted_text.split())
-    if len(excerpt) > MAX_EXCERPT_LENGTH:
-        excerpt = f"{excerpt[: MAX_EXCERPT_LENGTH - 1]}…"
+    excerpt = build_excerpt(quoted_text)
     link = f"/topics/{get_topic_id(post)}"
     return NotificationDraft(
         category, title, excerpt, link, actor_id=post.author_id, source_id=post.id

@@ -15,6 +15,7 @@ from gatepost.schemas.topics import CreateReplyRequest
 from gatepost.services import posts, topics, users
 from gatepost.services.notifications import Audience, notify_users
 from gatepost.services.records import find_repeated_create, lock_record
+from gatepost.services.write_limits import MESSAGE_LIMIT, enforce_write_limit
 
 
 @dataclass(frozen=True)
@@ -30,6 +31,7 @@ def create_reply(
     scope = (Reply.author_id == author.id, Reply.topic_id == topic_id, ~Reply.hidden)
     if reply := find_repeated_create(db, Reply, request.id, *scope):
         return CreatedReply(reply)
+    enforce_write_limit(db, MESSAGE_LIMIT, author, now)
     users.lock_membership(db, author)
     topic = topics.lock_topic(db, author, topic_id)
     reply = Reply(

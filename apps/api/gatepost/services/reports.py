@@ -4,7 +4,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
-from gatepost.core.errors import ConflictError
+from gatepost.core.errors import CommonErrorCode, ConflictError, ForbiddenError
 from gatepost.models.direct_messages import DirectMessage
 from gatepost.models.notifications import NotificationCategory
 from gatepost.models.reports import TARGET_MODELS, Report, ReportTarget
@@ -98,4 +98,7 @@ def lock_target(
     scope = [model.estate_id == user.estate_id]
     if model is DirectMessage:
         scope += [DirectMessage.removed_at.is_(None), message_scope]
+    elif user.role not in posts.FORUM_ROLES:
+        message = f"role={user.role} has no access to targetType={request.target_type}"
+        raise ForbiddenError(CommonErrorCode.FORBIDDEN, message)
     return lock_record(db, model, request.target_id, *scope)

@@ -17,6 +17,7 @@ from gatepost.schemas.topics import CreateTopicRequest, LikeRequest, TopicQuery
 from gatepost.services import posts, users
 from gatepost.services.broadcasts import queue_broadcast
 from gatepost.services.records import find_repeated_create, get_record, lock_record
+from gatepost.services.write_limits import TOPIC_LIMIT, enforce_write_limit
 
 REPLY_COUNT = select(func.count()).where(
     Reply.topic_id == Topic.id,
@@ -85,6 +86,7 @@ def create_topic(db: Session, author: User, request: CreateTopicRequest, now: da
         )
     if topic := find_repeated_create(db, Topic, request.id, Topic.author_id == author.id):
         return topic
+    enforce_write_limit(db, TOPIC_LIMIT, author, now)
     topic = add_topic(db, author, request.id, now)
     topic.set_text(request.title, request.body)
     if request.is_announcement:

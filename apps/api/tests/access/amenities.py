@@ -10,5 +10,5 @@ ALLOWED_CALLERS = {
     "GET /bookings": RESIDENT,
     "GET /bookings/schedule": MANAGER | GUARD,
     "GET /bookings/<booking_id>": RESIDENT,
-    "POST /bookings/<booking_id>/cancel": RESIDENT,
+    "POST /bookings/<booking_id>/cancel": RESIDENT | MANAGER,
 }

@@ -1,4 +1,4 @@
-from tests.support.callers import MANAGER, RESIDENT
+from tests.support.callers import MANAGER, RESIDENT, VERIFIED
 
 ALLOWED_CALLERS = {
     "GET /topics": RESIDENT | MANAGER,
@@ -12,7 +12,7 @@ ALLOWED_CALLERS = {
     "GET /topics/<topic_id>/replies": RESIDENT | MANAGER,
     "POST /topics/<topic_id>/replies": RESIDENT | MANAGER,
     "DELETE /replies/<reply_id>": RESIDENT | MANAGER,
-    "POST /reports": RESIDENT | MANAGER,
+    "POST /reports": VERIFIED,
     "GET /moderation/queue": MANAGER,
     "POST /moderation/restore": MANAGER,
     "POST /moderation/remove": MANAGER,

@@ -63,6 +63,7 @@ class PollFactory(BaseFactory):
     choice_type = ChoiceType.SINGLE
     voter_type = VoterType.RESIDENT
     closes_at = NOW + timedelta(days=1)
+    eligible_count = 0
     options = LazyFunction(
         lambda: [PollOption(position=0, label="Yes"), PollOption(position=1, label="No")]
     )

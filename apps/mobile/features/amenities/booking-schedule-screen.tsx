@@ -11,14 +11,41 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Illustration } from "@/components/ui/illustration";
 import { ListRow } from "@/components/ui/list-row";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { flattenPages } from "@/lib/api/paging";
+import type { BookingResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
-import { BookingStatusPill } from "./booking-status";
+import { BookingStatusPill, useBookingStatus } from "./booking-status";
+import { CancelBookingSheet } from "./cancel-booking-sheet";
 import { DateButton } from "./date-button";
 import { useAmenitiesQuery, useScheduledBookingsQuery } from "./queries";
 import { formatLongDate, formatSlotTimes } from "./schedule";
+
+function ScheduleRow({ booking, onCancel }: { booking: BookingResponse; onCancel: () => void }) {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const isCancellable = useBookingStatus(booking) === "upcoming" && role === "manager";
+  return (
+    <ListRow
+      leading={<Illustration name={booking.amenityIllustration} />}
+      title={booking.residentName}
+      subtitle={joinDetails(booking.unitLabel, booking.amenityName)}
+      trailing={
+        isCancellable ? (
+          <IconButton
+            icon="event-busy"
+            label={t("bookings.cancelNamed", { name: booking.residentName })}
+            onPress={onCancel}
+          />
+        ) : (
+          <BookingStatusPill booking={booking} />
+        )
+      }
+    />
+  );
+}
 
 export function BookingScheduleScreen() {
   const { t } = useTranslation();
@@ -26,6 +53,7 @@ export function BookingScheduleScreen() {
   const today = estateTime.toIsoDate(estateTime.getNow());
   const [date, setDate] = useState(today);
   const [amenityId, setAmenityId] = useState("");
+  const [bookingToCancel, setBookingToCancel] = useState<BookingResponse | null>(null);
   const bookingsQuery = useScheduledBookingsQuery(date, amenityId || undefined);
   const amenityOptions = [
     { value: "", label: t("bookings.allAmenities") },
@@ -74,12 +102,7 @@ export function BookingScheduleScreen() {
         query={bookingsQuery}
         getSectionTitle={(booking) => formatSlotTimes(booking, estateTime)}
         renderItem={(booking) => (
-          <ListRow
-            leading={<Illustration name={booking.amenityIllustration} />}
-            title={booking.residentName}
-            subtitle={joinDetails(booking.unitLabel, booking.amenityName)}
-            trailing={<BookingStatusPill booking={booking} />}
-          />
+          <ScheduleRow booking={booking} onCancel={() => setBookingToCancel(booking)} />
         )}
         emptyState={
           <EmptyState
@@ -91,6 +114,16 @@ export function BookingScheduleScreen() {
           />
         }
       />
+      {bookingToCancel && (
+        <CancelBookingSheet
+          booking={bookingToCancel}
+          description={t("bookings.managerCancelDescription", {
+            name: bookingToCancel.residentName,
+            window: formatSlotTimes(bookingToCancel, estateTime),
+          })}
+          onClose={() => setBookingToCancel(null)}
+        />
+      )}
     </Screen>
   );
 }

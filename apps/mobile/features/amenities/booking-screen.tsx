@@ -7,7 +7,6 @@ import { StackHeader } from "@/components/stack-header";
 import { Ticket } from "@/components/ticket";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { DetailRow } from "@/components/ui/detail-row";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -17,7 +16,8 @@ import { useEstateTime } from "@/hooks/use-estate-time";
 import type { BookingResponse } from "@/lib/api/types";
 
 import { BookingStatusPill, useBookingStatus } from "./booking-status";
-import { useBookingQuery, useCancelBookingMutation } from "./queries";
+import { CancelBookingSheet } from "./cancel-booking-sheet";
+import { useBookingQuery } from "./queries";
 import { formatLongDate, formatSlotTimes } from "./schedule";
 
 function BookingTicket({ booking }: { booking: BookingResponse }) {
@@ -66,7 +66,6 @@ function BookingTicket({ booking }: { booking: BookingResponse }) {
 function BookingActions({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const cancelMutation = useCancelBookingMutation(booking.id);
   const status = useBookingStatus(booking);
 
   if (status !== "upcoming") {
@@ -82,13 +81,9 @@ function BookingActions({ booking }: { booking: BookingResponse }) {
     <>
       <Button label={t("bookings.cancel")} variant="dangerLink" onPress={confirmation.open} />
       {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("bookings.cancelTitle")}
+        <CancelBookingSheet
+          booking={booking}
           description={t("bookings.cancelDescription")}
-          confirmLabel={t("bookings.cancel")}
-          closeLabel={t("bookings.keep")}
-          isBusy={cancelMutation.isPending}
-          onConfirm={cancelMutation.mutate}
           onClose={confirmation.close}
         />
       )}

@@ -88,13 +88,17 @@ export function useCreateBookingMutation(handlers: MutationHandlers<BookingRespo
   });
 }
 
-export function useCancelBookingMutation(bookingId: string) {
+export function useCancelBookingMutation(bookingId: string, onSuccess: () => void) {
   const { t } = useTranslation();
+  const cacheBooking = useCacheBooking();
   return useApiMutation<BookingResponse>({
     sendRequest: () => cancelBooking({ path: { booking_id: bookingId } }),
     failureMessage: t("bookings.cancelFailed"),
-    invalidates: BOOKING_OPERATIONS,
-    onSuccess: useCacheBooking(),
+    invalidates: [...BOOKING_OPERATIONS, "listScheduledBookings"],
+    onSuccess: (booking) => {
+      cacheBooking(booking);
+      onSuccess();
+    },
   });
 }
 

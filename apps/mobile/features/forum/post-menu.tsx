@@ -2,12 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/ui/sheet";
+import { BlockConfirmation } from "@/features/blocks/block-confirmation";
 import { RemovalConfirmation } from "@/features/reports/removal-confirmation";
 import { ReportForm } from "@/features/reports/report-sheet";
 
+import { DeleteConfirmation } from "./delete-confirmation";
 import { getPostType, type Post } from "./post";
 import { type PostAction, PostActions } from "./post-actions";
-import { BlockConfirmation, DeleteConfirmation } from "./post-confirmations";
 
 interface PostMenuProps {
   post: Post;
@@ -41,7 +42,9 @@ export function PostMenu({ post, onClose, onPostRemoved }: PostMenuProps) {
       {step === "actions" && <PostActions post={post} onSelect={setStep} onClose={onClose} />}
       {step === "report" && <ReportForm {...target} onClose={onClose} />}
       {step === "delete" && <DeleteConfirmation post={post} {...handlers} />}
-      {step === "block" && <BlockConfirmation post={post} {...handlers} />}
+      {step === "block" && (
+        <BlockConfirmation userId={post.authorId} name={post.authorName} {...handlers} />
+      )}
       {step === "remove" && (
         <RemovalConfirmation target={target} authorName={post.authorName} {...handlers} />
       )}

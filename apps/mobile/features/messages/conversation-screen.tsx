@@ -6,8 +6,9 @@ import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
 import { IconButton } from "@/components/ui/icon-button";
+import { Sheet } from "@/components/ui/sheet";
 import { RowsSkeleton } from "@/components/ui/skeleton";
-import { BlockSheet } from "@/features/blocks/block-sheet";
+import { BlockConfirmation } from "@/features/blocks/block-confirmation";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import type { PublicProfileResponse } from "@/lib/api/types";
 import { formatUserRole } from "@/lib/user-format";
@@ -27,7 +28,16 @@ function BlockButton({ peer }: { peer: PublicProfileResponse }) {
         label={t("blocks.blockNamed", { name: peer.name })}
         onPress={sheet.open}
       />
-      {sheet.isOpen && <BlockSheet userId={peer.id} name={peer.name} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <Sheet title={t("blocks.confirmTitle", { name: peer.name })} onClose={sheet.close}>
+          <BlockConfirmation
+            userId={peer.id}
+            name={peer.name}
+            onSuccess={sheet.close}
+            onClose={sheet.close}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ from sqlalchemy.orm import Session
 from dev.api.seed.estate import SeedEstate
 from dev.api.seed.topics import SeedTopic, seed_topic
 from gatepost.models.polls import ChoiceType, Poll, PollOption, Vote, VoterType
-from gatepost.services.polls import get_voter_id
+from gatepost.services.polls import count_eligible_voters, get_voter_id
 
 BUDGET_TOPIC = SeedTopic(
     "ngozi",
@@ -50,6 +50,7 @@ def seed_votes(
     poll.options = [
         PollOption(position=index, label=label) for index, label in enumerate(voter_keys_by_label)
     ]
+    poll.eligible_count = count_eligible_voters(db, seed.estate.id, poll.voter_type)
     db.add(poll)
     db.flush()
     for key, user in seed.users.items():

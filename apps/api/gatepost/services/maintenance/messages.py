@@ -13,6 +13,7 @@ from gatepost.schemas.maintenance import CreateMaintenanceMessageRequest, Mainte
 from gatepost.services.maintenance.notifications import notify_new_message
 from gatepost.services.maintenance.queries import get_request, lock_request
 from gatepost.services.records import find_repeated_create
+from gatepost.services.write_limits import MESSAGE_LIMIT, enforce_write_limit
 
 
 def list_messages(
@@ -39,6 +40,7 @@ def create_message(
         raise ConflictError(
             MaintenanceErrorCode.MAINTENANCE_REQUEST_CLOSED, f"request_id={request_id} is closed"
         )
+    enforce_write_limit(db, MESSAGE_LIMIT, author, now)
     message = MaintenanceMessage(
         id=draft.id, request_id=request_id, author_id=author.id, body=draft.body, created_at=now
     )

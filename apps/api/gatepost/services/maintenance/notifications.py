@@ -2,11 +2,11 @@
 
 from dataclasses import replace
 from datetime import datetime
-from textwrap import shorten
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from gatepost.core.excerpts import build_excerpt
 from gatepost.models.maintenance import MaintenanceAction, MaintenanceMessage, MaintenanceRequest
 from gatepost.models.notifications import NotificationCategory
 from gatepost.models.users import Role, Trade, User
@@ -18,7 +18,6 @@ from gatepost.services.notifications import (
     notify_users,
 )
 
-MAX_EXCERPT_LENGTH = 120
 REQUEST_TITLES = {
     Trade.PLUMBING: "Plumbing request",
     Trade.ELECTRICAL: "Electrical request",
@@ -44,10 +43,6 @@ def build_draft(request: MaintenanceRequest, title: str) -> NotificationDraft:
         actor_id=request.reporter_id,
         source_id=request.id,
     )
-
-
-def build_excerpt(text: str) -> str:
-    return shorten(text, MAX_EXCERPT_LENGTH, placeholder="…")
 
 
 def build_audience(request: MaintenanceRequest, actor: User | None) -> Audience:

@@ -1,8 +1,10 @@
 """Creation of maintenance requests and their status changes."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
@@ -21,6 +23,14 @@ from gatepost.services.maintenance.queries import build_request_scope, lock_requ
 from gatepost.services.maintenance.status_change import StatusChange
 from gatepost.services.maintenance.transitions import TRANSITIONS, list_allowed_actions
 from gatepost.services.records import find_repeated_create
+from gatepost.services.write_limits import MAINTENANCE_REQUEST_LIMIT, enforce_write_limit
+
+
+@dataclass(frozen=True)
+class RepeatedAction:
+    """A retry of the request's latest status change. It has no second effect."""
+
+    request: MaintenanceRequest
 
 
 def create_request(
@@ -29,6 +39,7 @@ def create_request(
     in_household = build_request_scope(resident)
     if request := find_repeated_create(db, MaintenanceRequest, body.id, in_household):
         return request
+    enforce_write_limit(db, MAINTENANCE_REQUEST_LIMIT, resident, now)
     # A move-out must either see this request and close it, or prevent it.
     users.lock_membership(db, resident)
     photos.attach_photos(db, resident, body.photo_ids, MAINTENANCE_RECORD_TYPE, body.id)
@@ -52,16 +63,13 @@ def create_request(
 
 def assign_worker(
     db: Session, manager: User, request_id: UUID, worker_id: UUID, now: datetime
-) -> StatusChange:
+) -> StatusChange | RepeatedAction:
     # A suspension must either see this assignment and undo it, or prevent it.
     workers.lock_worker(db, manager.estate_id, worker_id)
     request = lock_request(db, manager, request_id)
     require_allowed_action(manager, request, MaintenanceAction.ASSIGN)
     if request.worker_id == worker_id:
-        raise ConflictError(
-            MaintenanceErrorCode.MAINTENANCE_STATUS_CONFLICT,
-            f"request_id={request_id} is already assigned to worker_id={worker_id}",
-        )
+        return RepeatedAction(request)
     return apply_transition(
         db, request, MaintenanceAction.ASSIGN, manager, now, new_worker_id=worker_id
     )
@@ -74,14 +82,31 @@ def perform_action(
     action: MaintenanceAction,
     reason: str,
     now: datetime,
-) -> StatusChange:
+) -> StatusChange | RepeatedAction:
     """Perform any action except `assign`."""
     if action is MaintenanceAction.REOPEN:
         # A move-out does not lock closed requests.
         users.lock_membership(db, user)
     request = lock_request(db, user, request_id)
+    if is_repeated_action(db, user, request, action):
+        return RepeatedAction(request)
     require_allowed_action(user, request, action)
     return apply_transition(db, request, action, user, now, reason=reason)
+
+
+def is_repeated_action(
+    db: Session, user: User, request: MaintenanceRequest, action: MaintenanceAction
+) -> bool:
+    """Return whether the latest status change of `request` is `action` by `user`."""
+    if request.status is not TRANSITIONS[action].target_status:
+        return False
+    latest_change = (
+        select(MaintenanceMessage.author_id, MaintenanceMessage.action)
+        .where(MaintenanceMessage.request_id == request.id, MaintenanceMessage.action.is_not(None))
+        .order_by(MaintenanceMessage.sequence_number.desc())
+        .limit(1)
+    )
+    return db.execute(latest_change).first() == (user.id, action)
 
 
 def require_allowed_action(

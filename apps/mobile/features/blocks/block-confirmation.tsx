@@ -1,23 +1,21 @@
 import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmContent } from "@/components/ui/confirm-content";
 
 import { useBlockUserMutation } from "./queries";
 
-interface BlockSheetProps {
+interface BlockConfirmationProps {
   userId: string;
   name: string;
+  onSuccess: () => void;
   onClose: () => void;
-  /** Replaces `onClose` after a successful block. */
-  onBlocked?: () => void;
 }
 
-export function BlockSheet({ userId, name, onClose, onBlocked = onClose }: BlockSheetProps) {
+export function BlockConfirmation({ userId, name, onSuccess, onClose }: BlockConfirmationProps) {
   const { t } = useTranslation();
-  const blockMutation = useBlockUserMutation(name, onBlocked);
+  const blockMutation = useBlockUserMutation(name, onSuccess);
   return (
-    <ConfirmSheet
-      title={t("blocks.confirmTitle", { name })}
+    <ConfirmContent
       description={t("blocks.confirmDescription")}
       confirmLabel={t("blocks.block")}
       isBusy={blockMutation.isPending}
