@@ -1627,6 +1627,7 @@ def upgrade() -> None:
         ),
         sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_closed_early", sa.Boolean(), nullable=False),
+        sa.Column("eligible_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["topic_id"], ["topics.id"], name=op.f("fk_polls_topic_id"), ondelete="CASCADE"
         ),
