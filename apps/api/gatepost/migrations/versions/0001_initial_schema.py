@@ -1298,6 +1298,7 @@ def upgrade() -> None:
         sa.Column("invite_id", sa.Uuid(), nullable=True),
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column("visitor_name", sa.Text(), nullable=False),
         sa.Column("visitor_name_key", sa.Text(), nullable=False),
         sa.Column(
@@ -1332,6 +1333,7 @@ def upgrade() -> None:
                 "alreadyUsed",
                 "cancelled",
                 "outsideWindow",
+                "clockChanged",
                 name="flagreason",
                 native_enum=False,
                 length=40,
@@ -1368,6 +1370,7 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entries_unit_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_entries_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
         sa.UniqueConstraint("request_id", name=op.f("uq_entries_request_id")),
     )
