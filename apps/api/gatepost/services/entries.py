@@ -31,7 +31,7 @@ def record_entry(db: Session, guard: User, request: RecordEntryRequest, now: dat
             f"invite_id={invite.id} has status={status}; expected active",
         )
     entry = add_invite_entry(db, guard, invite, request, now, now)
-    entry.conflict_guard_name = None
+    entry.uploader_name = entry.conflict_guard_name = None
     entry_notifications.notify_arrival(db, invite, entry, guard.estate.zone, now)
     return entry
 
