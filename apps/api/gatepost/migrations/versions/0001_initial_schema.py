@@ -1601,6 +1601,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
+    op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
     op.create_index(
         "uq_payments_initiated",
         "payments",
