@@ -34,3 +34,10 @@ captureScreen({
 captureScreen({ name: "manager/user-form", getUser, path: "/users/new", states: STATIC_STATES });
 captureScreen({ name: "manager/unit-form", getUser, path: "/units/new", states: STATIC_STATES });
 captureScreen({ name: "manager/visitor-log", getUser, path: "/visitor-log" });
+captureScreen({
+  name: "manager/overview-charts",
+  getUser,
+  path: "/overview",
+  interact: (page) => page.getByRole("img", { name: /%$/ }).last().scrollIntoViewIfNeeded(),
+  states: STATIC_STATES,
+});

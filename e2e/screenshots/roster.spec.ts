@@ -19,6 +19,7 @@ captureScreen({
       "F1,Palm Way,Temi Afolabi,08025550161",
       "F2,Palm Way,Sani Bello,2.34803E+12",
       "B12,Palm Way,Uche Okafor,08025550163",
+      "A1,Palm Way,Dayo Akande,08025550164",
     ]);
     await findText(page, "New units").waitFor();
   },
@@ -36,7 +37,7 @@ captureScreen({
   ...rosterImport,
   getUser: async () => (await TestEstate.create()).manager,
   interact: async (page) => {
-    await chooseRosterFile(page, ["Unit,Name", "F1,"]);
+    await chooseRosterFile(page, ["Unit,Name", "F1,", "F2,Sani Bello"]);
     await pressButton(page, "Import");
     await findText(page, "Your list is imported").waitFor();
   },

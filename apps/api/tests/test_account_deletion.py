@@ -14,6 +14,7 @@ from tests.factories.forum import TopicFactory
 from tests.factories.invites import EntryFactory
 from tests.factories.maintenance import MaintenanceRequestFactory
 from tests.factories.users import ApplicantFactory, ManagerFactory, SignInIdentifierFactory
+from tests.support.billing import report_transfer
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.invites import build_invite_body
@@ -109,6 +110,14 @@ def test_entries_stay_without_the_guards_name(guard_client, manager_client, guar
     guard_client.delete("/me")
 
     assert get_item_values(manager_client.get("/entries"), "guardName") == ["Deleted account"]
+
+
+def test_payments_stay_without_the_payers_name(resident_client, manager_client, resident):
+    report_transfer(resident_client, ChargeFactory(resident=resident))
+
+    resident_client.delete("/me")
+
+    assert get_item_values(manager_client.get("/payments"), "payerName") == ["Deleted account"]
 
 
 def test_deletion_revokes_the_users_other_sessions(resident_client, create_client, resident):

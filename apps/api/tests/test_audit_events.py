@@ -5,9 +5,12 @@ import pytest
 from gatepost.models.audit_events import AuditAction
 from gatepost.models.users import UserStatus
 from gatepost.schemas.audit_events import CATEGORY_ACTIONS
+from tests.factories.billing import ChargeFactory
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.users import ManagerFactory, WorkerFactory
+from tests.support.billing import REASON, record_cash_payment
 from tests.support.responses import get_item_values
+from tests.support.roster import post_rows
 
 
 @pytest.mark.parametrize(
@@ -33,6 +36,38 @@ def test_log_records_actor_action_subject_and_time(manager_client, status, opera
         "Tunde Bakare",
         "2027-01-09T13:05:00Z",
     )
+
+
+def list_logged_details(manager_client):
+    events = manager_client.get("/audit-events").json["items"]
+    return [(event["action"], event["detail"]) for event in events]
+
+
+def test_import_is_logged_with_its_counts(manager_client):
+    post_rows(manager_client, "A1,Temi Afolabi,08025550161,\nA2,,,")
+
+    assert list_logged_details(manager_client) == [("rosterImported", "Units: 2, residents: 1")]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected"),
+    [
+        ("/charges/{charge.id}/void", ("chargeVoided", "January dues · B12")),
+        ("/charge-batches/{charge.batch_id}/void", ("chargeBatchVoided", "January dues")),
+    ],
+)
+def test_void_is_logged(manager_client, resident, path, expected):
+    manager_client.post(path.format(charge=ChargeFactory(resident=resident)), json=REASON)
+
+    assert list_logged_details(manager_client) == [expected]
+
+
+def test_recorded_payment_is_logged_with_its_amount(manager_client, resident):
+    record_cash_payment(manager_client, ChargeFactory(resident=resident))
+
+    assert list_logged_details(manager_client) == [
+        ("paymentRecorded", "₦25,000.00 for January dues · B12")
+    ]
 
 
 def test_move_is_logged_with_both_units(manager_client, resident):

@@ -76,6 +76,12 @@ def test_block_column_separates_units_with_one_number(manager_client):
     assert export_rows(manager_client) == ["A 101,,,", "B 101,,,", "C101,,,"]
 
 
+def test_numbered_block_precedes_a_unit_that_starts_with_its_number(manager_client):
+    post_roster(manager_client, b"Block,Unit\n1,1A\n1,A\n")
+
+    assert export_rows(manager_client) == ["1 1A,,,", "1 A,,,"]
+
+
 def test_empty_block_is_reported_when_other_rows_have_one(manager_client):
     response = post_roster(manager_client, b"Block,Unit\nA,101\n,102\n")
 

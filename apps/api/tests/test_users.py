@@ -92,8 +92,9 @@ def test_last_manager_cannot_be_suspended(manager_client, manager):
     assert get_error(manager_client.post(f"/users/{manager.id}/suspend")) == (409, "lastManager")
 
 
-def test_managers_who_suspend_each_other_leave_one_active(create_client, db):
-    first, second = ManagerFactory.create_batch(2)
+@pytest.mark.parametrize("manager_count", [2, 3])
+def test_managers_who_suspend_each_other_leave_one_active(create_client, db, manager_count):
+    first, second, *_ = ManagerFactory.create_batch(manager_count)
 
     run_concurrently(
         [
@@ -102,4 +103,5 @@ def test_managers_who_suspend_each_other_leave_one_active(create_client, db):
         ]
     )
 
-    assert sorted(db.scalars(select(User.status))) == ["suspended", "verified"]
+    statuses = db.scalars(select(User.status).where(User.id.in_([first.id, second.id])))
+    assert sorted(statuses) == ["suspended", "verified"]

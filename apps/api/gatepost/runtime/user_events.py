@@ -2,6 +2,7 @@
 
 from gatepost.models.amenities import AMENITY_RECORD_TYPE
 from gatepost.models.users import Role, User
+from gatepost.runtime.entry_request_events import emit_request_changed
 from gatepost.runtime.maintenance_events import publish_status_changes
 from gatepost.runtime.realtime import disconnect_sockets, emit_event, publish_notifications
 from gatepost.runtime.rooms import get_household_room, get_record_room, get_role_room
@@ -30,5 +31,7 @@ def publish_access_change(change: AccessChange) -> None:
         emit_event(
             BookingChangedEvent(amenity_id=amenity_id), amenity_room, guard_room, manager_room
         )
+    for entry_request in change.cancelled_entry_requests:
+        emit_request_changed(entry_request)
     publish_status_changes(change.maintenance_changes)
     publish_notifications(manager_room)

@@ -8,6 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
+from gatepost.models.entry_requests import EntryRequest
 from gatepost.models.former_members import FormerMember
 from gatepost.models.notifications import Notification
 from gatepost.models.units import Household
@@ -17,13 +18,13 @@ from gatepost.services import (
     auth_sessions,
     bookings,
     credentials,
-    entry_request_transitions,
     forum_cleanup,
     invites,
     shifts,
     units,
     vehicles,
 )
+from gatepost.services.entry_request_transitions import cancel_household_requests
 from gatepost.services.maintenance.cleanup import close_household_requests, unassign_worker_requests
 from gatepost.services.maintenance.status_change import StatusChange
 from gatepost.services.records import acquire_advisory_lock
@@ -37,6 +38,7 @@ class AccessChange:
     socket_ids: list[str] = field(default_factory=list)
     household_ids: set[UUID] = field(default_factory=set)
     amenity_ids: set[UUID] = field(default_factory=set)
+    cancelled_entry_requests: list[EntryRequest] = field(default_factory=list)
     maintenance_changes: list[StatusChange] = field(default_factory=list)
 
 
@@ -72,7 +74,7 @@ def release_membership(db: Session, change: AccessChange, user: User, now: datet
 
 def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:
     """Stop what `household` has in progress. Its history and its debt stay with it."""
-    entry_request_transitions.cancel_household_requests(db, household.id, now)
+    change.cancelled_entry_requests += cancel_household_requests(db, household.id, now)
     change.maintenance_changes += close_household_requests(db, household.id, now)
     forum_cleanup.clear_household_forum_data(db, household.id, now)
     vehicles.delete_household_vehicles(db, household.id)

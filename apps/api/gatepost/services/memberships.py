@@ -42,6 +42,7 @@ def remove_user(
     db: Session, manager: User, user_id: UUID, now: datetime
 ) -> tuple[User, AccessChange]:
     change = begin_access_change(db, manager.estate_id)
+    users.lock_membership(db, manager)
     user = users.lock_user(db, manager, user_id, *MEMBER_STATUSES)
     unit_id, detail = user.unit_id, user.unit_label or ""
     end_membership(db, change, user, now)

@@ -14,6 +14,7 @@ def suspend_user(
     db: Session, manager: User, user_id: UUID, now: datetime
 ) -> tuple[User, AccessChange]:
     change = begin_access_change(db, manager.estate_id)
+    users.lock_membership(db, manager)
     user = users.lock_user(db, manager, user_id, UserStatus.VERIFIED)
     deactivate_user(db, change, user, now)
     user.status = UserStatus.SUSPENDED

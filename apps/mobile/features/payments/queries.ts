@@ -42,6 +42,7 @@ export const BILLING_OPERATIONS: OperationName[] = [
   "getOverview",
   "getPayment",
   "getStatement",
+  "getUnit",
   "listChargeBatches",
   "listCharges",
   "listChargeSchedules",

@@ -58,6 +58,30 @@ test("shows the household's debt before its last member is removed", async () =>
   expect(await screen.findByText(/still owes ₦25,000.00/)).toBeOnTheScreen();
 });
 
+test("updates a unit's balance when its billing changes", async () => {
+  const unit = buildUnitDetail();
+  mockResponse("get", "/units/unit-1", unit);
+  await renderRoute("/units/unit-1", MANAGER);
+  await screen.findByText("Owes ₦25,000.00");
+  const balance = { ...unit.balance, outstandingCount: 0, outstandingAmountMinor: 0 };
+  mockResponse("get", "/units/unit-1", { ...unit, balance });
+
+  receiveEvent("billing.changed", {});
+
+  expect(await screen.findByText("Owes nothing")).toBeOnTheScreen();
+});
+
+test("saves the details of a resident who has no phone number", async () => {
+  const resident = { ...buildUser({ id: "user-2", phone: null }), sessionCount: 0 };
+  mockResponse("get", "/users/user-2", resident);
+  mockResponse("patch", "/users/user-2", resident);
+  const user = await renderRoute("/users/user-2/edit", MANAGER);
+
+  await user.press(await screen.findByRole("button", { name: "Save" }));
+
+  expect(await screen.findByText("Details saved")).toBeOnTheScreen();
+});
+
 test("requires a unit for a new resident", async () => {
   await submitUserForm(await renderRoute("/users/new?role=resident", MANAGER), "Add resident");
 

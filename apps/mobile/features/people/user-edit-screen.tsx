@@ -10,13 +10,18 @@ import { formatIdentifier } from "@/lib/phone";
 
 import { useUpdateUserMutation } from "./queries";
 import { UserFields } from "./user-fields";
-import { isManagedRole, type UserFormValues, userSchema } from "./user-form";
+import {
+  isManagedRole,
+  optionalPhoneUserSchema,
+  type UserFormValues,
+  userSchema,
+} from "./user-form";
 import { UserFormLoader } from "./user-form-loader";
 
 function UserEditForm({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
   const form = useForm<UserFormValues>({
-    resolver: zodResolver(userSchema),
+    resolver: zodResolver(user.phone === null ? optionalPhoneUserSchema : userSchema),
     defaultValues: {
       role: user.role,
       name: user.name,
@@ -32,7 +37,12 @@ function UserEditForm({ user }: { user: UserResponse }) {
     handleError: createFieldErrorHandler(form),
   });
   const submitForm = form.handleSubmit(({ name, phone, email, trade }) =>
-    updateMutation.mutate({ name, phone, trade, ...(setsIdentifiers && { email: email || null }) }),
+    updateMutation.mutate({
+      name,
+      phone: phone || null,
+      trade,
+      ...(setsIdentifiers && { email: email || null }),
+    }),
   );
   return (
     <FormScreen

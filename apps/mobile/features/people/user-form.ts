@@ -13,15 +13,18 @@ import {
 
 export const ROLES = ["resident", "guard", "worker", "manager"] as const satisfies Role[];
 
-export const userSchema = z
-  .object({
-    role: z.enum(ROLES),
-    name: buildRequiredText(MAX_NAME_LENGTH, i18n.t("validation.nameRequired")),
-    phone: buildRequiredText(MAX_PHONE_LENGTH, i18n.t("validation.phoneRequired")),
-    email: buildOptionalText(MAX_IDENTIFIER_LENGTH),
-    trade: z.enum(TRADES),
-    unitId: z.string(),
-  })
+/** For a user who has no number, after an import by e-mail address or a detachment. */
+export const optionalPhoneUserSchema = z.object({
+  role: z.enum(ROLES),
+  name: buildRequiredText(MAX_NAME_LENGTH, i18n.t("validation.nameRequired")),
+  phone: buildOptionalText(MAX_PHONE_LENGTH),
+  email: buildOptionalText(MAX_IDENTIFIER_LENGTH),
+  trade: z.enum(TRADES),
+  unitId: z.string(),
+});
+
+export const userSchema = optionalPhoneUserSchema
+  .extend({ phone: buildRequiredText(MAX_PHONE_LENGTH, i18n.t("validation.phoneRequired")) })
   .refine(({ role, unitId }) => role !== "resident" || unitId !== "", {
     path: ["unitId"],
     error: i18n.t("errors.unitRequired"),

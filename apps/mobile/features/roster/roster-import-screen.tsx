@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -33,6 +34,7 @@ export function RosterImportScreen() {
   }
 
   if (importMutation.isSuccess) {
+    const errorCount = importMutation.data.rowErrors.length;
     return (
       <Screen header={header} footer={<Button label={t("common.done")} onPress={closeScreen} />}>
         <ScrollBody>
@@ -41,6 +43,13 @@ export function RosterImportScreen() {
             title={t("roster.importedTitle")}
             description={t("roster.importedDescription")}
           />
+          {errorCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="warning-amber"
+              message={t("roster.omittedCount", { count: errorCount })}
+            />
+          )}
         </ScrollBody>
       </Screen>
     );

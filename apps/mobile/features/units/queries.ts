@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useRealtimeInvalidation } from "@/hooks/use-realtime";
 import { createUnit, getUnit, moveOutHousehold, renameUnit } from "@/lib/api/generated";
 import {
   getUnitOptions,
@@ -26,6 +27,7 @@ export const USER_OPERATIONS: OperationName[] = [
 ];
 
 export function useUnitQuery(unitId: string) {
+  useRealtimeInvalidation("billing.changed", ["getUnit"]);
   return useQuery(getUnitOptions({ path: { unit_id: unitId } }));
 }
 
@@ -41,7 +43,7 @@ export function useCreateUnitMutation(handlers: MutationHandlers<UnitResponse>) 
     sendRequest: (body: CreateUnitRequest) => createUnit({ body }),
     failureMessage: t("units.createFailed"),
     successMessage: t("units.created"),
-    invalidates: ["listUnits", "listApplicants"],
+    invalidates: USER_OPERATIONS,
     ...handlers,
   });
 }

@@ -45,11 +45,9 @@ def read_cell(row: Row, indexes: ColumnIndexes, field: RosterField) -> str:
     index = indexes.get(field)
     text = row.cells[index] if index is not None and index < len(row.cells) else ""
     # "Na" and "Nil" are also real first and last names.
-    is_name_part = field in (RosterField.FIRST_NAME, RosterField.LAST_NAME) and text in (
-        "Na",
-        "Nil",
-    )
-    return "" if PLACEHOLDER.fullmatch(text) and not is_name_part else text
+    if field in (RosterField.FIRST_NAME, RosterField.LAST_NAME) and text in ("Na", "Nil"):
+        return text
+    return "" if PLACEHOLDER.fullmatch(text) else text
 
 
 def read_unit_label(row: Row, layout: ColumnLayout) -> str:
@@ -70,7 +68,8 @@ def read_unit_label(row: Row, layout: ColumnLayout) -> str:
 
 
 def includes_block(unit: str, block: str) -> bool:
-    return build_unit_key(unit).startswith(f"{build_unit_key(block)} ")
+    # In a numbered block, the 1 of unit 1A is its floor.
+    return not block.isdigit() and build_unit_key(unit).startswith(f"{build_unit_key(block)} ")
 
 
 def read_person(row: Row, indexes: ColumnIndexes, country: str) -> RosterPerson | None:
