@@ -15,7 +15,7 @@ const SHORTCUTS = [
   { name: "reportFault", illustration: "tools", href: "/maintenance-requests/new" },
   { name: "post", illustration: "chat", href: "/topics/new" },
   { name: "book", illustration: "pool", href: "/amenities" },
-  { name: "callGate", illustration: "shield", href: "/on-duty" },
+  { name: "callGate", illustration: "barrier", href: "/on-duty" },
 ] as const;
 
 export function QuickActions() {
