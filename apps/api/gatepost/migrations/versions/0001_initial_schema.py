@@ -574,6 +574,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("resent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("repeat_index", sa.Integer(), nullable=False),
         sa.Column("responder_id", sa.Uuid(), nullable=True),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
