@@ -212,3 +212,20 @@ def test_one_of_two_concurrent_closures_is_recorded(
     )
 
     assert get_item_values(get_thread(resident_client, request.id), "action") == ["close"]
+
+
+def test_close_response_omits_the_reporters_phone(manager_client, create_request):
+    response = post_action(manager_client, create_request("open").id, "close", reason="Duplicate")
+
+    assert response.json["reporterPhone"] is None
+
+
+def test_assign_response_describes_the_new_worker(manager_client, create_request):
+    worker = WorkerFactory()
+
+    response = post_action(
+        manager_client, create_request("assigned").id, "assign", workerId=str(worker.id)
+    )
+
+    worker_fields = [response.json[name] for name in ("workerName", "workerTrade", "workerPhone")]
+    assert worker_fields == [worker.name, worker.trade, worker.phone]

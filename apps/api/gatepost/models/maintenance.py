@@ -58,7 +58,7 @@ class MaintenanceRequest(PhotoOwner, HouseholdRecord):
     # Separates the few current requests from years of history in each index.
     is_active: Mapped[bool] = mapped_column(Computed("status <> 'closed'", persisted=True))
 
-    reporter_name: Mapped[str] = map_user_name(reporter_id)
+    reporter_name: Mapped[str] = map_user_name(reporter_id, expire_on_flush=False)
     worker_name: Mapped[str | None] = map_user_name(worker_id)
     worker_trade: Mapped[Trade | None] = column_property(
         select(User.trade).where(User.id == worker_id).correlate_except(User).scalar_subquery()
@@ -77,7 +77,10 @@ class MaintenanceRequest(PhotoOwner, HouseholdRecord):
         phone = select(User.phone).where(
             User.id == cls.reporter_id, User.household_id == cls.household_id, cls.is_active
         )
-        return column_property(phone.correlate_except(User).scalar_subquery())
+        # `apply_transition` expires it when `is_active` changes.
+        return column_property(
+            phone.correlate_except(User).scalar_subquery(), expire_on_flush=False
+        )
 
 
 class MaintenanceMessage(Record):

@@ -64,14 +64,19 @@ def store_entry(
         raise InvalidInputError(CommonErrorCode.INVALID_INPUT, f"entry id={item.id} is malformed")
     if entry := find_repeated_create(db, Entry, item.id, Entry.estate_id == uploader.estate_id):
         return entry
-    # The queue outlives a sign-out, so its author can be another guard, even a suspended one.
-    guard = get_record(
-        db, User, item.guard_id, User.estate_id == uploader.estate_id, User.role == Role.GUARD
-    )
+    guard = get_entry_guard(db, uploader, item.guard_id)
     item.in_at = min(item.in_at, now)
     if isinstance(item, QueuedManualEntry):
         return store_manual_entry(db, uploader, item, now)
     return store_invite_entry(db, uploader, guard, item, now)
+
+
+def get_entry_guard(db: Session, uploader: User, guard_id: UUID) -> User:
+    if guard_id == uploader.id:
+        return uploader
+    # The queue outlives a sign-out, so its author can be another guard, even a suspended one.
+    is_estate_guard = (User.estate_id == uploader.estate_id) & (User.role == Role.GUARD)
+    return get_record(db, User, guard_id, is_estate_guard)
 
 
 def store_invite_entry(

@@ -5,7 +5,7 @@ A caller locks both rows with `lock_payment_charge` before it applies a transiti
 
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from gatepost.models.charges import Charge, ChargeStatus
@@ -13,6 +13,10 @@ from gatepost.models.estates import Estate
 from gatepost.models.payments import Payment, PaymentReviewReason, PaymentStatus
 from gatepost.services.billing.notifications import notify_household, notify_managers
 from gatepost.services.records import acquire_advisory_lock, lock_record
+
+LATEST_RECEIPT_NUMBER = select(func.max(Payment.receipt_number)).where(
+    Payment.estate_id == bindparam("estate_id")
+)
 
 
 def lock_payment_charge(db: Session, payment: Payment) -> Charge:
@@ -60,8 +64,7 @@ def find_review_reason(
 def reserve_receipt_number(db: Session, payment: Payment) -> int:
     # A database sequence would leave gaps, and would be shared by all estates.
     acquire_advisory_lock(db, f"receipt_number:{payment.estate_id}")
-    latest = select(func.max(Payment.receipt_number)).where(Payment.estate_id == payment.estate_id)
-    return (db.scalar(latest) or 0) + 1
+    return (db.scalar(LATEST_RECEIPT_NUMBER, {"estate_id": payment.estate_id}) or 0) + 1
 
 
 def end_attempt(charge: Charge, payment: Payment, status: PaymentStatus) -> None:

@@ -65,11 +65,14 @@ def assign_worker(
     db: Session, manager: User, request_id: UUID, worker_id: UUID, now: datetime
 ) -> StatusChange | RepeatedAction:
     # A suspension must either see this assignment and undo it, or prevent it.
-    workers.lock_worker(db, manager.estate_id, worker_id)
+    worker = workers.lock_worker(db, manager.estate_id, worker_id)
     request = lock_request(db, manager, request_id)
     require_allowed_action(manager, request, MaintenanceAction.ASSIGN)
     if request.worker_id == worker_id:
         return RepeatedAction(request)
+    request.worker_name = worker.name
+    request.worker_trade = worker.trade
+    request.worker_phone = worker.phone
     return apply_transition(
         db, request, MaintenanceAction.ASSIGN, manager, now, new_worker_id=worker_id
     )
@@ -130,7 +133,9 @@ def apply_transition(
     new_worker_id: UUID | None = None,
 ) -> StatusChange:
     """Change the locked `request`, record that in its thread, and notify the other parties."""
-    request.status = TRANSITIONS[action].target_status
+    previous_status, request.status = request.status, TRANSITIONS[action].target_status
+    if MaintenanceStatus.CLOSED in (previous_status, request.status):
+        db.expire(request, ["reporter_phone"])
     request.updated_at = now
     removed_worker_id = None
     if request.status in (MaintenanceStatus.OPEN, MaintenanceStatus.ASSIGNED):
