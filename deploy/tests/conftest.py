@@ -41,6 +41,8 @@ class Client(requests.Session):
         self.base_url = base_url
         self.verify = str(certificate_path)
         self.trust_env = False
+        # nginx can still be starting.
+        self.mount(base_url, HTTPAdapter(max_retries=Retry(connect=10, backoff_factor=0.1)))
 
     def request(self, method, path, **options):
         return super().request(method, self.base_url + path, timeout=60, **options)
@@ -176,18 +178,37 @@ def write_nginx_config(directory, environment):
     (directory / "nginx.conf").write_text(f"{main_options} http {{ {temporary_paths}\n{site} }}")
 
 
-@pytest.fixture(scope="session")
-def create_client(directory, environment, api_server):
+@contextmanager
+def run_nginx(directory, environment):
+    """Yield a function that creates a client of this nginx."""
     certificate_command = (
         "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=gatepost "
         "-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem"
     )
     subprocess.run(certificate_command.split(), cwd=directory, check=True)
     write_nginx_config(directory, environment)
-    build_client = partial(Client, environment["PUBLIC_URL"], directory / "fullchain.pem")
     with run_process(["nginx", "-e", directory / "error.log", "-c", directory / "nginx.conf"]):
+        yield partial(Client, environment["PUBLIC_URL"], directory / "fullchain.pem")
+
+
+@pytest.fixture(scope="session")
+def create_client(directory, environment, api_server):
+    with run_nginx(directory, environment) as build_client:
         build_client().wait_until_healthy("/health/ready")
         yield build_client
+
+
+@pytest.fixture
+def stopped_api_client(tmp_path):
+    """A client of a second nginx, whose upstream is a port that refuses connections."""
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        addresses = {
+            "BIND_ADDRESS": f"127.0.0.1:{closed_socket.getsockname()[1]}",
+            "PUBLIC_URL": f"https://127.0.0.1:{find_free_port()}",
+        }
+        with run_nginx(tmp_path, addresses) as build_client:
+            yield build_client()
 
 
 @pytest.fixture(scope="session")

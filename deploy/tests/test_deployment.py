@@ -1,5 +1,7 @@
 import json
+import socket
 import subprocess
+from contextlib import closing
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
 from uuid import uuid4
@@ -7,6 +9,7 @@ from uuid import uuid4
 import psycopg
 import pytest
 import socketio
+import websocket
 from PIL import Image
 
 from dev.api.settings import REPOSITORY_ROOT
@@ -80,6 +83,29 @@ def test_logs_omit_the_qr_token(create_client, invite, directory):
     assert invite["qrToken"] not in logs
 
 
+def test_gunicorn_logs_a_malformed_request_without_its_path(create_client, environment, directory):
+    with socket.create_connection(environment["BIND_ADDRESS"].split(":"), timeout=30) as connection:
+        connection.sendall(b"GET /p/malformed-request-token\r\n\r\n")
+        connection.recv(1)
+
+    log = (directory / "api.log").read_text()
+
+    assert '"message": "Invalid request"' in log
+    assert "malformed-request-token" not in log
+
+
+def test_proxy_answers_503_while_the_api_is_stopped(stopped_api_client):
+    response = stopped_api_client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (503, "serviceUnavailable")
+
+
+def test_proxy_logs_a_failed_request_without_its_query(stopped_api_client, tmp_path):
+    stopped_api_client.get("/directory?search=08035550142")
+
+    assert "08035550142" not in (tmp_path / "error.log").read_text()
+
+
 def test_api_logs_a_request_as_json_under_its_id(create_client, directory):
     request_id = create_client().get("/capabilities").headers["X-Request-ID"]
 
@@ -113,6 +139,19 @@ def test_socket_receives_an_event_through_the_proxy(clients, invite):
         resident.post(f"/invites/{invite['id']}/cancel")
 
         assert resident_socket.receive(timeout=30)[0] == "invite.changed"
+
+
+def test_socket_is_not_compressed_when_the_client_offers_it(create_client):
+    client = create_client()
+
+    with closing(
+        websocket.create_connection(
+            f"{client.base_url.replace('https', 'wss')}/socket.io/?EIO=4&transport=websocket",
+            header={"Sec-WebSocket-Extensions": "permessage-deflate"},
+            sslopt={"ca_certs": client.verify},
+        )
+    ) as connection:
+        assert "sec-websocket-extensions" not in connection.getheaders()
 
 
 @pytest.mark.parametrize(

@@ -52,7 +52,10 @@ def list_stored_ids(db, id_name):
 
 def substitute_stored_ids(db, values, random):
     """Random ids only ever give 404, so most are replaced with ids that exist."""
+    for item in values if isinstance(values, list) else []:
+        substitute_stored_ids(db, item, random)
     for name in values if isinstance(values, dict) else []:
+        substitute_stored_ids(db, values[name], random)
         if name.endswith(("Id", "_id")) and (stored_ids := list_stored_ids(db, to_snake(name))):
             values[name] = random.choice([*stored_ids, values[name]])
 
@@ -71,8 +74,7 @@ def fuzz_operation(app, db, operation, authorization):
     )
     @given(cases)
     def check_case(case):
-        substitute_stored_ids(db, case.path_parameters, random)
-        substitute_stored_ids(db, case.body, random)
+        substitute_stored_ids(db, [case.path_parameters, case.query, case.body], random)
         case.call_and_validate(
             app=app,
             headers={"Authorization": authorization},

@@ -127,7 +127,7 @@ def test_resident_cannot_join_another_households_room(create_device, resident):
 
 @pytest.mark.parametrize("event_name", ["join", "leave"])
 @pytest.mark.parametrize(
-    "message", [None, "room", [1], {}, {"recordType": "entryRequest", "recordId": "1"}]
+    "message", [None, "room", [1], (1, 2), {}, {"recordType": "entryRequest", "recordId": "1"}]
 )
 def test_malformed_message_is_rejected(create_device, resident, event_name, message):
     device = create_device(resident).connect_socket()
@@ -159,6 +159,14 @@ def test_suspension_on_another_process_closes_the_socket(create_device, resident
     manager_client.post(f"/users/{resident.id}/suspend")
 
     assert device.wait_for_event("disconnect") == "server disconnect"
+
+
+def test_oversized_message_closes_the_socket(create_device, resident):
+    device = create_device(resident).connect_socket()
+
+    device.socket.emit("join", "a" * 4096)
+
+    assert device.wait_for_event("disconnect") == "transport error"
 
 
 def test_sign_out_closes_the_socket(create_device, resident):

@@ -9,6 +9,7 @@ from redis import Redis, RedisError
 from socketio import PubSubManager
 
 from gatepost.core.redis_options import NO_RETRY, REDIS_TIMEOUTS
+from gatepost.runtime.redis_publishing import attempt_publish
 
 logger = logging.getLogger(__name__)
 
@@ -27,10 +28,7 @@ class RedisChannelManager(PubSubManager):  # type: ignore[misc]  # python-socket
         self.redis = Redis.from_url(redis_url, retry=NO_RETRY, **REDIS_TIMEOUTS)
 
     def _publish(self, data: object) -> None:
-        try:
-            self.redis.publish(self.channel, json.dumps(data))
-        except RedisError as error:
-            logger.warning("event was not published: error=%s", type(error).__name__)
+        attempt_publish("event", lambda: self.redis.publish(self.channel, json.dumps(data)))
 
     def _listen(self) -> Iterator[bytes]:
         while True:

@@ -9,12 +9,13 @@ from typing import TypeVar, cast
 from celery import Celery
 from celery.schedules import crontab
 from flask import Flask, current_app
-from kombu.exceptions import OperationalError
 
+from gatepost.core.database import is_database_outage
 from gatepost.core.logs import format_redacted_traceback
 from gatepost.core.redis_options import REDIS_TIMEOUTS
 from gatepost.core.settings import Settings
 from gatepost.runtime.context import open_task_db
+from gatepost.runtime.redis_publishing import attempt_publish
 
 logger = logging.getLogger(__name__)
 
@@ -73,11 +74,16 @@ def bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:
                 function(*arguments)
             # Celery would log the exception's message, which can quote user data.
             except Exception as error:
-                logger.error(
-                    "task=%s failed\n%s", function.__name__, format_redacted_traceback(error)
-                )
+                log_task_failure(function.__name__, error)
 
     return wrapper
+
+
+def log_task_failure(task_name: str, error: Exception) -> None:
+    if is_database_outage(error):
+        logger.error("task=%s failed: error=%s", task_name, type(error.__cause__ or error).__name__)
+    else:
+        logger.error("task=%s failed\n%s", task_name, format_redacted_traceback(error))
 
 
 def get_celery(app: Flask) -> Celery:
@@ -86,10 +92,7 @@ def get_celery(app: Flask) -> Celery:
 
 def enqueue_task(name: str, *arguments: str) -> None:
     """Publish a task after a commit. The work must be stored, so that beat can recover it."""
-    try:
-        get_celery(current_app).send_task(name, arguments)
-    except OperationalError:
-        logger.warning("task=%s was not published: Redis is unavailable", name)
+    attempt_publish(f"task={name}", lambda: get_celery(current_app).send_task(name, arguments))
 
 
 def enqueue_outbox_delivery() -> None:

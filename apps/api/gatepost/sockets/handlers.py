@@ -62,7 +62,7 @@ def accept_socket(auth_session: AuthSession) -> None:
         join_room(get_household_room(user.household_id))
 
 
-def handle_join(message: object = None) -> Acknowledgement:
+def handle_join(message: object = None, *_extra_arguments: object) -> Acknowledgement:
     room = RoomRequest.model_validate(message)
     user = get_session_user(authenticate_socket())
     require_record_access(get_db(), user, room.record_type, room.record_id)
@@ -70,7 +70,7 @@ def handle_join(message: object = None) -> Acknowledgement:
     return {"code": None}
 
 
-def handle_leave(message: object = None) -> Acknowledgement:
+def handle_leave(message: object = None, *_extra_arguments: object) -> Acknowledgement:
     room = RoomRequest.model_validate(message)
     leave_room(get_record_room(room.record_type, room.record_id))
     return {"code": None}

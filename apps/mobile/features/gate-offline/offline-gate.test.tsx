@@ -9,7 +9,7 @@ import {
   typePasscode,
 } from "@/testing/gate";
 import { buildEntry, buildSnapshot } from "@/testing/gate-factories";
-import { mockResponse } from "@/testing/mock-server";
+import { mockApiError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
 
 const VALID_CHECK = { result: "valid", invite: buildInvite(), insideSince: null };
@@ -32,6 +32,15 @@ test("the cache answers a check that takes over 2 seconds", async () => {
   await typePasscode(user);
 
   expect(await screen.findByText("Valid pass", {}, { timeout: 2500 })).toBeOnTheScreen();
+});
+
+test("the cache answers a check while the server's database is down", async () => {
+  const user = await renderCachedGate();
+  mockApiError("post", "/gate/checks", 503, "serviceUnavailable");
+
+  await typePasscode(user);
+
+  expect(await screen.findByText("Valid pass")).toBeOnTheScreen();
 });
 
 test("an uncached code cannot be checked, and shows when the cache was updated", async () => {
