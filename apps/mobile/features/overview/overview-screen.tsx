@@ -1,6 +1,7 @@
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { CardsSkeleton } from "@/components/ui/skeleton";
+import { PushDeniedBanner } from "@/features/notifications/push-denied-banner";
 import { GreetingHeader } from "@/features/shell/tab-header";
 import type { OverviewResponse } from "@/lib/api/types";
 
@@ -14,6 +15,7 @@ function OverviewContent({ overview }: { overview: OverviewResponse }) {
     overview.setup === null || overview.dailyVisitors.some((day) => day.visitorCount > 0);
   return (
     <>
+      <PushDeniedBanner />
       {overview.setup && <SetupChecklist progress={overview.setup} />}
       {hasFigures && <OverviewCounts overview={overview} />}
       <QueueList counts={overview.queues} />
