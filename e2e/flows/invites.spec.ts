@@ -70,7 +70,8 @@ test("the resident finds a finished visit in the log by its plate", async ({ est
   await expect(findText(residentApp, "Nothing matches")).toBeVisible();
   await fillField(residentApp, "Vehicle plate", "lnd 123-ab");
 
-  await expect(findText(residentApp, / to .* · Code · Guard Musa/)).toBeVisible();
+  await expect(findText(residentApp, / to .* · LND123AB/)).toBeVisible();
+  await expect(findText(residentApp, "Code · Guard Musa")).toBeVisible();
 });
 
 test("the link in the guest's SMS opens the visitor's page", async ({ estate, openApp }) => {

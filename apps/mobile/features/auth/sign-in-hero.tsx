@@ -8,11 +8,15 @@ import { Text } from "@/components/ui/text";
 import { useThemeColors } from "@/hooks/use-theme";
 
 const HEIGHT_FRACTION = 0.3;
+// The rest of the screen needs this height to show the field without scrolling.
+const RESERVED_HEIGHT = 530;
 
 export function SignInHero() {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const height = useWindowDimensions().height * HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const availableHeight = Math.max(0, windowHeight - RESERVED_HEIGHT);
+  const height = Math.min(windowHeight * HEIGHT_FRACTION, availableHeight);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
 

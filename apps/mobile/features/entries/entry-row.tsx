@@ -44,8 +44,6 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
   const isInside = presence === "inside" || presence === "overstaying";
   const uploaderName = getOtherUploaderName(entry);
   const detailText = joinDetails(
-    role === "manager" && entry.unitLabel,
-    entry.plate,
     entry.reason,
     uploaderName !== null && t("entries.uploader", { name: getFirstName(uploaderName) }),
     presence === "exitNotRecorded" && t("entries.exitNotRecorded"),
@@ -55,11 +53,7 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
     <ListRow
       leading={<Illustration name={entry.visitorKind} />}
       title={entry.visitorName}
-      subtitle={joinDetails(
-        timeText,
-        t(`entries.methods.${entry.method}`),
-        t("entries.guard", { name: getFirstName(entry.guardName) }),
-      )}
+      subtitle={joinDetails(role === "manager" && entry.unitLabel, timeText, entry.plate)}
       trailing={
         isInside ? (
           <StatusPill label={t("entries.inside")} tone="success" />
@@ -68,6 +62,12 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
         )
       }
     >
+      <Text variant="secondary">
+        {joinDetails(
+          t(`entries.methods.${entry.method}`),
+          t("entries.guard", { name: getFirstName(entry.guardName) }),
+        )}
+      </Text>
       {detailText !== "" && <Text variant="secondary">{detailText}</Text>}
     </ListRow>
   );

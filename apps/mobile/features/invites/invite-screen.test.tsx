@@ -15,8 +15,16 @@ test("shares a message with the passcode, absolute times and link", async () => 
 
   expect(deviceServices.sharing.shareText).toHaveBeenCalledWith(
     "Ada Okafor invites you to Palm Grove Estate.\nGate code: 004217\n" +
-      "Valid 9 Jan, 14:05 to 9 Jan, 18:05\nhttps://gate.example.com/p/aaaaaaaaaaaaaaaaaaaaa",
+      "Valid 9 Jan, 14:05 to 18:05\nhttps://gate.example.com/p/aaaaaaaaaaaaaaaaaaaaa",
   );
+});
+
+test("the ticket, which is shared as an image, has absolute dates", async () => {
+  mockResponse("get", "/invites/invite-1", buildInvite({ validTo: "2027-01-10T07:00:00Z" }));
+
+  await renderRoute("/invites/invite-1", { role: "resident" });
+
+  expect(await screen.findByText("9 Jan, 14:05 to 10 Jan, 08:00")).toBeOnTheScreen();
 });
 
 test("asks the host to share when the SMS limit was reached", async () => {

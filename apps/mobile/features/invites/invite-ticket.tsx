@@ -12,6 +12,7 @@ import type { InviteResponse, InviteStatus } from "@/lib/api/types";
 import { isLiveStatus } from "@/lib/invite-status";
 import { joinDetails } from "@/lib/text-format";
 
+import { formatAbsoluteWindow } from "./invite-format";
 import { InviteStatusPill } from "./invite-status-pill";
 
 interface InviteTicketProps {
@@ -42,10 +43,7 @@ export function InviteTicket({ invite, status, ref }: InviteTicketProps) {
             label={t("invites.visiting")}
             value={joinDetails(invite.hostName, invite.unitLabel)}
           />
-          <DetailRow
-            label={t("invites.valid")}
-            value={estateTime.formatWindow(invite.validFrom, invite.validTo)}
-          />
+          <DetailRow label={t("invites.valid")} value={formatAbsoluteWindow(invite, estateTime)} />
           <DetailRow
             label={t("invites.entries")}
             value={joinDetails(t(`invites.types.${invite.type}`), usageText)}

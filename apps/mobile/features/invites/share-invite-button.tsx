@@ -6,10 +6,8 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { InviteResponse } from "@/lib/api/types";
 
+import { formatAbsoluteWindow } from "./invite-format";
 import { ShareTicketButton } from "./share-ticket-button";
-
-// The guest can read the message on a later day, so it has no "Today" or "Tomorrow".
-const ABSOLUTE_TIME_PATTERN = "d MMM, HH:mm";
 
 interface ShareInviteButtonProps {
   invite: InviteResponse;
@@ -24,8 +22,7 @@ export function ShareInviteButton({ invite, ticketRef }: ShareInviteButtonProps)
     host: invite.hostName,
     estate: estate.name,
     code: invite.code,
-    start: estateTime.formatPattern(invite.validFrom, ABSOLUTE_TIME_PATTERN),
-    end: estateTime.formatPattern(invite.validTo, ABSOLUTE_TIME_PATTERN),
+    visitWindow: formatAbsoluteWindow(invite, estateTime),
   });
   return <ShareTicketButton message={message} qrToken={invite.qrToken} ticketRef={ticketRef} />;
 }

@@ -1,0 +1,19 @@
+import type { InviteSummary } from "@/lib/api/types";
+import type { EstateTime } from "@/lib/estate-time";
+import { i18n } from "@/lib/i18n";
+
+const DATE_TIME_PATTERN = "d MMM, HH:mm";
+
+/** The guest can read a shared text or image on a later day, so it has no "Today" or "Tomorrow". */
+export function formatAbsoluteWindow(
+  { validFrom, validTo }: InviteSummary,
+  estateTime: EstateTime,
+): string {
+  const isSameDay = estateTime.toIsoDate(validFrom) === estateTime.toIsoDate(validTo);
+  return i18n.t("time.range", {
+    start: estateTime.formatPattern(validFrom, DATE_TIME_PATTERN),
+    end: isSameDay
+      ? estateTime.formatTime(validTo)
+      : estateTime.formatPattern(validTo, DATE_TIME_PATTERN),
+  });
+}
