@@ -7,6 +7,7 @@ from flask_socketio import SocketIO, join_room, leave_room
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
+from gatepost.core.database import is_database_outage
 from gatepost.core.errors import ApiError, CommonErrorCode, ErrorCode, UnauthenticatedError
 from gatepost.core.logs import format_redacted_traceback
 from gatepost.models.auth import AuthSession
@@ -61,7 +62,7 @@ def accept_socket(auth_session: AuthSession) -> None:
         join_room(get_household_room(user.household_id))
 
 
-def handle_join(message: object = None) -> Acknowledgement:
+def handle_join(message: object = None, *_extra_arguments: object) -> Acknowledgement:
     room = RoomRequest.model_validate(message)
     user = get_session_user(authenticate_socket())
     require_record_access(get_db(), user, room.record_type, room.record_id)
@@ -69,7 +70,7 @@ def handle_join(message: object = None) -> Acknowledgement:
     return {"code": None}
 
 
-def handle_leave(message: object = None) -> Acknowledgement:
+def handle_leave(message: object = None, *_extra_arguments: object) -> Acknowledgement:
     room = RoomRequest.model_validate(message)
     leave_room(get_record_room(room.record_type, room.record_id))
     return {"code": None}
@@ -80,5 +81,7 @@ def handle_error(error: BaseException) -> Acknowledgement:
         return {"code": error.code}
     if isinstance(error, ValidationError):
         return {"code": CommonErrorCode.INVALID_INPUT}
+    if is_database_outage(error):
+        return {"code": CommonErrorCode.SERVICE_UNAVAILABLE}
     logger.error("socket handler failed\n%s", format_redacted_traceback(error))
     return {"code": CommonErrorCode.INTERNAL_ERROR}

@@ -11,6 +11,7 @@ import { useEstateTime } from "@/hooks/use-estate-time";
 import type { EntryResponse } from "@/lib/api/types";
 import { getFirstName, joinDetails } from "@/lib/text-format";
 
+import { getOtherUploaderName } from "./entry-uploader";
 import { getPresence } from "./presence";
 
 function InviteAgainButton({
@@ -41,10 +42,10 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
     : t("entries.inAt", { time: start });
   const presence = getPresence(entry, estateTime.getNow().getTime());
   const isInside = presence === "inside" || presence === "overstaying";
+  const uploaderName = getOtherUploaderName(entry);
   const detailText = joinDetails(
-    role === "manager" && entry.unitLabel,
-    entry.plate,
     entry.reason,
+    uploaderName !== null && t("entries.uploader", { name: getFirstName(uploaderName) }),
     presence === "exitNotRecorded" && t("entries.exitNotRecorded"),
   );
 
@@ -52,11 +53,7 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
     <ListRow
       leading={<Illustration name={entry.visitorKind} />}
       title={entry.visitorName}
-      subtitle={joinDetails(
-        timeText,
-        t(`entries.methods.${entry.method}`),
-        t("entries.guard", { name: getFirstName(entry.guardName) }),
-      )}
+      subtitle={joinDetails(role === "manager" && entry.unitLabel, timeText, entry.plate)}
       trailing={
         isInside ? (
           <StatusPill label={t("entries.inside")} tone="success" />
@@ -65,6 +62,12 @@ export function EntryRow({ entry }: { entry: EntryResponse }) {
         )
       }
     >
+      <Text variant="secondary">
+        {joinDetails(
+          t(`entries.methods.${entry.method}`),
+          t("entries.guard", { name: getFirstName(entry.guardName) }),
+        )}
+      </Text>
       {detailText !== "" && <Text variant="secondary">{detailText}</Text>}
     </ListRow>
   );

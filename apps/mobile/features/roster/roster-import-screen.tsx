@@ -1,10 +1,14 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
 import { closeScreen } from "@/lib/navigation";
@@ -18,7 +22,8 @@ export function RosterImportScreen() {
   const { t } = useTranslation();
   const { filePicker } = useDeviceServices();
   const previewMutation = usePreviewRosterMutation();
-  const importMutation = useImportRosterMutation();
+  const [inheritsVacancyCharges, setInheritsVacancyCharges] = useState(false);
+  const importMutation = useImportRosterMutation(inheritsVacancyCharges);
   const header = <StackHeader title={t("roster.title")} navigation="close" />;
 
   function chooseFile(): void {
@@ -29,6 +34,7 @@ export function RosterImportScreen() {
   }
 
   if (importMutation.isSuccess) {
+    const errorCount = importMutation.data.rowErrors.length;
     return (
       <Screen header={header} footer={<Button label={t("common.done")} onPress={closeScreen} />}>
         <ScrollBody>
@@ -37,6 +43,13 @@ export function RosterImportScreen() {
             title={t("roster.importedTitle")}
             description={t("roster.importedDescription")}
           />
+          {errorCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="warning-amber"
+              message={t("roster.omittedCount", { count: errorCount })}
+            />
+          )}
         </ScrollBody>
       </Screen>
     );
@@ -66,7 +79,18 @@ export function RosterImportScreen() {
           </>
         }
       >
-        <RosterPreview fileName={file.name} preview={preview} />
+        <RosterPreview fileName={file.name} preview={preview}>
+          {preview.rowWarnings.some(({ code }) => code === "vacancyCharges") && (
+            <RowGroup>
+              <SwitchRow
+                title={t("roster.inheritCharges")}
+                subtitle={t("roster.inheritChargesHint")}
+                value={inheritsVacancyCharges}
+                onChange={setInheritsVacancyCharges}
+              />
+            </RowGroup>
+          )}
+        </RosterPreview>
       </Screen>
     );
   }
