@@ -30,13 +30,15 @@ export function DirectMessageThread({ conversation }: { conversation: Conversati
         query={messagesQuery}
         buildMessage={buildMessage}
         emptyState={
-          !conversation.sendRestriction && (
-            <EmptyState
-              illustration="guest"
-              title={t("conversations.startTitle")}
-              description={t("conversations.startDescription")}
-            />
-          )
+          <EmptyState
+            illustration={conversation.sendRestriction ? "chat" : "guest"}
+            title={t(
+              conversation.sendRestriction
+                ? "conversations.emptyTitle"
+                : "conversations.startTitle",
+            )}
+            description={t("conversations.startDescription")}
+          />
         }
       />
       {reportedMessageId !== null && (
