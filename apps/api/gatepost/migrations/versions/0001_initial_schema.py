@@ -574,6 +574,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("resent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("repeat_index", sa.Integer(), nullable=False),
         sa.Column("responder_id", sa.Uuid(), nullable=True),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
@@ -1298,6 +1299,7 @@ def upgrade() -> None:
         sa.Column("invite_id", sa.Uuid(), nullable=True),
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column("visitor_name", sa.Text(), nullable=False),
         sa.Column("visitor_name_key", sa.Text(), nullable=False),
         sa.Column(
@@ -1332,6 +1334,7 @@ def upgrade() -> None:
                 "alreadyUsed",
                 "cancelled",
                 "outsideWindow",
+                "clockChanged",
                 name="flagreason",
                 native_enum=False,
                 length=40,
@@ -1368,6 +1371,7 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entries_unit_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_entries_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
         sa.UniqueConstraint("request_id", name=op.f("uq_entries_request_id")),
     )
@@ -1598,6 +1602,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
+    op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
     op.create_index(
         "uq_payments_initiated",
         "payments",
@@ -1627,6 +1632,7 @@ def upgrade() -> None:
         ),
         sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_closed_early", sa.Boolean(), nullable=False),
+        sa.Column("eligible_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["topic_id"], ["topics.id"], name=op.f("fk_polls_topic_id"), ondelete="CASCADE"
         ),
