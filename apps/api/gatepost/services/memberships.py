@@ -42,6 +42,7 @@ def remove_user(
     db: Session, manager: User, user_id: UUID, now: datetime
 ) -> tuple[User, AccessChange]:
     change = begin_access_change(db, manager.estate_id)
+    users.lock_membership(db, manager)
     user = users.lock_user(db, manager, user_id, *MEMBER_STATUSES)
     unit_id, detail = user.unit_id, user.unit_label or ""
     end_membership(db, change, user, now)
@@ -80,7 +81,7 @@ def move_resident(
 
 def end_membership(db: Session, change: AccessChange, user: User, now: datetime) -> None:
     release_membership(db, change, user, now)
-    forum_cleanup.withdraw_votes(db, [user.id], now)
+    forum_cleanup.anonymize_votes(db, user.id)
     if user.role is not Role.RESIDENT:
         # A session that a staff code opened proves no identifier, so it must never register.
         change.socket_ids += credentials.revoke_user_sessions(db, user)

@@ -12,9 +12,9 @@ from gatepost.core.search_keys import build_unit_key
 from gatepost.models.notifications import NotificationCategory
 from gatepost.models.parcels import Parcel, ParcelStatus
 from gatepost.models.units import Household, Unit
-from gatepost.models.users import Role, User, UserStatus
+from gatepost.models.users import Role, User
 from gatepost.schemas.parcels import CreateParcelRequest, ParcelErrorCode, ParcelQuery
-from gatepost.services import photos, units
+from gatepost.services import inbox, photos, units
 from gatepost.services.notifications import Audience, NotificationDraft, notify_users
 from gatepost.services.rate_limits import RateLimit
 from gatepost.services.records import find_repeated_create, get_record, lock_record
@@ -38,14 +38,21 @@ def build_scope(user: User) -> ColumnElement[bool]:
 def create_parcel(db: Session, guard: User, request: CreateParcelRequest, now: datetime) -> Parcel:
     if parcel := find_repeated_create(db, Parcel, request.id, build_scope(guard)):
         return parcel
-    household = units.lock_current_household(db, guard.estate_id, request.unit_id)
-    require_recipient(db, household)
+    unit = units.lock_unit(db, guard.estate_id, request.unit_id)
+    if (household_id := units.find_occupied_household_id(db, unit)) is None:
+        message = f"unit_id={unit.id} has no verified resident to receive the code"
+        raise ConflictError(ParcelErrorCode.PARCEL_UNIT_VACANT, message, field="unitId")
     parcel = Parcel(
         id=request.id,
         estate_id=guard.estate_id,
-        household_id=household.id,
-        unit_id=household.unit_id,
+        household_id=household_id,
+        has_moved_out=False,
+        unit_id=unit.id,
+        unit_label=unit.label,
         guard_id=guard.id,
+        guard_name=guard.name,
+        releaser_name=None,
+        photo_ids=[request.photo_id] if request.photo_id else [],
         description=request.description or None,
         code=generate_numeric_code(),
         created_at=now,
@@ -56,13 +63,6 @@ def create_parcel(db: Session, guard: User, request: CreateParcelRequest, now: d
     body = f"Give the guard the code {parcel.code} to collect it."
     notify_household(db, parcel, "A parcel is waiting at the gate", body, now)
     return parcel
-
-
-def require_recipient(db: Session, household: Household) -> None:
-    members = select(User.id).filter_by(household_id=household.id, status=UserStatus.VERIFIED)
-    if db.scalar(members.limit(1)) is None:
-        message = f"unit_id={household.unit_id} has no verified resident to receive the code"
-        raise ConflictError(ParcelErrorCode.PARCEL_UNIT_VACANT, message, field="unitId")
 
 
 def list_parcels(db: Session, user: User, query: ParcelQuery) -> Page[Parcel]:
@@ -91,9 +91,7 @@ def release_parcel(db: Session, guard: User, parcel_id: UUID, code: str, now: da
         WRONG_CODE_LIMIT.record_event(db, str(parcel.id), now)
         message = f"code does not match parcel_id={parcel_id}"
         raise WrongCollectionCodeError(ParcelErrorCode.COLLECTION_CODE_WRONG, message, field="code")
-    parcel.status = ParcelStatus.COLLECTED
-    parcel.releaser_id = guard.id
-    parcel.released_at = now
+    record_release(db, parcel, ParcelStatus.COLLECTED, guard, now)
     body = "The guard handed it over against your code."
     notify_household(db, parcel, "Your parcel was collected", body, now)
     return parcel
@@ -101,13 +99,19 @@ def release_parcel(db: Session, guard: User, parcel_id: UUID, code: str, now: da
 
 def close_parcel(db: Session, manager: User, parcel_id: UUID, reason: str, now: datetime) -> Parcel:
     parcel = lock_held_parcel(db, manager, parcel_id)
-    parcel.status = ParcelStatus.CLOSED
+    record_release(db, parcel, ParcelStatus.CLOSED, manager, now)
     parcel.closing_reason = reason
-    parcel.releaser_id = manager.id
-    parcel.released_at = now
     body = "The estate office closed it. Open it to see why."
     notify_household(db, parcel, "Your parcel is no longer at the gate", body, now)
     return parcel
+
+
+def record_release(
+    db: Session, parcel: Parcel, status: ParcelStatus, releaser: User, now: datetime
+) -> None:
+    # No other member must be told afterwards that the parcel is waiting.
+    inbox.mark_source_read(db, parcel.id, now)
+    parcel.status, parcel.releaser_id, parcel.released_at = status, releaser.id, now
 
 
 def lock_held_parcel(db: Session, user: User, parcel_id: UUID) -> Parcel:

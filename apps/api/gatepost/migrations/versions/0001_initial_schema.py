@@ -190,6 +190,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_households_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_households")),
+        sa.UniqueConstraint(
+            "id", "unit_id", "estate_id", name=op.f("uq_households_id_unit_id_estate_id")
+        ),
     )
     op.create_index(
         "uq_households_current",
@@ -449,6 +452,7 @@ def upgrade() -> None:
     op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("estate_id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
@@ -477,7 +481,6 @@ def upgrade() -> None:
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
-        sa.Column("household_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'paid') = (payment_ref IS NOT NULL)",
@@ -488,7 +491,9 @@ def upgrade() -> None:
             ["batch_id"], ["charge_batches.id"], name=op.f("fk_charges_batch_id")
         ),
         sa.ForeignKeyConstraint(
-            ["household_id"], ["households.id"], name=op.f("fk_charges_household_id")
+            ["household_id", "unit_id", "estate_id"],
+            ["households.id", "households.unit_id", "households.estate_id"],
+            name=op.f("fk_charges_household_id_unit_id_estate_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
         sa.UniqueConstraint(
@@ -569,6 +574,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("resent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("repeat_index", sa.Integer(), nullable=False),
         sa.Column("responder_id", sa.Uuid(), nullable=True),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
@@ -708,6 +714,16 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "former_members",
+        sa.Column("household_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id"], ["households.id"], name=op.f("fk_former_members_household_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_former_members_user_id")),
+        sa.PrimaryKeyConstraint("household_id", "user_id", name=op.f("pk_former_members")),
     )
     op.create_table(
         "invites",
@@ -1283,6 +1299,7 @@ def upgrade() -> None:
         sa.Column("invite_id", sa.Uuid(), nullable=True),
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column("visitor_name", sa.Text(), nullable=False),
         sa.Column("visitor_name_key", sa.Text(), nullable=False),
         sa.Column(
@@ -1317,6 +1334,7 @@ def upgrade() -> None:
                 "alreadyUsed",
                 "cancelled",
                 "outsideWindow",
+                "clockChanged",
                 name="flagreason",
                 native_enum=False,
                 length=40,
@@ -1353,6 +1371,7 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_entries_unit_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_entries_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
         sa.UniqueConstraint("request_id", name=op.f("uq_entries_request_id")),
     )
@@ -1583,6 +1602,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
+    op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
     op.create_index(
         "uq_payments_initiated",
         "payments",
@@ -1612,6 +1632,7 @@ def upgrade() -> None:
         ),
         sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_closed_early", sa.Boolean(), nullable=False),
+        sa.Column("eligible_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["topic_id"], ["topics.id"], name=op.f("fk_polls_topic_id"), ondelete="CASCADE"
         ),
