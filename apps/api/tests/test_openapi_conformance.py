@@ -19,6 +19,7 @@ from dev.api.settings import REPOSITORY_ROOT
 from gatepost.models.base import Base
 from gatepost.models.users import User
 from gatepost.tasks.job_health import record_heartbeat
+from gatepost.tasks.outbox import deliver_outbox
 from tests.test_access import ACCESS_TABLE
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "6"))
@@ -102,7 +103,9 @@ def test_generated_requests_get_documented_responses(
     app, db, run_task, create_client, subtests, login
 ):
     run_task(seed_empty_database)
+    # GET /health/jobs rightly gives 503 until a worker has run these two.
     run_task(record_heartbeat)
+    run_task(deliver_outbox)
     user = db.get(User, get_seed_user_id(login.key))
 
     for operation in list_allowed_operations(login.role):
