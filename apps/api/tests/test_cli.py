@@ -37,6 +37,12 @@ def test_create_estate_names_the_invalid_option(runner, option):
     assert f"{option}=Nowhere" in result.output
 
 
+def test_create_estate_rejects_a_time_zone_that_the_app_lacks(runner):
+    result = runner.invoke(main, [*CREATE_ESTATE, "--timezone=GMT"])
+
+    assert "timezone=GMT is unknown to the app" in result.output
+
+
 def test_migrate_succeeds_on_a_current_schema(runner):
     result = runner.invoke(main, ["migrate"])
 

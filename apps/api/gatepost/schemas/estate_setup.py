@@ -11,6 +11,9 @@ CURRENCY_EXPONENTS: dict[str, int] = {
     currency.code: currency.exponent for currency in Currency if currency.exponent is not None
 }
 
+# The app's time-zone data, from @formatjs/intl-datetimeformat, lacks these names.
+TIMEZONES_MISSING_IN_APP = frozenset({"America/Coyhaique", "Factory", "GMT", "localtime"})
+
 
 class EstateProfile(RequestModel):
     name: Name
@@ -34,6 +37,8 @@ class EstateProfile(RequestModel):
     def validate_timezone(cls, timezone: str) -> str:
         if timezone not in zoneinfo.available_timezones():
             raise ValueError(f"timezone={timezone} is not an IANA name such as Africa/Lagos")
+        if timezone in TIMEZONES_MISSING_IN_APP:
+            raise ValueError(f"timezone={timezone} is unknown to the app; use an equivalent city")
         return timezone
 
     @field_validator("country")
