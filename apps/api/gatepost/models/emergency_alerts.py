@@ -57,9 +57,11 @@ class EmergencyAlert(HouseholdRecord):
     # In descending order, open alerts precede closed ones.
     is_open: Mapped[bool] = mapped_column(Computed("closed_at IS NULL", persisted=True))
 
-    sender_name: Mapped[str] = map_user_name(sender_id)
+    sender_name: Mapped[str] = map_user_name(sender_id, expire_on_flush=False)
     sender_phone: Mapped[str | None] = column_property(
-        select(User.phone).where(User.id == sender_id).correlate_except(User).scalar_subquery()
+        select(User.phone).where(User.id == sender_id).correlate_except(User).scalar_subquery(),
+        expire_on_flush=False,
     )
-    responder_name: Mapped[str | None] = map_user_name(responder_id)
-    resolver_name: Mapped[str | None] = map_user_name(resolver_id)
+    # The service assigns each of these two names together with its id.
+    responder_name: Mapped[str | None] = map_user_name(responder_id, expire_on_flush=False)
+    resolver_name: Mapped[str | None] = map_user_name(resolver_id, expire_on_flush=False)

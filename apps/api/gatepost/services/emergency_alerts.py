@@ -86,6 +86,7 @@ def acknowledge_alert(
     if alert.status is AlertStatus.SENT:
         alert.status = AlertStatus.ACKNOWLEDGED
         alert.responder_id = responder.id
+        alert.responder_name = responder.name
         alert.acknowledged_at = now
         inbox.mark_source_read(db, alert.id, now)
         alert_notifications.notify_alert_acknowledged(db, alert, responder, now)
@@ -105,6 +106,7 @@ def resolve_alert(
 ) -> EmergencyAlert:
     alert = close_alert(db, alert_id, build_scope(resolver), AlertStatus.RESOLVED, now)
     alert.resolver_id = resolver.id
+    alert.resolver_name = resolver.name
     alert.resolution_note = note
     alert_notifications.notify_alert_resolved(db, alert, resolver, now)
     return alert
