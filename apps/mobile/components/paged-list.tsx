@@ -7,7 +7,6 @@ import { flattenPages, type ListSource } from "@/lib/api/paging";
 
 import { NextPageStatus } from "./next-page-status";
 import { isQueryRejected, QueryFallback } from "./query-body";
-import { ScrollBody } from "./scroll-body";
 import { Divider } from "./ui/card";
 import { GroupTitle } from "./ui/section-title";
 import { CardsSkeleton, RowsSkeleton } from "./ui/skeleton";
@@ -21,7 +20,7 @@ interface PagedListProps<Item> {
   layout?: "rows" | "cards";
   /** Consecutive items with the same title form a section. */
   getSectionTitle?: (item: Item) => string;
-  /** Scrolls with the list, and is shown in every state. */
+  /** Scrolls with the list, and stays mounted in every state. */
   header?: ReactNode;
 }
 
@@ -35,17 +34,8 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   const hasData = query.data !== undefined && !isQueryRejected(query);
-  const items = flattenPages(query.data);
-
-  if (!hasData || items.length === 0) {
-    const skeleton = layout === "rows" ? <RowsSkeleton /> : <CardsSkeleton />;
-    return (
-      <ScrollBody onRefresh={query.refetch}>
-        {header}
-        {hasData ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
-      </ScrollBody>
-    );
-  }
+  const items = hasData ? flattenPages(query.data) : [];
+  const skeleton = layout === "rows" ? <RowsSkeleton /> : <CardsSkeleton />;
 
   /** Returns undefined beyond either end of the list. */
   function getTitleAt(index: number): string | undefined {
@@ -85,10 +75,16 @@ export function PagedList<Item extends { id: string }>({
       // By default a new first row is inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => {
-        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        if (hasData && query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
       }}
       ListHeaderComponent={header ? <View className="gap-3 px-5 pb-3">{header}</View> : null}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListEmptyComponent={
+        <View className="grow gap-3 px-5 pb-5">
+          {hasData ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={hasData ? <NextPageStatus query={query} /> : null}
+      contentContainerStyle={{ flexGrow: 1 }}
     />
   );
 }
