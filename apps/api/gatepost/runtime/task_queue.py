@@ -50,6 +50,9 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
+            # An acknowledgement that times out never frees its prefetch slot, so a Redis stall
+            # would stop the worker until its restart. Beat recovers the work of a lost task.
+            "ack_emulation": False,
             **REDIS_TIMEOUTS,
         },
         beat_schedule={
