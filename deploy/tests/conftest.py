@@ -68,12 +68,12 @@ def run_process(command, **options):
 
 
 @pytest.fixture(scope="session")
-def directory(tmp_path_factory):
+def deployment_directory(tmp_path_factory):
     return tmp_path_factory.mktemp("deployment")
 
 
 @pytest.fixture(scope="session")
-def bin_directory(directory):
+def bin_directory(deployment_directory):
     requirement = os.environ.get("GATEPOST_REQUIREMENT")
     if requirement is None:
         build_command = [
@@ -82,13 +82,15 @@ def bin_directory(directory):
             "apps/api",
             "build",
             "--format=wheel",
-            f"--output={directory}",
+            f"--output={deployment_directory}",
         ]
         subprocess.run(build_command, cwd=REPOSITORY_ROOT, check=True)
-        [requirement] = directory.glob("*.whl")
-    subprocess.run([sys.executable, "-m", "venv", directory / "venv"], check=True)
-    subprocess.run([directory / "venv/bin/pip", "install", "--quiet", requirement], check=True)
-    return directory / "venv/bin"
+        [requirement] = deployment_directory.glob("*.whl")
+    subprocess.run([sys.executable, "-m", "venv", deployment_directory / "venv"], check=True)
+    subprocess.run(
+        [deployment_directory / "venv/bin/pip", "install", "--quiet", requirement], check=True
+    )
+    return deployment_directory / "venv/bin"
 
 
 @pytest.fixture(scope="session")
@@ -116,7 +118,7 @@ def smtp_server():
 
 
 @pytest.fixture(scope="session")
-def environment(directory, bin_directory, create_empty_database, smtp_server):
+def environment(deployment_directory, bin_directory, create_empty_database, smtp_server):
     database_url = create_empty_database()
     return {
         "PATH": f"{bin_directory}:{os.environ['PATH']}",
@@ -127,7 +129,7 @@ def environment(directory, bin_directory, create_empty_database, smtp_server):
         "PUBLIC_URL": f"https://127.0.0.1:{find_free_port()}",
         "BIND_ADDRESS": f"127.0.0.1:{find_free_port()}",
         "TRUSTED_PROXY_COUNT": "1",
-        "UPLOAD_DIRECTORY": str(directory / "uploads"),
+        "UPLOAD_DIRECTORY": str(deployment_directory / "uploads"),
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_server.port),
         "SMTP_SECURITY": "none",
@@ -136,8 +138,8 @@ def environment(directory, bin_directory, create_empty_database, smtp_server):
 
 
 @pytest.fixture(scope="session")
-def api_server(directory, environment):
-    options = {"cwd": directory, "env": environment}
+def api_server(deployment_directory, environment):
+    options = {"cwd": deployment_directory, "env": environment}
     subprocess.run(["gatepost", "migrate"], check=True, **options)
     estate_options = "--name=Cedar --currency=NGN --timezone=Africa/Lagos --country=NG"
     manager_options = "--manager-name=Ngozi --manager-email=manager@example.com"
@@ -145,7 +147,7 @@ def api_server(directory, environment):
         f"gatepost create-estate {estate_options} {manager_options}".split(), check=True, **options
     )
     with (
-        (directory / "api.log").open("w") as log_file,
+        (deployment_directory / "api.log").open("w") as log_file,
         run_process(
             ["gunicorn", "--config", DEPLOY_DIRECTORY / "gunicorn.conf.py"],
             stderr=log_file,
@@ -159,41 +161,53 @@ def api_server(directory, environment):
         yield
 
 
-def write_nginx_config(directory, environment):
+def write_nginx_config(nginx_directory, environment):
     """Wrap the shipped file in a main configuration, with this run's ports and paths."""
     site = (DEPLOY_DIRECTORY / "nginx.conf").read_text()
     for shipped_value, value in {
         "127.0.0.1:8000": environment["BIND_ADDRESS"],
         "listen 80": f"listen 127.0.0.1:{find_free_port()}",
         "listen 443": f"listen {environment['PUBLIC_URL'].removeprefix('https://')}",
-        "/etc/gatepost/tls": str(directory),
-        "/var/log/nginx": str(directory),
+        "/etc/gatepost/tls": str(nginx_directory),
+        "/var/log/nginx": str(nginx_directory),
     }.items():
         site = site.replace(shipped_value, value)
     temporary_paths = "".join(
-        f"{kind}_temp_path {directory}/{kind};"
+        f"{kind}_temp_path {nginx_directory}/{kind};"
         for kind in ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"]
     )
-    main_options = f"daemon off; user {getpass.getuser()}; pid {directory}/nginx.pid; events {{}}"
-    (directory / "nginx.conf").write_text(f"{main_options} http {{ {temporary_paths}\n{site} }}")
+    main_options = (
+        f"daemon off; user {getpass.getuser()}; pid {nginx_directory}/nginx.pid; events {{}}"
+    )
+    (nginx_directory / "nginx.conf").write_text(
+        f"{main_options} http {{ {temporary_paths}\n{site} }}"
+    )
 
 
 @contextmanager
-def run_nginx(directory, environment):
+def run_nginx(nginx_directory, environment):
     """Yield a function that creates a client of this nginx."""
     certificate_command = (
         "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=gatepost "
         "-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem"
     )
-    subprocess.run(certificate_command.split(), cwd=directory, check=True)
-    write_nginx_config(directory, environment)
-    with run_process(["nginx", "-e", directory / "error.log", "-c", directory / "nginx.conf"]):
-        yield partial(Client, environment["PUBLIC_URL"], directory / "fullchain.pem")
+    subprocess.run(certificate_command.split(), cwd=nginx_directory, check=True)
+    write_nginx_config(nginx_directory, environment)
+    with run_process(
+        [
+            "nginx",
+            "-e",
+            nginx_directory / "error.log",
+            "-c",
+            nginx_directory / "nginx.conf",
+        ]
+    ):
+        yield partial(Client, environment["PUBLIC_URL"], nginx_directory / "fullchain.pem")
 
 
 @pytest.fixture(scope="session")
-def create_client(directory, environment, api_server):
-    with run_nginx(directory, environment) as build_client:
+def create_client(deployment_directory, environment, api_server):
+    with run_nginx(deployment_directory, environment) as build_client:
         build_client().wait_until_healthy("/health/ready")
         yield build_client
 

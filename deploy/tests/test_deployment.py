@@ -71,24 +71,26 @@ def test_dev_route_does_not_exist(create_client, path):
     assert create_client().get(path).status_code == 404
 
 
-def test_logs_omit_the_qr_token(create_client, invite, directory):
+def test_logs_omit_the_qr_token(create_client, invite, deployment_directory):
     client = create_client()
     client.get(f"/p/{invite['qrToken']}")
     # nginx logs a request before it reads the connection's next one.
     client.get("/health/live")
 
-    logs = "".join(path.read_text() for path in directory.glob("*.log"))
+    logs = "".join(path.read_text() for path in deployment_directory.glob("*.log"))
 
     assert "/p/redacted" in logs
     assert invite["qrToken"] not in logs
 
 
-def test_gunicorn_logs_a_malformed_request_without_its_path(create_client, environment, directory):
+def test_gunicorn_logs_a_malformed_request_without_its_path(
+    create_client, environment, deployment_directory
+):
     with socket.create_connection(environment["BIND_ADDRESS"].split(":"), timeout=30) as connection:
         connection.sendall(b"GET /p/malformed-request-token\r\n\r\n")
         connection.recv(1)
 
-    log = (directory / "api.log").read_text()
+    log = (deployment_directory / "api.log").read_text()
 
     assert '"message": "Invalid request"' in log
     assert "malformed-request-token" not in log
@@ -106,11 +108,13 @@ def test_proxy_logs_a_failed_request_without_its_query(stopped_api_client, tmp_p
     assert "08035550142" not in (tmp_path / "error.log").read_text()
 
 
-def test_api_logs_a_request_as_json_under_its_id(create_client, directory):
+def test_api_logs_a_request_as_json_under_its_id(create_client, deployment_directory):
     request_id = create_client().get("/capabilities").headers["X-Request-ID"]
 
     [line] = [
-        line for line in (directory / "api.log").read_text().splitlines() if request_id in line
+        line
+        for line in (deployment_directory / "api.log").read_text().splitlines()
+        if request_id in line
     ]
 
     assert json.loads(line)["message"] == "GET /capabilities"
@@ -167,11 +171,11 @@ def test_beat_and_the_worker_run_scheduled_tasks(create_client):
     assert create_client().wait_until_healthy("/health/jobs").json()["outboxDelaySeconds"] == 0
 
 
-def test_gunicorn_exits_and_names_a_missing_setting(directory, environment):
+def test_gunicorn_exits_and_names_a_missing_setting(deployment_directory, environment):
     result = subprocess.run(
         ["gunicorn", "--config", REPOSITORY_ROOT / "deploy/gunicorn.conf.py"],
         env=environment | {"SECRET_KEY": "", "BIND_ADDRESS": "127.0.0.1:0"},
-        cwd=directory,
+        cwd=deployment_directory,
         capture_output=True,
         text=True,
         timeout=120,
@@ -183,7 +187,7 @@ def test_gunicorn_exits_and_names_a_missing_setting(directory, environment):
 
 @pytest.mark.usefixtures("invite")
 def test_restored_backup_has_the_same_records_and_photos(
-    clients, directory, environment, create_empty_database, tmp_path
+    clients, deployment_directory, environment, create_empty_database, tmp_path
 ):
     upload_photo(clients["resident"], 0).raise_for_status()
     target = {
@@ -201,4 +205,4 @@ def test_restored_backup_has_the_same_records_and_photos(
     )
 
     assert read_tables(target["DATABASE_URL"]) == read_tables(environment["DATABASE_URL"])
-    assert read_photos(tmp_path / "uploads") == read_photos(directory / "uploads")
+    assert read_photos(tmp_path / "uploads") == read_photos(deployment_directory / "uploads")

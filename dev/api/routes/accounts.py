@@ -25,7 +25,7 @@ def create_estate(body: EstateProfile) -> tuple[Response, int]:
     db = get_db()
     setup = EstateSetup(
         **body.model_dump(),
-        manager_name="Estate Manager",
+        manager_name="Ngozi Eze",
         manager_email=f"manager-{uuid4().hex[:8]}@example.com",
     )
     manager = estates.create_estate(db, setup, datetime.now(UTC))
