@@ -13,7 +13,7 @@ LOOPBACK_HOSTS = ("localhost", "127.0.0.1")
 
 
 class SettingsError(Exception):
-    """Stops gunicorn. After a SystemExit it would start another worker, without end."""
+    """Stops gunicorn. After a SystemExit it would restart the worker indefinitely."""
 
 
 class ProductionSettings(Settings, IntegrationSettings):

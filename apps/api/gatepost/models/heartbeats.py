@@ -2,6 +2,6 @@ from gatepost.models.base import Record
 
 
 class Heartbeat(Record):
-    """Proof that beat scheduled a task and a worker ran it. Only the latest row is kept."""
+    """The time at which a worker ran a task that beat scheduled. Only the latest row is kept."""
 
     __tablename__ = "heartbeats"

@@ -8,7 +8,7 @@ from gatepost.core.weekly_schedule import TimeWindow, WeeklySchedule
 from gatepost.models.estates import Estate
 from gatepost.models.invites import Invite
 
-# Three windows span at least 47 hours, which is longer than a phone trusts its cache.
+# Three windows span at least 47 hours, which is longer than the lifetime of a phone's cache.
 LISTED_WINDOW_COUNT = 3
 
 

@@ -12,7 +12,7 @@ MANAGED_ROLES = (Role.GUARD, Role.WORKER)
 
 
 class StaffCode(Base):
-    """A one-time sign-in code from a manager. It opens one account and proves no identifier."""
+    """A one-time sign-in code from a manager. It authenticates one user and proves no identifier."""
 
     __tablename__ = "staff_codes"
 

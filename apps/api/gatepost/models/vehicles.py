@@ -17,7 +17,7 @@ class VehicleKind(StrEnum):
 class Vehicle(HouseholdRecord):
     __tablename__ = "vehicles"
     __table_args__ = (
-        # Uniqueness across the estate would tell a resident which plates the neighbours listed.
+        # Uniqueness across the estate would reveal the plates of other households.
         UniqueConstraint("household_id", "plate_key"),
         Index(None, "estate_id", "plate_key"),
     )

@@ -3,14 +3,13 @@ from datetime import UTC, datetime
 from apiflask import APIBlueprint
 from flask import request
 
-from gatepost.models.auth import AuthSession
 from gatepost.runtime.auth import (
-    create_session_token,
+    build_session_response,
     get_current_session,
     get_current_user,
     session_auth,
 )
-from gatepost.runtime.context import get_db, get_integrations, get_secret_key
+from gatepost.runtime.context import commit_on_error, get_db, get_integrations, get_secret_key
 from gatepost.runtime.realtime import disconnect_sockets
 from gatepost.runtime.user_events import publish_user_change
 from gatepost.schemas.auth import (
@@ -20,7 +19,7 @@ from gatepost.schemas.auth import (
     VerifyCodeRequest,
 )
 from gatepost.schemas.users import CurrentUserResponse
-from gatepost.services import auth_sessions, registration, sign_in_codes
+from gatepost.services import auth_sessions, credentials, registration, sign_in_codes
 
 blueprint = APIBlueprint("auth", __name__)
 
@@ -44,14 +43,11 @@ def request_sign_in_code(body: SignInCodeRequest) -> str:
 def verify_sign_in_code(body: VerifyCodeRequest) -> SessionResponse:
     db, now, ip_address = get_db(), datetime.now(UTC), str(request.remote_addr)
     identifier = sign_in_codes.normalize_identifier(db, body.identifier)
-    try:
+    with commit_on_error(db, sign_in_codes.WrongCodeError):
         sign_in_codes.consume_code(db, get_secret_key(), identifier, body.code, ip_address, now)
-    except sign_in_codes.WrongCodeError:
-        db.commit()
-        raise
     auth_session = auth_sessions.create_session(db, identifier, body.device_id, now)
     db.commit()
-    return SessionResponse.from_record(auth_session, token=create_session_token(auth_session))
+    return build_session_response(auth_session)
 
 
 @blueprint.post("/auth/register")
@@ -91,7 +87,7 @@ def revoke_session() -> str:
 @blueprint.output({}, status_code=204)
 def revoke_all_sessions() -> str:
     db = get_db()
-    socket_ids = auth_sessions.revoke_sessions(db, AuthSession.user_id == get_current_user().id)
+    socket_ids = credentials.revoke_user_sessions(db, get_current_user())
     db.commit()
     disconnect_sockets(socket_ids)
     return ""

@@ -12,8 +12,7 @@ from gatepost.runtime.entry_request_events import emit_request_answered, emit_re
 from gatepost.runtime.gate_events import emit_entry_changed
 from gatepost.runtime.realtime import publish_notifications
 from gatepost.runtime.record_access import register_record_reader
-from gatepost.runtime.rooms import get_household_room
-from gatepost.runtime.task_queue import enqueue_outbox_delivery
+from gatepost.runtime.rooms import get_household_room, get_user_room
 from gatepost.schemas.base import PageQuery
 from gatepost.schemas.entry_requests import (
     CreateEntryRequestBody,
@@ -94,7 +93,7 @@ def answer_entry_request(request_id: UUID, body: EntryRequestAnswer) -> EntryReq
     emit_request_answered(entry_request, body.status)
     if entry:
         emit_entry_changed(entry)
-    enqueue_outbox_delivery()
+    publish_notifications(get_user_room(entry_request.guard_id))
     return EntryRequestResponse.from_entry_request(entry_request, now)
 
 

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import request
 
 from gatepost.runtime.auth import ALL_ROLES, get_current_session, get_current_user, token_auth
-from gatepost.runtime.context import get_db, get_integrations, get_secret_key
+from gatepost.runtime.context import commit_on_error, get_db, get_integrations, get_secret_key
 from gatepost.runtime.realtime import disconnect_sockets
 from gatepost.schemas.profiles import ChangeIdentifierRequest, IdentifierCodesRequest
 from gatepost.schemas.users import CurrentUserResponse
@@ -39,13 +39,10 @@ def request_identifier_codes(body: IdentifierCodesRequest) -> str:
 @blueprint.output(CurrentUserResponse)
 def change_identifier(body: ChangeIdentifierRequest) -> CurrentUserResponse:
     db, requester, now = get_db(), build_requester(), datetime.now(UTC)
-    try:
+    with commit_on_error(db, sign_in_codes.WrongCodeError):
         socket_ids = identifier_changes.change_identifier(
             db, get_secret_key(), requester, body, now
         )
-    except sign_in_codes.WrongCodeError:
-        db.commit()
-        raise
     db.commit()
     disconnect_sockets(socket_ids)
     return CurrentUserResponse.model_validate(requester.user)

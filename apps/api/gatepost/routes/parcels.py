@@ -6,10 +6,11 @@ from apiflask import APIBlueprint
 from gatepost.models.parcels import Parcel
 from gatepost.models.users import Role
 from gatepost.runtime.auth import get_current_user, token_auth
-from gatepost.runtime.context import get_db
+from gatepost.runtime.context import commit_on_error, get_db
+from gatepost.runtime.gate_events import list_gate_rooms
 from gatepost.runtime.realtime import emit_event, publish_notifications
 from gatepost.runtime.record_access import register_record_reader
-from gatepost.runtime.rooms import get_household_room, get_role_room
+from gatepost.runtime.rooms import get_household_room
 from gatepost.schemas.parcels import (
     CloseParcelRequest,
     CreateParcelRequest,
@@ -28,14 +29,9 @@ register_record_reader(parcels.RECORD_TYPE, READER_ROLES, parcels.get_parcel)
 
 
 def publish_parcel(parcel: Parcel) -> None:
-    household_room = get_household_room(parcel.household_id)
-    emit_event(
-        ParcelChangedEvent(parcel_id=parcel.id, status=parcel.status),
-        household_room,
-        get_role_room(parcel.estate_id, Role.GUARD),
-        get_role_room(parcel.estate_id, Role.MANAGER),
-    )
-    publish_notifications(household_room)
+    event = ParcelChangedEvent(parcel_id=parcel.id, status=parcel.status)
+    emit_event(event, *list_gate_rooms(parcel))
+    publish_notifications(get_household_room(parcel.household_id))
 
 
 @blueprint.post("/parcels")
@@ -75,11 +71,8 @@ def get_parcel(parcel_id: UUID) -> ParcelResponse:
 @blueprint.output(ParcelResponse)
 def release_parcel(parcel_id: UUID, body: ReleaseParcelRequest) -> ParcelResponse:
     db, guard = get_db(), get_current_user()
-    try:
+    with commit_on_error(db, parcels.WrongCollectionCodeError):
         parcel = parcels.release_parcel(db, guard, parcel_id, body.code, datetime.now(UTC))
-    except parcels.WrongCollectionCodeError:
-        db.commit()
-        raise
     db.commit()
     publish_parcel(parcel)
     return ParcelResponse.from_parcel(parcel, guard)

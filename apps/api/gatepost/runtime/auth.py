@@ -17,7 +17,7 @@ from gatepost.core.errors import CommonErrorCode, ForbiddenError
 from gatepost.models.auth import AuthSession
 from gatepost.models.users import Role, User, UserStatus
 from gatepost.runtime.context import get_db
-from gatepost.schemas.auth import AuthErrorCode
+from gatepost.schemas.auth import AuthErrorCode, SessionResponse
 from gatepost.services import auth_sessions
 
 ALL_ROLES = list(Role)
@@ -29,6 +29,10 @@ session_auth = HTTPTokenAuth(security_scheme_name="AnySession")
 def create_session_token(auth_session: AuthSession) -> str:
     # The AuthSession row holds the expiry, so that it can be renewed or revoked.
     return str(create_access_token(identity=str(auth_session.id), expires_delta=False))
+
+
+def build_session_response(auth_session: AuthSession) -> SessionResponse:
+    return SessionResponse.from_record(auth_session, token=create_session_token(auth_session))
 
 
 def authenticate_session(token: str) -> AuthSession | None:

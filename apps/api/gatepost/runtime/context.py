@@ -1,6 +1,8 @@
 """The current app's settings, integrations and database session."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import cast
 
@@ -75,6 +77,16 @@ def get_db() -> Session:
     if "db" not in g:
         g.db = get_runtime().session_factory()
     return cast(Session, g.db)
+
+
+@contextmanager
+def commit_on_error(db: Session, error_type: type[Exception]) -> Iterator[None]:
+    """Commit before `error_type` propagates, so that the failed attempt stays counted."""
+    try:
+        yield
+    except error_type:
+        db.commit()
+        raise
 
 
 def open_task_db() -> None:

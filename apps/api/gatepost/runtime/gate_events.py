@@ -1,6 +1,7 @@
 """Events that keep the gate's and the household's lists current. Emit them after the commit."""
 
 from gatepost.models.entries import Entry
+from gatepost.models.invites import Invite
 from gatepost.models.units import HouseholdRecord
 from gatepost.models.users import Role
 from gatepost.runtime.realtime import emit_event
@@ -19,7 +20,7 @@ def list_gate_rooms(*records: HouseholdRecord) -> set[str]:
     return rooms
 
 
-def emit_invite_changed(invite: HouseholdRecord) -> None:
+def emit_invite_changed(invite: Invite) -> None:
     emit_event(InviteChangedEvent(), *list_gate_rooms(invite))
 
 

@@ -1,4 +1,4 @@
-"""Read access by record type, for things that belong to a record: its photos and its room."""
+"""Read access by record type, for a record's photos and its socket room."""
 
 from collections.abc import Callable, Sequence
 from uuid import UUID
@@ -23,5 +23,5 @@ def register_record_reader(record_type: str, roles: Sequence[Role], reader: Reco
 def require_record_access(db: Session, user: User, record_type: str, record_id: UUID) -> None:
     reader = record_readers.get((record_type, user.role))
     if reader is None:
-        raise NotFoundError(f"role={user.role} has no record of that type")
+        raise NotFoundError(f"role={user.role} has no reader for record_type")
     reader(db, user, record_id)

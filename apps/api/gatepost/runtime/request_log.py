@@ -1,4 +1,4 @@
-"""JSON logs, with an id that ties together the lines of one request."""
+"""JSON logs, with an id that correlates the lines of one request."""
 
 import logging
 import re

@@ -17,7 +17,7 @@ RESUBSCRIBE_DELAY_SECONDS = 1
 
 
 class RedisChannelManager(PubSubManager):  # type: ignore[misc]  # python-socketio has no types
-    """Implements the two methods that python-socketio asks of a message queue.
+    """Implements the two methods that python-socketio requires of a message queue.
 
     The library's RedisManager backs off for up to a minute after an outage, during which events
     are lost, and makes a request wait twice for each event that it cannot publish.

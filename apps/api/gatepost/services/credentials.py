@@ -1,4 +1,4 @@
-"""Revocation of what opens an account. Returned socket ids are disconnected after the commit."""
+"""Revocation of sessions, codes and identifiers. Callers disconnect the returned socket ids."""
 
 from datetime import datetime
 from uuid import UUID
@@ -46,7 +46,7 @@ def detach_identifier(
     # The statement that waited for the lock read the identifiers from before the wait.
     db.refresh(user, ["sign_in_identifiers"])
     if identifier not in user.sign_in_identifiers:
-        raise NotFoundError(f"identifier does not open user_id={user_id}")
+        raise NotFoundError(f"identifier does not belong to user_id={user_id}")
     is_active_manager = user.role is Role.MANAGER and user.status is UserStatus.VERIFIED
     if is_active_manager and len(user.sign_in_identifiers) == 1:
         raise ConflictError(

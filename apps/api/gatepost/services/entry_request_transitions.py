@@ -1,4 +1,4 @@
-"""What happens to a pending entry request. Each transition locks the row, so only one wins."""
+"""Transitions of a pending entry request. Each locks the row, so only the first applies."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -133,11 +133,10 @@ def record_approved_entry(db: Session, entry_request: EntryRequest, now: datetim
 
 def notify_guard(db: Session, entry_request: EntryRequest, now: datetime) -> None:
     """Push the answer to the guard, whose phone can have locked during the wait."""
+    status = entry_request.get_status(now)
     draft = NotificationDraft(
         NotificationCategory.VISITORS,
-        "Keep it at the gate"
-        if entry_request.leave_at_gate
-        else entry_request.get_status(now).capitalize(),
+        title="Keep it at the gate" if entry_request.leave_at_gate else status.capitalize(),
         body=f"{entry_request.visitor_name} · {entry_request.unit_label}",
         link="/requests",
         source_id=entry_request.id,

@@ -38,10 +38,6 @@ def build_read_scope(user: User, now: datetime) -> ColumnElement[bool]:
     return is_in_estate & (EntryRequest.created_at > now - GUARD_HISTORY)
 
 
-def build_member_scope(household_id: UUID) -> ColumnElement[bool]:
-    return (User.household_id == household_id) & (User.status == UserStatus.VERIFIED)
-
-
 def create_entry_request(
     db: Session, guard: User, body: CreateEntryRequestBody, now: datetime
 ) -> EntryRequest:
@@ -144,7 +140,9 @@ def list_contacts(
             f"request_id={request_id} is answered, cancelled or outside its call window",
         )
     contacts = select(User.id, User.name, User.phone).where(
-        build_member_scope(entry_request.household_id), User.phone.is_not(None)
+        User.household_id == entry_request.household_id,
+        User.status == UserStatus.VERIFIED,
+        User.phone.is_not(None),
     )
     rows = db.execute(contacts.order_by(User.name_key))
     return [HouseholdContact.model_validate(row) for row in rows]

@@ -1,4 +1,4 @@
-"""What a guard's phone keeps, so that the gate works without a connection."""
+"""The records that a guard's phone caches for offline checks."""
 
 from datetime import datetime, timedelta
 

@@ -1,6 +1,6 @@
-"""Stores what a guard's phone queued. The visitor is already in, so a conflict is only flagged.
+"""Storage of a phone's offline queue. The visitor has entered, so a conflict is only flagged.
 
-Each function raises before its first write, so that a rejected item leaves nothing behind.
+Each function raises before its first write, so that a rejected item needs no rollback.
 """
 
 from collections.abc import Callable

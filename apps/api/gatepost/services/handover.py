@@ -1,4 +1,4 @@
-"""What the next guard inherits at the end of a shift."""
+"""Counts of the records that are still open at the end of a shift."""
 
 from datetime import datetime, timedelta
 from uuid import UUID

@@ -44,7 +44,7 @@ def issue_codes(
     if new_identifier in requester.user.sign_in_identifiers:
         raise InvalidInputError(
             ProfileErrorCode.IDENTIFIER_UNCHANGED,
-            "newIdentifier already opens the caller's account",
+            "newIdentifier is already one of the caller's signInIdentifiers",
             field="newIdentifier",
         )
     sign_in_codes.require_channel(integrations, new_identifier, field="newIdentifier")
@@ -73,7 +73,7 @@ def change_identifier(
         return []
     require_current_identifier(user, request)
 
-    # Both are checked before either is spent, so that a typo in one keeps the other usable.
+    # Both are checked before either is deleted, so that a typo in one keeps the other usable.
     for identifier, code, field in [
         (new_identifier, request.new_code, "newCode"),
         (request.current_identifier, request.current_code, "currentCode"),

@@ -17,7 +17,7 @@ def record_heartbeat(db: Session, now: datetime) -> None:
 
 
 def check_job_health(db: Session, now: datetime) -> JobHealthResponse:
-    """Return the state of background work, or raise UnavailableError when it is behind."""
+    """Return the state of background work, or raise UnavailableError when it is delayed."""
     heartbeat_at = db.scalar(select(func.max(Heartbeat.created_at)))
     if heartbeat_at is None:
         raise UnavailableError(CommonErrorCode.SERVICE_UNAVAILABLE, "no beat task has run yet")
@@ -35,5 +35,6 @@ def check_job_health(db: Session, now: datetime) -> JobHealthResponse:
         retrying_count=retrying_count,
     )
     if max(health.heartbeat_age_seconds, health.outbox_delay_seconds) > MAX_DELAY_SECONDS:
-        raise UnavailableError(CommonErrorCode.SERVICE_UNAVAILABLE, f"jobs are behind: {health}")
+        message = f"a delay exceeds {MAX_DELAY_SECONDS} seconds: {health}"
+        raise UnavailableError(CommonErrorCode.SERVICE_UNAVAILABLE, message)
     return health

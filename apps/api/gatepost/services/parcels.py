@@ -26,7 +26,7 @@ WRONG_CODE_LIMIT = RateLimit(
 
 
 class WrongCollectionCodeError(InvalidInputError):
-    """The attempt has been counted, so the caller commits before it propagates this error."""
+    """The caller must commit before it propagates this, so that the failure stays counted."""
 
 
 def build_scope(user: User) -> ColumnElement[bool]:
@@ -109,7 +109,7 @@ def close_parcel(db: Session, manager: User, parcel_id: UUID, reason: str, now: 
 def record_release(
     db: Session, parcel: Parcel, status: ParcelStatus, releaser: User, now: datetime
 ) -> None:
-    # No other member must be told afterwards that the parcel is waiting.
+    # A retried push must not report a released parcel as held.
     inbox.mark_source_read(db, parcel.id, now)
     parcel.status, parcel.releaser_id, parcel.released_at = status, releaser.id, now
 

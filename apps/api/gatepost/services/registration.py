@@ -105,7 +105,7 @@ def require_current_identifier(user: User, identifier: str) -> None:
     if identifier not in user.sign_in_identifiers:
         raise UnauthenticatedError(
             CommonErrorCode.UNAUTHENTICATED,
-            f"the session's identifier no longer opens user_id={user.id}; a new code is required",
+            f"the session's identifier no longer belongs to user_id={user.id}; a new code is required",
         )
 
 
@@ -114,5 +114,5 @@ def require_unclaimed_identifier(db: Session, identifier: str) -> None:
     if db.get(SignInIdentifier, identifier) is not None:
         raise UnauthenticatedError(
             CommonErrorCode.UNAUTHENTICATED,
-            "the session's identifier gained an account after sign-in; a new code is required",
+            "the session's identifier was registered after sign-in; a new code is required",
         )

@@ -67,7 +67,7 @@ def select_vehicle_count(resident: User) -> Select[int]:
 
 
 def look_up_plate(db: Session, user: User, query: VehicleLookupQuery) -> Page[Vehicle]:
-    """Match whole plates only, so that staff cannot browse the residents' vehicles."""
+    """Match whole plates only, so that staff cannot enumerate the residents' vehicles."""
     plate_key = build_plate_key(query.plate)
     statement = select(Vehicle).filter_by(estate_id=user.estate_id, plate_key=plate_key)
     return fetch_page(db, statement, [Vehicle.created_at, Vehicle.id], query)
