@@ -50,7 +50,7 @@ def create_app(settings: Settings, integrations: Integrations) -> APIFlask:
     for module in import_submodules("gatepost.routes"):
         app.register_blueprint(module.blueprint)
 
-    register_socket_handlers(create_socketio(app, settings))
+    register_socket_handlers(app, create_socketio(app, settings))
     import_submodules("gatepost.tasks")
     app.extensions["celery"] = create_celery(app, settings)
     return app

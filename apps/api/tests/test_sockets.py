@@ -196,3 +196,13 @@ def test_answer_reaches_the_guard_without_redis(
     )
 
     assert guard_device.wait_for_event("entryRequest.answered")["status"] == "approved"
+
+
+def test_suspension_on_another_process_closes_the_socket_without_redis(
+    create_device, isolated_server_url, resident, manager_client
+):
+    device = create_device(resident, isolated_server_url).connect_socket()
+
+    manager_client.post(f"/users/{resident.id}/suspend")
+
+    assert device.wait_for_event("disconnect") == "server disconnect"

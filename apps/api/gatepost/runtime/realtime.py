@@ -40,18 +40,27 @@ def create_socketio(app: Flask, settings: Settings) -> SocketIO:
     )
 
 
+def get_socketio() -> SocketIO:
+    return cast(SocketIO, current_app.extensions["socketio"])
+
+
 def emit_event(event: RealtimeEvent, *rooms: str) -> None:
     # Socket.IO treats an empty list of rooms as every socket.
     if rooms:
-        socketio = cast(SocketIO, current_app.extensions["socketio"])
         payload = event.model_dump(mode="json", by_alias=True)
-        socketio.emit(event.event_name, payload, to=list(rooms))  # type: ignore[arg-type]  # the stubs lack lists
+        get_socketio().emit(event.event_name, payload, to=list(rooms))  # type: ignore[arg-type]  # the stubs lack lists
 
 
 def publish_notifications(*rooms: str) -> None:
     """Refresh the inbox of the users in `rooms`, and start the delivery of pushes and e-mails."""
     emit_event(NotificationCreatedEvent(), *rooms)
     enqueue_outbox_delivery()
+
+
+def list_local_socket_ids() -> list[str]:
+    """Return the ids of this process's sockets, except those that are still authenticating."""
+    participants = get_socketio().server.manager.get_participants(namespace="/", room=None)
+    return [socket_id for socket_id, _transport_id in participants]
 
 
 def disconnect_sockets(socket_ids: Iterable[str]) -> None:

@@ -2,11 +2,11 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, delete, literal, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from gatepost.models.auth import AuthSession
-from gatepost.models.users import SignInIdentifier, User
+from gatepost.models.users import SignInIdentifier, User, UserStatus
 from gatepost.services.records import acquire_advisory_lock, lock_record
 
 SESSION_LIFETIME = timedelta(days=30)
@@ -63,6 +63,21 @@ def attach_socket(db: Session, session_id: UUID, socket_id: str) -> str | None:
 def list_socket_ids(db: Session, user_ids: Sequence[UUID]) -> list[str]:
     socket_ids = db.scalars(select(AuthSession.socket_id).where(AuthSession.user_id.in_(user_ids)))
     return [socket_id for socket_id in socket_ids if socket_id]
+
+
+def find_revoked_socket_ids(db: Session, socket_ids: Sequence[str], now: datetime) -> set[str]:
+    """Return those of `socket_ids` that belong to no live session of a verified user."""
+    authorized_ids = db.scalars(
+        select(AuthSession.socket_id)
+        .join(AuthSession.user)
+        .where(
+            # One array parameter, because a process can hold thousands of sockets.
+            AuthSession.socket_id == any_(literal(socket_ids, ARRAY(Text))),
+            AuthSession.expires_at > now,
+            User.status == UserStatus.VERIFIED,
+        )
+    )
+    return set(socket_ids).difference(authorized_ids)
 
 
 def revoke_sessions(db: Session, *conditions: ColumnElement[bool]) -> list[str]:

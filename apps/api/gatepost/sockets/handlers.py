@@ -1,8 +1,9 @@
 """The messages that a client can send: connect, join and leave."""
 
 import logging
+from functools import partial
 
-from flask import request, session
+from flask import Flask, request, session
 from flask_socketio import SocketIO, join_room, leave_room
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
@@ -18,14 +19,15 @@ from gatepost.runtime.record_access import require_record_access
 from gatepost.runtime.rooms import get_household_room, get_record_room, get_role_room, get_user_room
 from gatepost.schemas.events import RoomRequest, SocketCredentials
 from gatepost.services import auth_sessions, users
+from gatepost.sockets.revalidation import start_revalidation
 
 Acknowledgement = dict[str, ErrorCode | None]
 
 logger = logging.getLogger(__name__)
 
 
-def register_socket_handlers(socketio: SocketIO) -> None:
-    socketio.on_event("connect", handle_connect)
+def register_socket_handlers(app: Flask, socketio: SocketIO) -> None:
+    socketio.on_event("connect", partial(handle_connect, app))
     socketio.on_event("join", handle_join)
     socketio.on_event("leave", handle_leave)
     socketio.on_error_default(handle_error)
@@ -38,7 +40,9 @@ def authenticate_socket() -> AuthSession:
     return auth_session
 
 
-def handle_connect(credentials: object = None) -> None:
+def handle_connect(app: Flask, credentials: object = None) -> None:
+    # Started here, because the worker builds the same app but holds no socket.
+    start_revalidation(app)
     try:
         session["token"] = SocketCredentials.model_validate(credentials).token
         accept_socket(authenticate_socket())
