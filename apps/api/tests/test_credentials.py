@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.factories.users import AuthSessionFactory, ResidentFactory, SignInIdentifierFactory
+from tests.support.clock import NOW
 from tests.support.responses import get_error
 from tests.support.sign_in import create_session
 
@@ -63,8 +64,10 @@ def test_sign_out_revokes_every_session(manager_client, create_client, guard):
     assert [client.get("/me").status_code for client in guard_clients] == [401, 401]
 
 
-@pytest.mark.usefixtures("guard_client")
 def test_user_detail_counts_live_sessions(manager_client, guard):
+    AuthSessionFactory(user=guard)
+    AuthSessionFactory(user=guard, expires_at=NOW)
+
     assert manager_client.get(f"/users/{guard.id}").json["sessionCount"] == 1
 
 

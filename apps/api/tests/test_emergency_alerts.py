@@ -3,13 +3,14 @@ from functools import partial
 
 import pytest
 
+from gatepost.models.emergency_alerts import AlertStatus
 from gatepost.models.notifications import MutedCategory, NotificationCategory
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import AuthSessionFactory, GuardFactory, HouseholdMemberFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.emergency_alerts import post_alert_action, send_alert
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values
@@ -152,6 +153,17 @@ def test_resolution_requires_a_note(guard_client):
 
 def test_cancelled_alert_cannot_be_resolved(guard_client):
     response = post_alert_action(guard_client, EmergencyAlertFactory(cancelled=True), "resolve")
+
+    assert get_error(response) == (409, "alertClosed")
+
+
+def test_alert_cannot_be_resolved_during_its_cancellation(db, guard_client):
+    alert = EmergencyAlertFactory()
+    alert.status, alert.closed_at = AlertStatus.CANCELLED, NOW
+
+    response = run_during_transaction(
+        db, partial(post_alert_action, guard_client, alert, "resolve")
+    )
 
     assert get_error(response) == (409, "alertClosed")
 

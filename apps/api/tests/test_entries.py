@@ -1,3 +1,4 @@
+from datetime import timedelta
 from functools import partial
 
 import pytest
@@ -5,6 +6,7 @@ import pytest
 from gatepost.models.invites import InviteType
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import EntryFactory, InviteFactory
+from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.invites import build_entry_body
 from tests.support.responses import get_error, sort_status_codes
@@ -58,6 +60,14 @@ def test_repeated_request_returns_the_same_entry(guard_client):
     assert (second.status_code, second.json) == (201, first.json)
 
 
+def test_id_of_another_invites_entry_is_rejected(guard_client):
+    entry = EntryFactory(invite_id=InviteFactory().id)
+
+    response = guard_client.post("/entries", json=build_entry_body(InviteFactory(), id=entry.id))
+
+    assert get_error(response) == (409, "idConflict")
+
+
 @pytest.mark.parametrize(
     ("plate", "expected"), [(None, "LND 123 AB"), ("kja 1", "KJA 1"), ("", None)]
 )
@@ -79,6 +89,12 @@ def test_repeated_exit_keeps_the_first_time(guard_client, clock):
     clock.shift(60)
 
     assert guard_client.post(f"/entries/{entry.id}/exit").json["outAt"] == "2027-01-09T13:05:00Z"
+
+
+def test_exit_time_is_not_before_the_entry_time(guard_client):
+    entry = EntryFactory(in_at=NOW + timedelta(minutes=1))
+
+    assert guard_client.post(f"/entries/{entry.id}/exit").json["outAt"] == "2027-01-09T13:06:00Z"
 
 
 def test_exit_of_another_estates_entry_is_not_found(guard_client):

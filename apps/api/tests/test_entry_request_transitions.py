@@ -1,11 +1,12 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import select
 
 from gatepost.models.invites import VisitorKind
 from gatepost.models.outbox import OutboxMessage
-from gatepost.runtime.rooms import get_household_room
+from gatepost.runtime.rooms import get_household_room, get_user_room
 from gatepost.services.entry_request_transitions import cancel_household_requests, store_timeouts
 from gatepost.tasks.entry_requests import expire_entry_requests, send_entry_request_reminders
 from gatepost.tasks.outbox import deliver_outbox
@@ -53,16 +54,21 @@ def test_decline_creates_no_entry(resident_client, request_id):
     assert resident_client.get("/entries").json["items"] == []
 
 
-def test_later_answer_is_rejected_and_the_request_names_who_answered(
-    create_client, resident, resident_client, request_id
-):
+def test_later_answer_is_rejected(create_client, resident, resident_client, request_id):
     member_client = create_client(HouseholdMemberFactory(resident=resident))
     post_answer(resident_client, request_id, "approved")
 
     response = post_answer(member_client, request_id, "declined")
 
-    stored = member_client.get(f"/entry-requests/{request_id}").json
     assert get_error(response) == (409, "entryRequestResolved")
+
+
+def test_household_sees_who_answered(create_client, resident, resident_client, request_id):
+    member_client = create_client(HouseholdMemberFactory(resident=resident))
+
+    post_answer(resident_client, request_id, "approved")
+
+    stored = member_client.get(f"/entry-requests/{request_id}").json
     assert (stored["status"], stored["answeredByName"]) == ("approved", "Ada Okafor")
 
 
@@ -91,7 +97,7 @@ def test_concurrent_approvals_create_one_entry(create_client, resident, request_
     clients = [create_client(HouseholdMemberFactory(resident=resident)) for _ in range(4)]
 
     responses = run_concurrently(
-        [lambda client=client: post_answer(client, request_id, "approved") for client in clients]
+        [partial(post_answer, client, request_id, "approved") for client in clients]
     )
 
     assert sort_status_codes(responses) == [200, 409, 409, 409]
@@ -109,6 +115,12 @@ def test_answer_is_pushed_to_the_guard(resident_client, request_id, guard, run_t
 
     [push] = message_log.list_messages(str(guard.id))
     assert (push.title, push.body) == ("Approved", "Sani Bello · B12")
+
+
+def test_answer_refreshes_the_guards_inbox(resident_client, request_id, guard, emitted_events):
+    post_answer(resident_client, request_id, "approved")
+
+    assert emitted_events["notification.created", get_user_room(guard.id)] == [{}]
 
 
 def test_delivery_can_be_left_at_the_gate(resident_client, request_id):
@@ -132,7 +144,7 @@ def test_leave_at_gate_requires_a_declined_delivery(
 
 
 @pytest.mark.parametrize(("age_seconds", "expected"), [(299, "pending"), (300, "timedOut")])
-def test_acceptance_6_request_times_out_at_five_minutes_without_a_task(
+def test_request_times_out_at_five_minutes_without_a_task(
     guard_client, request_id, clock, age_seconds, expected
 ):
     clock.shift(age_seconds)
@@ -147,6 +159,14 @@ def test_answer_is_accepted_until_the_timeout(
     clock.shift(age_seconds)
 
     assert post_answer(resident_client, request_id, "approved").status_code == expected
+
+
+def test_timeout_task_keeps_an_unexpired_request_pending(guard_client, request_id, clock, run_task):
+    clock.shift(299)
+
+    run_task(expire_entry_requests)
+
+    assert get_status(guard_client, request_id) == "pending"
 
 
 def test_timeout_task_emits_one_event(run_task, emitted_events):

@@ -94,6 +94,13 @@ def test_guard_lists_the_estates_requests_of_the_last_day(guard_client):
     assert get_item_values(response, "visitorName") == ["Newest", "Older"]
 
 
+def test_manager_lists_the_estates_requests_of_any_age(manager_client):
+    EntryRequestFactory(visitor_name="Own", created_at=NOW - timedelta(days=2))
+    EntryRequestFactory(estate=OtherEstateFactory())
+
+    assert get_item_values(manager_client.get("/entry-requests"), "visitorName") == ["Own"]
+
+
 def test_recent_list_covers_fifteen_minutes(guard_client):
     EntryRequestFactory()
     EntryRequestFactory(created_at=NOW - timedelta(minutes=14))
@@ -166,6 +173,7 @@ def test_contacts_are_hidden_once_the_household_has_answered(guard_client):
 def test_contacts_are_the_verified_members_with_a_number(guard_client, resident):
     HouseholdMemberFactory(resident=resident, status=UserStatus.SUSPENDED)
     HouseholdMemberFactory(resident=resident, phone=None)
+    ResidentFactory()
     entry_request = EntryRequestFactory(resident=resident, created_at=NOW - timedelta(minutes=1))
 
     response = guard_client.get(f"/entry-requests/{entry_request.id}/contacts")

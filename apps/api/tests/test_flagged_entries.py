@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from gatepost.models.entries import FlagReason
+from gatepost.services.entry_flags import count_unreviewed_entries
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import EntryFactory, InviteFactory
 from tests.factories.users import GuardFactory
@@ -66,3 +67,16 @@ def test_entry_of_another_estate_cannot_be_reviewed(manager_client):
     entry = EntryFactory(estate=OtherEstateFactory(), flag_reason=FlagReason.MANUAL)
 
     assert manager_client.post(f"/entries/{entry.id}/review").status_code == 404
+
+
+def test_unflagged_entry_cannot_be_reviewed(manager_client):
+    assert manager_client.post(f"/entries/{EntryFactory().id}/review").status_code == 404
+
+
+def test_review_count_has_only_the_estates_unreviewed_flags(db, estate):
+    EntryFactory(flag_reason=FlagReason.MANUAL)
+    EntryFactory(flag_reason=FlagReason.MANUAL, reviewed_at=NOW)
+    EntryFactory(flag_reason=FlagReason.MANUAL, estate=OtherEstateFactory())
+    EntryFactory()
+
+    assert count_unreviewed_entries(db, estate.id) == 1

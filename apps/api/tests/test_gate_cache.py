@@ -53,6 +53,13 @@ def test_snapshot_holds_only_entries_without_an_exit(guard_client):
     assert [entry["visitorName"] for entry in entries] == ["Inside"]
 
 
+@pytest.mark.parametrize(("age_hours", "expected"), [(167, 1), (168, 0)])
+def test_snapshot_holds_the_entries_of_seven_days(guard_client, age_hours, expected):
+    EntryFactory(in_at=NOW - timedelta(hours=age_hours))
+
+    assert len(guard_client.get("/gate/cache").json["entries"]) == expected
+
+
 def test_snapshot_lists_units_in_natural_order(guard_client):
     UnitFactory(label="A10")
     UnitFactory(label="A2")
@@ -80,6 +87,13 @@ def test_changes_omit_unchanged_records(guard_client, clock):
     changes = get_changes(guard_client)
 
     assert (changes["invites"], changes["entries"], changes["units"]) == ([], [], [])
+
+
+def test_changes_omit_a_released_passcode(guard_client, clock):
+    clock.move_to(SNAPSHOT_TIME)
+    InviteFactory(expired=True, code_released_at=SNAPSHOT_TIME)
+
+    assert get_changes(guard_client)["invites"] == []
 
 
 def test_changes_hold_an_invite_that_a_suspension_cancelled(guard_client, manager_client, clock):

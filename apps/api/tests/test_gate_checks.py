@@ -105,6 +105,15 @@ def test_keypad_lock_belongs_to_the_device(create_client, device_id, expected):
     assert response.status_code == expected
 
 
+def test_keypad_lock_does_not_apply_in_another_estate(create_client):
+    other_client = create_client(GuardFactory(estate=OtherEstateFactory()), device_id="gate-1")
+    check_repeatedly(other_client, UNKNOWN_CODE, 5)
+
+    response = check_code(create_client(GuardFactory(), device_id="gate-1"), UNKNOWN_CODE)
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize("trait", ["used", "expired"])
 def test_ended_invites_do_not_count_toward_the_lock(guard_client, trait):
     responses = check_repeatedly(guard_client, InviteFactory(**{trait: True}).code, 6)

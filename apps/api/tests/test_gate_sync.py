@@ -129,6 +129,30 @@ def test_concurrent_syncs_flag_all_but_one_use_of_an_invite(create_client, manag
     assert sorted(flag_reasons, key=str) == [None, "alreadyUsed", "alreadyUsed"]
 
 
+def test_concurrent_syncs_in_opposite_orders_do_not_deadlock(guard_client, manager_client, guard):
+    invites = InviteFactory.create_batch(10, type=InviteType.MULTI)
+    queues = [
+        [build_queued_entry(invite, guard) for invite in ordered_invites]
+        for ordered_invites in (invites, reversed(invites))
+    ]
+
+    run_concurrently([partial(sync_items, guard_client, *queue) for queue in queues])
+
+    assert len(list_entry_values(manager_client, "id")) == 20
+
+
+def test_earlier_synced_entry_keeps_the_last_use_time(guard_client, guard, clock):
+    invite = InviteFactory(
+        type=InviteType.MULTI, uses_count=1, last_used_at=NOW + timedelta(hours=1)
+    )
+    clock.shift(timedelta(hours=2))
+
+    sync_items(guard_client, build_queued_entry(invite, guard))
+
+    check = guard_client.post("/gate/checks", json={"code": invite.code})
+    assert check.json["invite"]["lastUsedAt"] == "2027-01-09T14:05:00Z"
+
+
 @pytest.mark.parametrize(
     ("bad_fields", "expected"),
     [
@@ -172,6 +196,14 @@ def test_items_that_name_another_estate_are_rejected(guard_client, guard):
     assert [result["errorCode"] for result in results] == ["notFound"] * 4
 
 
+def test_id_of_another_estates_entry_is_rejected(guard_client, guard):
+    entry = EntryFactory(estate=OtherEstateFactory())
+
+    [result] = sync_items(guard_client, build_queued_entry(InviteFactory(), guard, id=entry.id))
+
+    assert result["errorCode"] == "idConflict"
+
+
 def test_entry_cannot_be_attributed_to_a_resident(guard_client, resident):
     [result] = sync_items(guard_client, build_queued_entry(InviteFactory(), resident))
 
@@ -203,10 +235,19 @@ def test_future_entry_time_is_stored_as_now(guard_client, manager_client, guard)
     assert list_entry_values(manager_client, "inAt") == ["2027-01-09T13:05:00Z"]
 
 
-def test_manual_entry_from_before_a_move_out_is_hidden_from_the_next_household(
-    db, create_client, guard_client, guard, resident, clock
+def test_future_exit_time_is_stored_as_now(guard_client, manager_client):
+    item = {"entryId": EntryFactory().id, "outAt": "2027-03-01T00:00:00Z"}
+
+    sync_items(guard_client, exits=[item])
+
+    assert list_entry_values(manager_client, "outAt") == ["2027-01-09T13:05:00Z"]
+
+
+@pytest.mark.parametrize(("move_out_minutes", "expected"), [(1, []), (0, ["Sani Bello"])])
+def test_next_household_sees_only_manual_entries_from_the_move_out_on(
+    db, create_client, guard_client, guard, resident, clock, move_out_minutes, expected
 ):
-    db.get(Household, resident.household_id).ended_at = NOW + timedelta(minutes=1)
+    db.get(Household, resident.household_id).ended_at = NOW + timedelta(minutes=move_out_minutes)
     db.commit()
     next_resident = ResidentFactory(household=HouseholdFactory(unit=db.get(Unit, resident.unit_id)))
     clock.shift(timedelta(hours=1))
@@ -214,4 +255,4 @@ def test_manual_entry_from_before_a_move_out_is_hidden_from_the_next_household(
     [result] = sync_items(guard_client, build_manual_entry(resident, guard))
 
     assert result["status"] == "stored"
-    assert list_entry_values(create_client(next_resident), "id") == []
+    assert list_entry_values(create_client(next_resident), "visitorName") == expected

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -9,23 +8,11 @@ from gatepost.tasks.retention import enforce_retention
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.household_staff import HouseholdStaffFactory
 from tests.factories.invites import InviteFactory
+from tests.support.household_staff import register_staff
 from tests.support.invites import build_entry_body
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values
 from tests.support.table_scan import find_tables_matching
-
-
-def register_staff(resident_client, **fields):
-    body = {
-        "id": str(uuid4()),
-        "name": "Blessing Udo",
-        "occupation": "nanny",
-        "weekdays": [1, 2, 3, 4, 5],
-        "startTime": "08:00",
-        "endTime": "17:00",
-        "endDate": "2027-06-30",
-    }
-    return resident_client.post("/household-staff", json=body | fields)
 
 
 def check_passcode(guard_client, staff):
@@ -100,21 +87,27 @@ def test_approval_shows_the_passcode_only_to_the_household(
 
 
 @pytest.mark.parametrize(
-    ("action", "expected_title", "expected_audit_action"),
-    [
-        ("approve", "Blessing Udo is approved", "householdStaffApproved"),
-        ("reject", "Blessing Udo wasn't approved", "householdStaffRejected"),
-    ],
+    ("action", "expected"),
+    [("approve", "Blessing Udo is approved"), ("reject", "Blessing Udo wasn't approved")],
 )
-def test_review_is_notified_and_audited(
-    db, manager_client, resident, action, expected_title, expected_audit_action
-):
+def test_review_notifies_the_household(db, manager_client, resident, action, expected):
     staff = HouseholdStaffFactory(resident=resident, is_approved=False)
 
     manager_client.post(f"/household-staff/{staff.id}/{action}", json={"reason": "No ID"})
 
-    assert list_notification_titles(db, resident) == [expected_title]
-    assert db.scalars(select(AuditEvent.action)).all() == [expected_audit_action]
+    assert list_notification_titles(db, resident) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("action", "expected"),
+    [("approve", "householdStaffApproved"), ("reject", "householdStaffRejected")],
+)
+def test_review_is_audited(db, manager_client, action, expected):
+    staff = HouseholdStaffFactory(is_approved=False)
+
+    manager_client.post(f"/household-staff/{staff.id}/{action}", json={"reason": "No ID"})
+
+    assert db.scalars(select(AuditEvent.action)).all() == [expected]
 
 
 def test_household_sees_the_reason_for_a_rejection(manager_client, resident_client, resident):
@@ -173,6 +166,22 @@ def test_staff_of_another_household_is_not_found(resident_client, method, suffix
     assert resident_client.open(path, method=method).status_code == 404
 
 
+def test_list_omits_the_staff_of_another_household(resident_client):
+    HouseholdStaffFactory()
+
+    assert resident_client.get("/household-staff").json["items"] == []
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected"), [(-1, "approved"), (0, "expired")])
+def test_registration_expires_with_its_last_window(
+    resident_client, resident, clock, elapsed_seconds, expected
+):
+    staff = HouseholdStaffFactory(resident=resident)
+    clock.move_to(staff.valid_to + timedelta(seconds=elapsed_seconds))
+
+    assert resident_client.get(f"/household-staff/{staff.id}").json["status"] == expected
+
+
 def test_staff_and_guests_are_listed_separately(resident_client, resident):
     HouseholdStaffFactory(resident=resident)
     InviteFactory(resident=resident)
@@ -185,6 +194,10 @@ def test_invite_route_does_not_reveal_an_unapproved_passcode(resident_client, re
     staff = HouseholdStaffFactory(resident=resident, is_approved=False)
 
     assert resident_client.get(f"/invites/{staff.id}").status_code == 404
+
+
+def test_unapproved_staff_has_no_visitor_page(client):
+    assert client.get(f"/p/{HouseholdStaffFactory(is_approved=False).qr_token}").status_code == 404
 
 
 def test_visitor_page_shows_the_next_working_hours(client, clock):

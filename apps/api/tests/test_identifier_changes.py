@@ -7,7 +7,7 @@ from tests.factories.users import SignInIdentifierFactory
 from tests.support.clock import NOW
 from tests.support.disconnections import record_disconnections
 from tests.support.responses import get_error
-from tests.support.sign_in import build_wrong_code, create_session
+from tests.support.sign_in import build_wrong_code, create_session, verify_code
 
 NEW_PHONE = "+2348055550177"
 NEW_EMAIL = "ada@example.com"
@@ -91,11 +91,17 @@ def test_change_closes_the_sockets_of_other_devices(
 
 
 @pytest.mark.parametrize("field", ["newCode", "currentCode"])
-def test_wrong_code_changes_nothing(resident_client, prepare_change, current_phone, field):
+def test_wrong_code_is_reported_on_its_field(resident_client, prepare_change, field):
     response = submit_wrong_code(resident_client, prepare_change(), field)
 
     assert get_error(response) == (401, "signInCodeWrong")
     assert list(response.json["fieldErrors"]) == [field]
+
+
+@pytest.mark.parametrize("field", ["newCode", "currentCode"])
+def test_wrong_code_changes_nothing(resident_client, prepare_change, current_phone, field):
+    submit_wrong_code(resident_client, prepare_change(), field)
+
     assert resident_client.get("/me").json["signInIdentifiers"] == [current_phone]
 
 
@@ -105,6 +111,16 @@ def test_wrong_code_leaves_the_other_usable(resident_client, prepare_change, fie
     submit_wrong_code(resident_client, body, field)
 
     assert resident_client.post("/me/identifiers", json=body).status_code == 200
+
+
+@pytest.mark.parametrize("prefix", ["new", "current"])
+def test_used_code_cannot_sign_in(resident_client, prepare_change, client, prefix):
+    body = prepare_change(NEW_EMAIL)
+    resident_client.post("/me/identifiers", json=body)
+
+    response = verify_code(client, body[f"{prefix}Identifier"], body[f"{prefix}Code"])
+
+    assert get_error(response) == (401, "signInCodeExpired")
 
 
 def test_manager_who_detaches_the_new_number_signs_out_the_device(

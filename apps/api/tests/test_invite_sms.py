@@ -36,15 +36,14 @@ def test_longest_sms_is_one_gsm7_segment(
     assert sms.body.endswith(invite["qrToken"])
 
 
-def test_invite_past_fifty_texts_a_day_is_created_without_one(resident_client):
+def test_invite_past_fifty_sms_a_day_is_created_without_one(resident_client):
     responses = [
         resident_client.post("/invites", json=build_invite_body(guestPhone=GUEST_PHONE))
         for _ in range(51)
     ]
 
-    assert [response.json["smsStatus"] for response in responses] == ["queued"] * 50 + [
-        "limitReached"
-    ]
+    statuses = [response.json["smsStatus"] for response in responses]
+    assert statuses == ["queued"] * 50 + ["limitReached"]
 
 
 def test_invite_is_created_without_an_sms_sender(resident_client, replace_integrations):

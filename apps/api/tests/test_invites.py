@@ -6,12 +6,13 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy.exc import IntegrityError
 
+from gatepost.services.invites import reserve_passcode
 from gatepost.tasks.invites import release_passcodes
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import InviteFactory
 from tests.factories.users import ResidentFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.invites import build_invite_body
 from tests.support.responses import get_error, get_item_values
 
@@ -34,6 +35,18 @@ def test_create_skips_the_passcode_of_an_expired_invite(resident_client, monkeyp
     monkeypatch.setattr("secrets.randbelow", Mock(side_effect=[111111, 222222]))
 
     assert resident_client.post("/invites", json=build_invite_body()).json["code"] == "222222"
+
+
+def test_create_skips_a_passcode_that_is_being_reserved(db, resident_client, monkeypatch):
+    monkeypatch.setattr("secrets.randbelow", Mock(side_effect=[111111, 111111, 222222]))
+    other_invite = InviteFactory()
+    other_invite.code = reserve_passcode(db, other_invite.estate_id)
+
+    response = run_during_transaction(
+        db, partial(resident_client.post, "/invites", json=build_invite_body())
+    )
+
+    assert response.json["code"] == "222222"
 
 
 def test_database_rejects_a_duplicate_unreleased_passcode():
@@ -117,11 +130,9 @@ def test_list_puts_live_invites_before_past_ones(resident_client, resident):
     InviteFactory(resident=resident, cancelled=True, upcoming=True)
     InviteFactory(resident=resident)
 
-    assert get_item_values(resident_client.get("/invites"), "status") == [
-        "active",
-        "cancelled",
-        "expired",
-    ]
+    response = resident_client.get("/invites")
+
+    assert get_item_values(response, "status") == ["active", "cancelled", "expired"]
 
 
 def test_list_omits_another_households_invites(resident_client):
@@ -152,10 +163,20 @@ def test_live_invite_can_be_cancelled(resident_client, resident, upcoming):
 def test_ended_invite_cannot_be_cancelled(resident_client, resident, trait):
     invite = InviteFactory(resident=resident, **{trait: True})
 
-    assert get_error(resident_client.post(f"/invites/{invite.id}/cancel")) == (
-        409,
-        "inviteNotCancellable",
+    response = resident_client.post(f"/invites/{invite.id}/cancel")
+
+    assert get_error(response) == (409, "inviteNotCancellable")
+
+
+def test_invite_cannot_be_cancelled_during_its_entry(db, resident_client, resident):
+    invite = InviteFactory(resident=resident)
+    invite.uses_count, invite.last_used_at = 1, NOW
+
+    response = run_during_transaction(
+        db, partial(resident_client.post, f"/invites/{invite.id}/cancel")
     )
+
+    assert get_error(response) == (409, "inviteNotCancellable")
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/cancel")])

@@ -4,9 +4,11 @@ from unittest.mock import Mock
 
 import pytest
 
-from gatepost.models.outbox import Priority
+from gatepost.models.outbox import Channel, Priority
 from gatepost.tasks.outbox import deliver_outbox
+from tests.factories.notifications import NotificationFactory
 from tests.factories.outbox import OutboxMessageFactory
+from tests.factories.users import AuthSessionFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 
@@ -66,3 +68,16 @@ def test_expired_message_is_not_sent(run_task, message_log):
     run_task(deliver_outbox)
 
     assert message_log.list_messages() == []
+
+
+def test_push_omits_the_device_of_an_expired_session(run_task, message_log, resident):
+    AuthSessionFactory(user=resident, push_token="android:live")
+    AuthSessionFactory(user=resident, push_token="android:expired", expires_at=NOW)
+    OutboxMessageFactory(
+        channel=Channel.PUSH, notification_id=NotificationFactory(user=resident).id
+    )
+
+    run_task(deliver_outbox)
+
+    [push] = message_log.list_messages()
+    assert list(push.device_tokens) == ["android:live"]

@@ -1,20 +1,16 @@
 import pytest
 
 from gatepost.models.users import UserStatus
+from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import ApplicantFactory, ResidentFactory, SignInIdentifierFactory
+from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 from tests.support.sign_in import create_session
 
 
 @pytest.fixture
 def body(estate):
-    return {
-        "estateId": str(estate.id),
-        "name": "Bola Adebayo",
-        "phone": "0803 555 0142",
-        "role": "resident",
-        "unitLabel": "Block B flat 12",
-    }
+    return build_registration_body(estate, name="Bola Adebayo")
 
 
 @pytest.fixture
@@ -84,6 +80,22 @@ def test_typed_phone_number_stays_with_its_owner(new_client, client, message_log
     response = create_session(client, message_log, body["phone"])
 
     assert response.json["user"]["name"] == "Ada Okafor"
+
+
+def test_identifier_that_was_registered_after_sign_in_requires_a_new_code(new_client, body, guard):
+    SignInIdentifierFactory(value="bola@example.com", user_id=guard.id)
+
+    assert get_error(new_client.post("/auth/register", json=body)) == (401, "unauthenticated")
+
+
+def test_registration_in_another_estate_signs_out_the_other_devices(create_client):
+    user = ApplicantFactory(status=UserStatus.REJECTED)
+    SignInIdentifierFactory(value="bola@example.com", user_id=user.id)
+    clients = [create_client(user, identifier="bola@example.com"), create_client(user)]
+
+    clients[0].post("/auth/register", json=build_registration_body(OtherEstateFactory()))
+
+    assert [client.get("/me").status_code for client in clients] == [200, 401]
 
 
 def test_rejected_user_can_apply_again(create_client, body):

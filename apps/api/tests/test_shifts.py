@@ -117,3 +117,12 @@ def test_handover_omits_finished_records(guard_client):
     response = guard_client.get("/shifts/handover")
 
     assert response.json == {"visitorCount": 0, "parcelCount": 0, "alertCount": 0}
+
+
+@pytest.mark.parametrize("create_record", [EntryFactory, ParcelFactory, EmergencyAlertFactory])
+def test_handover_omits_the_records_of_another_estate(guard_client, create_record):
+    create_record(estate=OtherEstateFactory())
+
+    response = guard_client.get("/shifts/handover")
+
+    assert response.json == {"visitorCount": 0, "parcelCount": 0, "alertCount": 0}

@@ -4,9 +4,10 @@ import pytest
 from pydantic import SecretStr
 from sqlalchemy import select
 
-from gatepost.models.auth import SignInCode
+from gatepost.models.auth import AuthSession, SignInCode
 from gatepost.tasks.auth import delete_expired_credentials
-from tests.factories.users import SignInIdentifierFactory
+from tests.factories.users import AuthSessionFactory, SignInIdentifierFactory
+from tests.support.clock import NOW
 from tests.support.responses import get_error
 from tests.support.senders import FailingSender
 from tests.support.sign_in import build_wrong_code, create_session, request_code, verify_code
@@ -103,6 +104,15 @@ def test_beat_task_deletes_only_expired_codes(client, message_log, clock, run_ta
     run_task(delete_expired_credentials)
 
     assert db.scalars(select(SignInCode.identifier)).all() == ["new@example.com"]
+
+
+def test_beat_task_deletes_only_expired_sessions(run_task, db):
+    AuthSessionFactory(device_id="expired", expires_at=NOW)
+    AuthSessionFactory(device_id="live", expires_at=NOW + timedelta(seconds=1))
+
+    run_task(delete_expired_credentials)
+
+    assert db.scalars(select(AuthSession.device_id)).all() == ["live"]
 
 
 def test_code_request_reports_a_failed_delivery(client, replace_integrations):

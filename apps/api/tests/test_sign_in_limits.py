@@ -3,6 +3,7 @@ from functools import partial
 
 import pytest
 
+from gatepost.tasks.auth import delete_expired_credentials
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, sort_status_codes
 from tests.support.sign_in import build_wrong_code, create_session, request_code, verify_code
@@ -41,6 +42,22 @@ def test_resend_keeps_the_wrong_code_count(client, message_log):
     submit_wrong_codes(client, message_log, EMAIL, 3)
 
     code = submit_wrong_codes(client, message_log, EMAIL, 2)
+
+    assert get_error(verify_code(client, EMAIL, code)) == (429, "signInLocked")
+
+
+def test_sign_in_restarts_the_wrong_code_count(client, message_log):
+    verify_code(client, EMAIL, submit_wrong_codes(client, message_log, EMAIL, 4))
+
+    code = submit_wrong_codes(client, message_log, EMAIL, 4)
+
+    assert verify_code(client, EMAIL, code).status_code == 200
+
+
+def test_beat_task_keeps_an_unexpired_lock(client, message_log, run_task):
+    code = submit_wrong_codes(client, message_log, EMAIL, 5)
+
+    run_task(delete_expired_credentials)
 
     assert get_error(verify_code(client, EMAIL, code)) == (429, "signInLocked")
 
@@ -89,7 +106,7 @@ def test_sixth_code_request_in_any_spelling_is_rate_limited(client):
     assert responses[-1].headers["Retry-After"] == "3600"
 
 
-def test_two_hundred_people_sign_in_from_one_ip_address(client, message_log):
+def test_two_hundred_users_sign_in_from_one_ip_address(client, message_log):
     responses = [
         create_session(client, message_log, f"person{index}@example.com") for index in range(200)
     ]

@@ -94,6 +94,12 @@ def test_revocation_invalidates_the_code(client, manager_client, guard, code, ac
     assert get_error(verify_staff_code(client, code)) == (401, "staffCodeInvalid")
 
 
+def test_sign_out_on_all_devices_invalidates_the_code(client, guard_client, code):
+    guard_client.post("/auth/sign-out-all")
+
+    assert get_error(verify_staff_code(client, code)) == (401, "staffCodeInvalid")
+
+
 @pytest.mark.parametrize(
     "create_user",
     [ResidentFactory, ManagerFactory, partial(GuardFactory, estate__name="Cedar Court")],

@@ -12,7 +12,7 @@ MANAGED_ROLES = (Role.GUARD, Role.WORKER)
 
 
 class StaffCode(Base):
-    """A one-time sign-in code from a manager. It authenticates one user and proves no identifier."""
+    """A one-time code from a manager. It signs in one user and proves no identifier."""
 
     __tablename__ = "staff_codes"
 

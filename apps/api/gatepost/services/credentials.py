@@ -11,7 +11,7 @@ from gatepost.models.audit_events import AuditAction
 from gatepost.models.auth import AuthSession, SignInCode
 from gatepost.models.outbox import OutboxMessage
 from gatepost.models.rate_limits import RateLimitEvent
-from gatepost.models.staff_codes import StaffCode
+from gatepost.models.staff_codes import MANAGED_ROLES, StaffCode
 from gatepost.models.users import Role, SignInIdentifier, User, UserStatus
 from gatepost.schemas.users import UserErrorCode
 from gatepost.services import auth_sessions, users
@@ -36,7 +36,8 @@ def revoke_user_sessions(db: Session, user: User) -> list[str]:
 
 
 def delete_staff_code(db: Session, user: User) -> None:
-    db.execute(delete(StaffCode).filter_by(user_id=user.id))
+    if user.role in MANAGED_ROLES:
+        db.execute(delete(StaffCode).filter_by(user_id=user.id))
 
 
 def detach_identifier(

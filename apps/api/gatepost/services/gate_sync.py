@@ -82,7 +82,7 @@ def get_entry_guard(db: Session, uploader: User, guard_id: UUID) -> User:
 def store_invite_entry(
     db: Session, uploader: User, guard: User, item: QueuedInviteEntry, now: datetime
 ) -> Entry:
-    invite = entries.lock_invite(db, guard, item.invite_id)
+    invite = entries.lock_invite(db, uploader, item.invite_id)
     conflict = entry_flags.find_conflict(db, invite, item.in_at)
     conflict = conflict or entry_flags.find_clock_conflict(db, invite, item, now)
     entry = entries.add_invite_entry(db, guard, invite, item, item.in_at, now)
@@ -90,7 +90,7 @@ def store_invite_entry(
     if conflict:
         entry.flag_reason, entry.conflict_at, entry.conflict_guard_id = conflict
         entry_notifications.notify_flagged_entry(db, invite, entry, now)
-    entry_notifications.notify_arrival(db, invite, entry, guard.estate.zone, now)
+    entry_notifications.notify_arrival(db, invite, entry, uploader.estate.zone, now)
     return entry
 
 

@@ -105,7 +105,7 @@ def require_current_identifier(user: User, identifier: str) -> None:
     if identifier not in user.sign_in_identifiers:
         raise UnauthenticatedError(
             CommonErrorCode.UNAUTHENTICATED,
-            f"the session's identifier no longer belongs to user_id={user.id}; a new code is required",
+            f"the session's identifier was detached from user_id={user.id}; a new code is required",
         )
 
 

@@ -1,11 +1,6 @@
 from tests.support.callers import GUARD, MANAGER, PENDING, PUBLIC, REGISTERED, SIGNED_IN, VERIFIED
 
 ALLOWED_CALLERS = {
-    "GET /health/live": PUBLIC,
-    "GET /health/ready": PUBLIC,
-    "GET /capabilities": PUBLIC,
-    "GET /openapi.json": PUBLIC,
-    "GET /static/<filename>": PUBLIC,
     "POST /auth/request-code": PUBLIC,
     "POST /auth/verify": PUBLIC,
     "POST /auth/register": SIGNED_IN,

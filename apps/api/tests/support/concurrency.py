@@ -1,5 +1,13 @@
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from threading import Barrier
+
+from sqlalchemy import text
+
+POLL_INTERVAL_SECONDS = 0.01
+IS_BLOCKING = text("""
+    SELECT count(*) > 0 FROM pg_locks
+    WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+""")
 
 
 def run_concurrently(functions):
@@ -12,3 +20,14 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(call_after_barrier, functions))
+
+
+def run_during_transaction(db, function):
+    """Return the result of `function`. Commit `db` once `function` waits for its lock, or ends."""
+    db.flush()
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(function)
+        while not future.done() and not db.scalar(IS_BLOCKING):
+            wait([future], timeout=POLL_INTERVAL_SECONDS)
+        db.commit()
+        return future.result()

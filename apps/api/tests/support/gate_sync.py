@@ -22,6 +22,5 @@ def build_manual_entry(resident, guard, **fields):
 
 
 def sync_items(guard_client, *entries, exits=()):
-    return guard_client.post("/gate/sync", json={"entries": entries, "exits": exits}).json[
-        "results"
-    ]
+    response = guard_client.post("/gate/sync", json={"entries": entries, "exits": exits})
+    return response.json["results"]
