@@ -61,6 +61,12 @@ dd,
   font-weight: 800;
 }
 
+h1,
+dd,
+.hint {
+  text-wrap: balance;
+}
+
 h1 {
   font-size: 28px;
   line-height: 34px;

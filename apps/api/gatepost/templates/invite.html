@@ -23,7 +23,7 @@
   </dl>
 </article>
 <p class="hint">
-  {% if status == "upcoming" %}This pass has not started yet. From its start time, show{% else %}Show{% endif %}
+  {% if status == "upcoming" %}This pass isn't valid right now. From the start time above, show{% else %}Show{% endif %}
   the QR code at the gate, or tell the guard the passcode.
 </p>
 {% endblock %}
