@@ -4,7 +4,7 @@ from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import AuthSessionFactory, ResidentFactory, SignInIdentifierFactory
 from tests.support.clock import NOW
 from tests.support.responses import get_error
-from tests.support.sign_in import create_session
+from tests.support.sign_in import create_session, request_code, verify_code
 
 PHONE = "+2348035550142"
 
@@ -37,6 +37,14 @@ def test_detach_revokes_only_the_numbers_sessions(
     detach_phone(manager_client, phone_owner)
 
     assert owner_client.get("/me").status_code == expected
+
+
+def test_detach_invalidates_the_numbers_code(manager_client, client, message_log, phone_owner):
+    code = request_code(client, message_log, PHONE)
+
+    detach_phone(manager_client, phone_owner)
+
+    assert get_error(verify_code(client, PHONE, code)) == (401, "signInCodeExpired")
 
 
 def test_detached_number_is_no_longer_the_contact_number(manager_client, phone_owner):

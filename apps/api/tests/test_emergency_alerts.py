@@ -2,9 +2,11 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
-from gatepost.models.emergency_alerts import AlertStatus
+from gatepost.models.emergency_alerts import AlertStatus, EmergencyAlert
 from gatepost.models.notifications import MutedCategory, NotificationCategory
+from gatepost.services.emergency_alerts import delete_closed_alerts
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.estates import OtherEstateFactory
@@ -63,6 +65,18 @@ def test_repeated_id_notifies_once(resident_client, guard, db):
     send_alert(resident_client, id=alert_id)
 
     assert list_notification_titles(db, guard) == ["Fire at B12"]
+
+
+def test_id_of_another_households_alert_is_rejected(resident_client):
+    response = send_alert(resident_client, id=EmergencyAlertFactory().id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_alert_of_another_kind_is_not_merged(resident_client, resident):
+    EmergencyAlertFactory(resident=resident)
+
+    assert send_alert(resident_client, kind="medical").json["kind"] == "medical"
 
 
 def test_concurrent_alerts_of_one_kind_become_one(create_client, resident):
@@ -213,3 +227,20 @@ def test_account_deletion_erases_the_phone_and_the_note(resident_client, guard_c
 
     body = guard_client.get(f"/emergency-alerts/{alert.id}").json
     assert (body["senderPhone"], body["resolutionNote"]) == (None, None)
+
+
+def test_account_deletion_keeps_the_notes_about_other_users(resident_client, guard_client):
+    alert = EmergencyAlertFactory(resolved=True)
+
+    resident_client.delete("/me")
+
+    assert guard_client.get(f"/emergency-alerts/{alert.id}").json["resolutionNote"] == "Put out."
+
+
+def test_retention_keeps_the_alerts_of_another_estate(db, estate):
+    EmergencyAlertFactory(resolved=True)
+    other_alert = EmergencyAlertFactory(resolved=True, estate=OtherEstateFactory())
+
+    delete_closed_alerts(db, estate.id, NOW)
+
+    assert db.scalars(select(EmergencyAlert.id)).all() == [other_alert.id]

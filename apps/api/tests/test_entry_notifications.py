@@ -60,6 +60,12 @@ def test_manager_is_notified_of_a_duplicate_entry(db, guard_client, guard, manag
     assert list_notification_titles(db, manager) == ["An entry needs your review"]
 
 
+def test_another_household_is_not_notified_of_a_duplicate_entry(db, guard_client, guard, resident):
+    sync_items(guard_client, build_queued_entry(InviteFactory(used=True), guard))
+
+    assert list_notification_titles(db, resident) == []
+
+
 def test_entry_is_emitted_to_the_gate_and_the_household(guard_client, resident, emitted_events):
     guard_client.post("/entries", json=build_entry_body(InviteFactory(resident=resident)))
 

@@ -52,6 +52,14 @@ def test_repeated_create_notifies_once(guard_client, resident, db):
     assert list_notification_titles(db, resident) == ["Sani Bello is at the gate"]
 
 
+def test_id_of_another_estates_request_is_rejected(guard_client, resident):
+    entry_request = EntryRequestFactory(estate=OtherEstateFactory())
+
+    response = post_entry_request(guard_client, resident.unit_id, id=entry_request.id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_request_for_vacant_unit_is_rejected(guard_client):
     response = post_entry_request(guard_client, HouseholdFactory().unit_id)
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -8,6 +9,8 @@ from gatepost.tasks.retention import enforce_retention
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.household_staff import HouseholdStaffFactory
 from tests.factories.invites import InviteFactory
+from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
 from tests.support.household_staff import register_staff
 from tests.support.invites import build_entry_body
 from tests.support.notifications import list_notification_titles
@@ -36,6 +39,12 @@ def test_repeated_registration_notifies_the_manager_once(db, resident_client, ma
 
 def test_registration_cannot_reuse_the_id_of_a_guest_invite(resident_client, resident):
     response = register_staff(resident_client, id=InviteFactory(resident=resident).id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_registration_cannot_reuse_the_id_of_another_households_staff(resident_client):
+    response = register_staff(resident_client, id=HouseholdStaffFactory().id)
 
     assert get_error(response) == (409, "idConflict")
 
@@ -127,6 +136,17 @@ def test_revoked_registration_cannot_be_approved(manager_client):
     assert get_error(response) == (409, "staffNotPending")
 
 
+def test_registration_cannot_be_approved_during_its_revocation(db, manager_client):
+    staff = HouseholdStaffFactory(is_approved=False)
+    staff.cancelled_at = NOW
+
+    response = run_during_transaction(
+        db, partial(manager_client.post, f"/household-staff/{staff.id}/approve")
+    )
+
+    assert get_error(response) == (409, "staffNotPending")
+
+
 def test_registration_of_another_estate_cannot_be_approved(manager_client):
     staff = HouseholdStaffFactory(is_approved=False, estate=OtherEstateFactory())
 
@@ -157,6 +177,16 @@ def test_revocation_cancels_the_passcode(resident_client, guard_client, resident
     resident_client.post(f"/household-staff/{staff.id}/revoke")
 
     assert check_passcode(guard_client, staff) == "cancelled"
+
+
+def test_repeated_revocation_keeps_the_first_time(db, resident_client, resident, clock):
+    staff = HouseholdStaffFactory(resident=resident, cancelled_at=NOW)
+    clock.shift(timedelta(hours=1))
+
+    resident_client.post(f"/household-staff/{staff.id}/revoke")
+
+    db.refresh(staff)
+    assert staff.cancelled_at == NOW
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/revoke")])

@@ -46,6 +46,16 @@ def test_invite_past_fifty_sms_a_day_is_created_without_one(resident_client):
     assert statuses == ["queued"] * 50 + ["limitReached"]
 
 
+def test_sms_limit_does_not_apply_to_another_household(resident_client, create_client):
+    other_client = create_client(ResidentFactory())
+    for _ in range(50):
+        other_client.post("/invites", json=build_invite_body(guestPhone=GUEST_PHONE))
+
+    response = resident_client.post("/invites", json=build_invite_body(guestPhone=GUEST_PHONE))
+
+    assert response.json["smsStatus"] == "queued"
+
+
 def test_invite_is_created_without_an_sms_sender(resident_client, replace_integrations):
     replace_integrations(sms_sender=None)
 

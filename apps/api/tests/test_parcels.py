@@ -3,7 +3,10 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from gatepost.models.parcels import Parcel
+from gatepost.services.parcels import delete_released_parcels
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.parcels import ParcelFactory
 from tests.factories.users import GuardFactory, HouseholdMemberFactory, ResidentFactory
@@ -36,6 +39,14 @@ def test_repeated_id_notifies_once(guard_client, resident, db):
     record_parcel(guard_client, resident.unit_id, id=parcel_id)
 
     assert len(list_notification_titles(db, resident)) == 1
+
+
+def test_id_of_another_estates_parcel_is_rejected(guard_client, resident):
+    parcel = ParcelFactory(estate=OtherEstateFactory())
+
+    response = record_parcel(guard_client, resident.unit_id, id=parcel.id)
+
+    assert get_error(response) == (409, "idConflict")
 
 
 def test_parcel_for_a_vacant_unit_is_rejected(guard_client):
@@ -202,3 +213,12 @@ def test_code_releases_a_parcel_after_move_out(manager_client, guard_client):
     manager_client.post(f"/units/{parcel.unit_id}/move-out")
 
     assert release_parcel(guard_client, parcel).status_code == 200
+
+
+def test_retention_keeps_the_parcels_of_another_estate(db, estate):
+    ParcelFactory(collected=True)
+    other_parcel = ParcelFactory(collected=True, estate=OtherEstateFactory())
+
+    delete_released_parcels(db, estate.id, NOW)
+
+    assert db.scalars(select(Parcel.id)).all() == [other_parcel.id]

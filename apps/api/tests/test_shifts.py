@@ -3,7 +3,10 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from gatepost.models.shifts import Shift
+from gatepost.services.shifts import delete_past_shifts
 from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import EntryFactory, InviteFactory
@@ -12,7 +15,7 @@ from tests.factories.shifts import ShiftFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.invites import build_entry_body
-from tests.support.responses import get_item_values
+from tests.support.responses import get_error, get_item_values
 
 
 def start_shift(client):
@@ -39,6 +42,20 @@ def test_concurrent_starts_return_one_shift(create_client, guard):
     responses = run_concurrently([partial(start_shift, create_client(guard)) for _ in range(3)])
 
     assert len({response.json["id"] for response in responses}) == 1
+
+
+def test_start_keeps_the_shift_of_another_guard(guard_client):
+    ShiftFactory(guard__name="Peter Audu", created_at=NOW - timedelta(hours=1))
+
+    start_shift(guard_client)
+
+    assert list_guards_on_duty(guard_client) == ["Musa Ibrahim", "Peter Audu"]
+
+
+def test_id_of_another_guards_shift_is_rejected(guard_client):
+    response = guard_client.post("/shifts", json={"id": ShiftFactory().id})
+
+    assert get_error(response) == (409, "idConflict")
 
 
 def test_current_shift_is_the_callers_own(guard_client, guard):
@@ -126,3 +143,12 @@ def test_handover_omits_the_records_of_another_estate(guard_client, create_recor
     response = guard_client.get("/shifts/handover")
 
     assert response.json == {"visitorCount": 0, "parcelCount": 0, "alertCount": 0}
+
+
+def test_retention_keeps_the_shifts_of_another_estate(db, estate):
+    ShiftFactory()
+    other_shift = ShiftFactory(guard__estate=OtherEstateFactory())
+
+    delete_past_shifts(db, estate.id, NOW)
+
+    assert db.scalars(select(Shift.id)).all() == [other_shift.id]

@@ -3,7 +3,9 @@ from functools import partial
 
 import pytest
 
+from gatepost.services.sign_in_codes import IP_REQUEST_LIMIT
 from gatepost.tasks.auth import delete_expired_credentials
+from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, sort_status_codes
 from tests.support.sign_in import build_wrong_code, create_session, request_code, verify_code
@@ -104,6 +106,15 @@ def test_sixth_code_request_in_any_spelling_is_rate_limited(client):
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
     assert responses[-1].headers["Retry-After"] == "3600"
+
+
+@pytest.mark.parametrize(("request_count", "expected"), [(999, 204), (1000, 429)])
+def test_ip_address_may_request_a_thousand_codes_an_hour(db, client, request_count, expected):
+    for _ in range(request_count):
+        IP_REQUEST_LIMIT.record_event(db, "127.0.0.1", NOW)
+    db.commit()
+
+    assert client.post("/auth/request-code", json={"identifier": EMAIL}).status_code == expected
 
 
 def test_two_hundred_users_sign_in_from_one_ip_address(client, message_log):

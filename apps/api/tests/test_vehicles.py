@@ -33,6 +33,10 @@ def test_repeated_id_returns_the_stored_vehicle(resident_client):
     assert add_vehicle(resident_client, id=vehicle["id"]).json == vehicle
 
 
+def test_id_of_another_households_vehicle_is_rejected(resident_client):
+    assert get_error(add_vehicle(resident_client, id=VehicleFactory().id)) == (409, "idConflict")
+
+
 def test_plate_requires_a_letter_or_digit(resident_client):
     assert get_error(add_vehicle(resident_client, plate="- -")) == (422, "vehiclePlateInvalid")
 
@@ -90,3 +94,23 @@ def test_deleted_vehicle_is_not_found_at_the_gate(resident_client, guard_client,
 
 def test_vehicle_of_another_household_cannot_be_deleted(resident_client):
     assert resident_client.delete(f"/vehicles/{VehicleFactory().id}").status_code == 404
+
+
+def test_move_out_keeps_the_vehicles_of_other_households(manager_client, resident_client, resident):
+    VehicleFactory(resident=resident, plate="LND 123 AB")
+
+    manager_client.post(f"/units/{VehicleFactory().unit_id}/move-out")
+
+    assert get_item_values(resident_client.get("/vehicles"), "plate") == ["LND 123 AB"]
+
+
+def test_account_deletion_keeps_the_vehicles_of_other_members(
+    create_client, resident_client, resident
+):
+    member = HouseholdMemberFactory(resident=resident)
+    VehicleFactory(resident=member, plate="KJA 482 XY")
+    VehicleFactory(resident=resident, plate="LND 123 AB")
+
+    create_client(member).delete("/me")
+
+    assert get_item_values(resident_client.get("/vehicles"), "plate") == ["LND 123 AB"]

@@ -59,7 +59,8 @@ def publish_notifications(*rooms: str) -> None:
 
 def list_local_socket_ids() -> list[str]:
     """Return the ids of this process's sockets, except those that are still authenticating."""
-    participants = get_socketio().server.manager.get_participants(namespace="/", room=None)
+    manager = get_socketio().server.manager  # type: ignore[attr-defined]  # the stubs lack `server`
+    participants = manager.get_participants(namespace="/", room=None)
     return [socket_id for socket_id, _transport_id in participants]
 
 
