@@ -1,9 +1,10 @@
 import pytest
 
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.factories.users import AuthSessionFactory, ResidentFactory, SignInIdentifierFactory
+from tests.support.clock import NOW
 from tests.support.responses import get_error
-from tests.support.sign_in import create_session
+from tests.support.sign_in import create_session, request_code, verify_code
 
 PHONE = "+2348035550142"
 
@@ -38,6 +39,14 @@ def test_detach_revokes_only_the_numbers_sessions(
     assert owner_client.get("/me").status_code == expected
 
 
+def test_detach_invalidates_the_numbers_code(manager_client, client, message_log, phone_owner):
+    code = request_code(client, message_log, PHONE)
+
+    detach_phone(manager_client, phone_owner)
+
+    assert get_error(verify_code(client, PHONE, code)) == (401, "signInCodeExpired")
+
+
 def test_detached_number_is_no_longer_the_contact_number(manager_client, phone_owner):
     detach_phone(manager_client, phone_owner)
 
@@ -63,8 +72,10 @@ def test_sign_out_revokes_every_session(manager_client, create_client, guard):
     assert [client.get("/me").status_code for client in guard_clients] == [401, 401]
 
 
-@pytest.mark.usefixtures("guard_client")
 def test_user_detail_counts_live_sessions(manager_client, guard):
+    AuthSessionFactory(user=guard)
+    AuthSessionFactory(user=guard, expires_at=NOW)
+
     assert manager_client.get(f"/users/{guard.id}").json["sessionCount"] == 1
 
 

@@ -52,6 +52,14 @@ def test_repeated_create_notifies_once(guard_client, resident, db):
     assert list_notification_titles(db, resident) == ["Sani Bello is at the gate"]
 
 
+def test_id_of_another_estates_request_is_rejected(guard_client, resident):
+    entry_request = EntryRequestFactory(estate=OtherEstateFactory())
+
+    response = post_entry_request(guard_client, resident.unit_id, id=entry_request.id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_request_for_vacant_unit_is_rejected(guard_client):
     response = post_entry_request(guard_client, HouseholdFactory().unit_id)
 
@@ -92,6 +100,13 @@ def test_guard_lists_the_estates_requests_of_the_last_day(guard_client):
     response = guard_client.get("/entry-requests")
 
     assert get_item_values(response, "visitorName") == ["Newest", "Older"]
+
+
+def test_manager_lists_the_estates_requests_of_any_age(manager_client):
+    EntryRequestFactory(visitor_name="Own", created_at=NOW - timedelta(days=2))
+    EntryRequestFactory(estate=OtherEstateFactory())
+
+    assert get_item_values(manager_client.get("/entry-requests"), "visitorName") == ["Own"]
 
 
 def test_recent_list_covers_fifteen_minutes(guard_client):
@@ -166,6 +181,7 @@ def test_contacts_are_hidden_once_the_household_has_answered(guard_client):
 def test_contacts_are_the_verified_members_with_a_number(guard_client, resident):
     HouseholdMemberFactory(resident=resident, status=UserStatus.SUSPENDED)
     HouseholdMemberFactory(resident=resident, phone=None)
+    ResidentFactory()
     entry_request = EntryRequestFactory(resident=resident, created_at=NOW - timedelta(minutes=1))
 
     response = guard_client.get(f"/entry-requests/{entry_request.id}/contacts")

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import uuid4
+from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -9,23 +9,13 @@ from gatepost.tasks.retention import enforce_retention
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.household_staff import HouseholdStaffFactory
 from tests.factories.invites import InviteFactory
+from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
+from tests.support.household_staff import register_staff
 from tests.support.invites import build_entry_body
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values
 from tests.support.table_scan import find_tables_matching
-
-
-def register_staff(resident_client, **fields):
-    body = {
-        "id": str(uuid4()),
-        "name": "Blessing Udo",
-        "occupation": "nanny",
-        "weekdays": [1, 2, 3, 4, 5],
-        "startTime": "08:00",
-        "endTime": "17:00",
-        "endDate": "2027-06-30",
-    }
-    return resident_client.post("/household-staff", json=body | fields)
 
 
 def check_passcode(guard_client, staff):
@@ -49,6 +39,12 @@ def test_repeated_registration_notifies_the_manager_once(db, resident_client, ma
 
 def test_registration_cannot_reuse_the_id_of_a_guest_invite(resident_client, resident):
     response = register_staff(resident_client, id=InviteFactory(resident=resident).id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_registration_cannot_reuse_the_id_of_another_households_staff(resident_client):
+    response = register_staff(resident_client, id=HouseholdStaffFactory().id)
 
     assert get_error(response) == (409, "idConflict")
 
@@ -100,21 +96,27 @@ def test_approval_shows_the_passcode_only_to_the_household(
 
 
 @pytest.mark.parametrize(
-    ("action", "expected_title", "expected_audit_action"),
-    [
-        ("approve", "Blessing Udo is approved", "householdStaffApproved"),
-        ("reject", "Blessing Udo wasn't approved", "householdStaffRejected"),
-    ],
+    ("action", "expected"),
+    [("approve", "Blessing Udo is approved"), ("reject", "Blessing Udo wasn't approved")],
 )
-def test_review_is_notified_and_audited(
-    db, manager_client, resident, action, expected_title, expected_audit_action
-):
+def test_review_notifies_the_household(db, manager_client, resident, action, expected):
     staff = HouseholdStaffFactory(resident=resident, is_approved=False)
 
     manager_client.post(f"/household-staff/{staff.id}/{action}", json={"reason": "No ID"})
 
-    assert list_notification_titles(db, resident) == [expected_title]
-    assert db.scalars(select(AuditEvent.action)).all() == [expected_audit_action]
+    assert list_notification_titles(db, resident) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("action", "expected"),
+    [("approve", "householdStaffApproved"), ("reject", "householdStaffRejected")],
+)
+def test_review_is_audited(db, manager_client, action, expected):
+    staff = HouseholdStaffFactory(is_approved=False)
+
+    manager_client.post(f"/household-staff/{staff.id}/{action}", json={"reason": "No ID"})
+
+    assert db.scalars(select(AuditEvent.action)).all() == [expected]
 
 
 def test_household_sees_the_reason_for_a_rejection(manager_client, resident_client, resident):
@@ -130,6 +132,17 @@ def test_revoked_registration_cannot_be_approved(manager_client):
     staff = HouseholdStaffFactory(is_approved=False, cancelled=True)
 
     response = manager_client.post(f"/household-staff/{staff.id}/approve")
+
+    assert get_error(response) == (409, "staffNotPending")
+
+
+def test_registration_cannot_be_approved_during_its_revocation(db, manager_client):
+    staff = HouseholdStaffFactory(is_approved=False)
+    staff.cancelled_at = NOW
+
+    response = run_during_transaction(
+        db, partial(manager_client.post, f"/household-staff/{staff.id}/approve")
+    )
 
     assert get_error(response) == (409, "staffNotPending")
 
@@ -166,11 +179,37 @@ def test_revocation_cancels_the_passcode(resident_client, guard_client, resident
     assert check_passcode(guard_client, staff) == "cancelled"
 
 
+def test_repeated_revocation_keeps_the_first_time(db, resident_client, resident, clock):
+    staff = HouseholdStaffFactory(resident=resident, cancelled_at=NOW)
+    clock.shift(timedelta(hours=1))
+
+    resident_client.post(f"/household-staff/{staff.id}/revoke")
+
+    db.refresh(staff)
+    assert staff.cancelled_at == NOW
+
+
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/revoke")])
 def test_staff_of_another_household_is_not_found(resident_client, method, suffix):
     path = f"/household-staff/{HouseholdStaffFactory().id}{suffix}"
 
     assert resident_client.open(path, method=method).status_code == 404
+
+
+def test_list_omits_the_staff_of_another_household(resident_client):
+    HouseholdStaffFactory()
+
+    assert resident_client.get("/household-staff").json["items"] == []
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected"), [(-1, "approved"), (0, "expired")])
+def test_registration_expires_with_its_last_window(
+    resident_client, resident, clock, elapsed_seconds, expected
+):
+    staff = HouseholdStaffFactory(resident=resident)
+    clock.move_to(staff.valid_to + timedelta(seconds=elapsed_seconds))
+
+    assert resident_client.get(f"/household-staff/{staff.id}").json["status"] == expected
 
 
 def test_staff_and_guests_are_listed_separately(resident_client, resident):
@@ -185,6 +224,10 @@ def test_invite_route_does_not_reveal_an_unapproved_passcode(resident_client, re
     staff = HouseholdStaffFactory(resident=resident, is_approved=False)
 
     assert resident_client.get(f"/invites/{staff.id}").status_code == 404
+
+
+def test_unapproved_staff_has_no_visitor_page(client):
+    assert client.get(f"/p/{HouseholdStaffFactory(is_approved=False).qr_token}").status_code == 404
 
 
 def test_visitor_page_shows_the_next_working_hours(client, clock):

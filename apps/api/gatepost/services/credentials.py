@@ -1,4 +1,4 @@
-"""Revocation of what opens an account. Returned socket ids are disconnected after the commit."""
+"""Revocation of sessions, codes and identifiers. Callers disconnect the returned socket ids."""
 
 from datetime import datetime
 from uuid import UUID
@@ -11,7 +11,7 @@ from gatepost.models.audit_events import AuditAction
 from gatepost.models.auth import AuthSession, SignInCode
 from gatepost.models.outbox import OutboxMessage
 from gatepost.models.rate_limits import RateLimitEvent
-from gatepost.models.staff_codes import StaffCode
+from gatepost.models.staff_codes import MANAGED_ROLES, StaffCode
 from gatepost.models.users import Role, SignInIdentifier, User, UserStatus
 from gatepost.schemas.users import UserErrorCode
 from gatepost.services import auth_sessions, users
@@ -36,7 +36,8 @@ def revoke_user_sessions(db: Session, user: User) -> list[str]:
 
 
 def delete_staff_code(db: Session, user: User) -> None:
-    db.execute(delete(StaffCode).filter_by(user_id=user.id))
+    if user.role in MANAGED_ROLES:
+        db.execute(delete(StaffCode).filter_by(user_id=user.id))
 
 
 def detach_identifier(
@@ -46,7 +47,7 @@ def detach_identifier(
     # The statement that waited for the lock read the identifiers from before the wait.
     db.refresh(user, ["sign_in_identifiers"])
     if identifier not in user.sign_in_identifiers:
-        raise NotFoundError(f"identifier does not open user_id={user_id}")
+        raise NotFoundError(f"identifier does not belong to user_id={user_id}")
     is_active_manager = user.role is Role.MANAGER and user.status is UserStatus.VERIFIED
     if is_active_manager and len(user.sign_in_identifiers) == 1:
         raise ConflictError(
