@@ -7,7 +7,7 @@ import pytest
 import requests
 import socketio
 
-from benchmarks.server import start_server
+from benchmarks.server import build_environment, start_api_server
 from gatepost.models.users import UserStatus
 from gatepost.runtime.auth import create_session_token
 from tests.factories.entry_requests import EntryRequestFactory
@@ -21,8 +21,8 @@ STARTUP_TIMEOUT_SECONDS = 120
 
 @contextmanager
 def run_server(runtime):
-    with start_server(runtime.settings.database_url) as port:
-        server_url = f"http://127.0.0.1:{port}"
+    with start_api_server(build_environment(runtime.settings.database_url)) as server:
+        server_url = f"http://127.0.0.1:{server.port}"
         requests.get(f"{server_url}/health/live", timeout=STARTUP_TIMEOUT_SECONDS)
         yield server_url
 
