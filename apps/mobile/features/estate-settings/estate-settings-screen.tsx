@@ -3,14 +3,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/form-screen";
-import { QueryFallback } from "@/components/query-body";
-import { Screen } from "@/components/screen";
-import { ScrollBody } from "@/components/scroll-body";
-import { StackHeader } from "@/components/stack-header";
 import { PHONE_FIELD } from "@/components/ui/field-presets";
 import { GroupTitle } from "@/components/ui/section-title";
-import { RowsSkeleton } from "@/components/ui/skeleton";
 import { FormTextField } from "@/components/ui/text-field";
+import { FormLoader } from "@/features/people/form-loader";
 import type { EstateSettingsResponse } from "@/lib/api/types";
 import { createFieldErrorHandler } from "@/lib/form-errors";
 import { closeScreen } from "@/lib/navigation";
@@ -81,13 +77,9 @@ function EstateSettingsForm({ settings }: { settings: EstateSettingsResponse }) 
 
 export function EstateSettingsScreen() {
   const { t } = useTranslation();
-  const settingsQuery = useEstateSettingsQuery();
-  if (settingsQuery.data) return <EstateSettingsForm settings={settingsQuery.data} />;
   return (
-    <Screen header={<StackHeader title={t("estateSettings.title")} navigation="close" />}>
-      <ScrollBody>
-        <QueryFallback query={settingsQuery} skeleton={<RowsSkeleton />} />
-      </ScrollBody>
-    </Screen>
+    <FormLoader title={t("estateSettings.title")} query={useEstateSettingsQuery()}>
+      {(settings) => <EstateSettingsForm settings={settings} />}
+    </FormLoader>
   );
 }

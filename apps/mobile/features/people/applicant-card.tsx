@@ -1,13 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { ApprovalCard } from "@/components/approval-card";
 import { Avatar } from "@/components/ui/avatar";
-import { Button, ButtonRow } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { Icon } from "@/components/ui/icon";
-import { ReasonSheet } from "@/components/ui/reason-sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { UnitPickerSheet } from "@/features/units/unit-picker-sheet";
@@ -20,17 +17,54 @@ import { joinDetails } from "@/lib/text-format";
 import { ContactDetails } from "./contact-details";
 import { useRejectUserMutation, useVerifyUserMutation } from "./queries";
 
+interface UnitDetailsProps {
+  applicant: ApplicantResponse;
+  unit: UnitResponse | null;
+  onEdit: () => void;
+}
+
+function UnitDetails({ applicant: { name, requestedUnitLabel }, unit, onEdit }: UnitDetailsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DetailRow label={t("people.requestedUnit")} value={requestedUnitLabel} />
+      <DetailRow
+        label={t("people.matchingUnit")}
+        value={
+          <Touchable
+            aria-label={t("people.chooseUnitFor", { name })}
+            onPress={onEdit}
+            // The margin cancels the padding, so the 44-point target does not add row height.
+            containerStyle={{ marginVertical: -11, maxWidth: "100%" }}
+            className="min-w-11 flex-row items-center gap-1.5 py-[11px]"
+          >
+            <Text variant="rowTitle" color={unit ? "foreground" : "accent-text"} className="shrink">
+              {unit?.label ?? t("units.choose")}
+            </Text>
+            <Icon name="edit" size={18} color="accent-text" />
+          </Touchable>
+        }
+      />
+      {unit && (
+        <DetailRow
+          label={t("people.currentMembers")}
+          value={unit.memberNames.join(", ") || t("people.nobody")}
+        />
+      )}
+    </>
+  );
+}
+
 export function ApplicantCard({ applicant }: { applicant: ApplicantResponse }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const unitPicker = useDisclosure();
-  const rejection = useDisclosure();
-  const [chosenUnit, setChosenUnit] = useState<UnitResponse | null>(null);
+  const [selectedUnit, setSelectedUnit] = useState<UnitResponse | null>(null);
   const verifyMutation = useVerifyUserMutation(applicant);
-  const rejectMutation = useRejectUserMutation(applicant, { onSuccess: rejection.close });
-  const { name, role } = applicant;
+  const rejectMutation = useRejectUserMutation(applicant);
   const assignment = useUnitAssignment(verifyMutation.mutate);
-  const unit = chosenUnit ?? applicant.matchingUnit;
+  const { name, role, trade } = applicant;
+  const unit = selectedUnit ?? applicant.matchingUnit;
 
   function verifyApplicant(): void {
     if (role !== "resident") {
@@ -43,86 +77,25 @@ export function ApplicantCard({ applicant }: { applicant: ApplicantResponse }) {
   }
 
   return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={name} />
-        <View className="flex-1">
-          <Text variant="rowTitle">{name}</Text>
-          <Text variant="secondary">
-            {joinDetails(t(`roles.${role}`), estateTime.formatAge(applicant.createdAt))}
-          </Text>
-        </View>
-      </View>
-      <View className="gap-2">
-        <ContactDetails user={applicant} />
-        {applicant.trade && (
-          <DetailRow label={t("fields.trade")} value={t(`trades.${applicant.trade}`)} />
-        )}
-        {role === "resident" && (
-          <>
-            <DetailRow label={t("people.requestedUnit")} value={applicant.requestedUnitLabel} />
-            <Touchable
-              aria-label={t("people.chooseUnitFor", { name })}
-              onPress={unitPicker.open}
-              containerStyle={{ marginVertical: -11 }}
-              className="min-h-11 flex-row items-center gap-1.5"
-            >
-              <Text variant="secondary">{t("people.matchingUnit")}</Text>
-              <Text
-                variant="rowTitle"
-                color={unit ? "foreground" : "accent-text"}
-                className="flex-1 text-right"
-              >
-                {unit?.label ?? t("units.choose")}
-              </Text>
-              <Icon name="edit" size={18} color="accent-text" />
-            </Touchable>
-            {unit && (
-              <DetailRow
-                label={t("people.currentMembers")}
-                value={unit.memberNames.join(", ") || t("people.nobody")}
-              />
-            )}
-          </>
-        )}
-      </View>
-      <ButtonRow>
-        <Button
-          label={t("people.reject")}
-          accessibilityLabel={t("people.rejectNamed", { name })}
-          variant="secondary"
-          size="small"
-          onPress={rejection.open}
-        />
-        <Button
-          label={t("people.verify")}
-          accessibilityLabel={t("people.verifyNamed", { name })}
-          variant="success"
-          size="small"
-          isBusy={assignment.isPending || verifyMutation.isPending}
-          onPress={verifyApplicant}
-        />
-      </ButtonRow>
+    <ApprovalCard
+      leading={<Avatar name={name} />}
+      name={name}
+      subtitle={joinDetails(t(`roles.${role}`), estateTime.formatAge(applicant.createdAt))}
+      approveLabel={t("people.verify")}
+      isApproving={assignment.isPending || verifyMutation.isPending}
+      onApprove={verifyApplicant}
+      rejectDescription={t("people.rejectDescription")}
+      rejectMutation={rejectMutation}
+    >
+      <ContactDetails user={applicant} />
+      {trade && <DetailRow label={t("fields.trade")} value={t(`trades.${trade}`)} />}
+      {role === "resident" && (
+        <UnitDetails applicant={applicant} unit={unit} onEdit={unitPicker.open} />
+      )}
       {assignment.vacancySheet}
       {unitPicker.isOpen && (
-        <UnitPickerSheet
-          onClose={unitPicker.close}
-          onSelect={(selectedUnit) => {
-            setChosenUnit(selectedUnit);
-            unitPicker.close();
-          }}
-        />
+        <UnitPickerSheet onSelect={setSelectedUnit} onClose={unitPicker.close} />
       )}
-      {rejection.isOpen && (
-        <ReasonSheet
-          title={t("people.rejectNamed", { name })}
-          description={t("people.rejectDescription")}
-          confirmLabel={t("people.reject")}
-          isBusy={rejectMutation.isPending}
-          onConfirm={rejectMutation.mutate}
-          onClose={rejection.close}
-        />
-      )}
-    </Card>
+    </ApprovalCard>
   );
 }

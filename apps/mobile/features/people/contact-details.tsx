@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 import type { UserResponse } from "@/lib/api/types";
 import { formatIdentifier } from "@/lib/phone";
 
-/** Shows the identifiers that open the account, and marks a number that was only typed. */
+/** Shows the sign-in identifiers, and marks a contact number that is not one of them. */
 export function ContactDetails({ user: { signInIdentifiers, phone } }: { user: UserResponse }) {
   const { t } = useTranslation();
   return (

@@ -8,12 +8,13 @@ import { GroupTitle } from "@/components/ui/section-title";
 import { LastMemberWarning } from "@/features/units/household-debt";
 import type { UserResponse } from "@/lib/api/types";
 
-import { useRemoveUserMutation } from "./queries";
+import { useRemoveUserMutation, useSuspendUserMutation } from "./queries";
 
 export function MembershipActions({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
+  const suspendMutation = useSuspendUserMutation(user);
   const removeMutation = useRemoveUserMutation(user);
-  const { id, name, role, unitId, unitLabel } = user;
+  const { id, name, role, status, unitId, unitLabel } = user;
   return (
     <>
       <GroupTitle title={t("people.manage")} />
@@ -35,6 +36,20 @@ export function MembershipActions({ user }: { user: UserResponse }) {
             icon="swap-horiz"
             title={t("people.move")}
             onPress={() => router.push(`/users/${id}/unit/edit`)}
+          />
+        )}
+        {status === "verified" && (
+          <ConfirmedActionRow
+            icon="block"
+            tone="warning"
+            title={t("people.suspend")}
+            subtitle={t("people.suspendHint")}
+            confirmation={{
+              title: t("people.suspendTitle", { name }),
+              description: t(`people.suspendDescriptions.${role}`),
+              confirmLabel: t("people.suspend"),
+            }}
+            mutation={suspendMutation}
           />
         )}
         <ConfirmedActionRow

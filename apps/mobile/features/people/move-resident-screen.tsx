@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,8 +10,8 @@ import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import type { UnitResponse, UserResponse } from "@/lib/api/types";
 import { closeScreen } from "@/lib/navigation";
 
-import { useMoveResidentMutation } from "./queries";
-import { UserFormLoader } from "./user-form-loader";
+import { FormLoader } from "./form-loader";
+import { useMoveResidentMutation, useUserQuery } from "./queries";
 
 function MoveResidentForm({ resident }: { resident: UserResponse }) {
   const { t } = useTranslation();
@@ -44,9 +45,10 @@ function MoveResidentForm({ resident }: { resident: UserResponse }) {
 
 export function MoveResidentScreen() {
   const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
   return (
-    <UserFormLoader title={t("people.move")}>
+    <FormLoader title={t("people.move")} query={useUserQuery(userId)}>
       {(resident) => <MoveResidentForm resident={resident} />}
-    </UserFormLoader>
+    </FormLoader>
   );
 }

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -16,18 +17,16 @@ import { ApplicantCard } from "./applicant-card";
 import { useApplicantsQuery } from "./queries";
 import { UserList } from "./user-list";
 
-const SECTIONS = ["applicants", "residents", "staff", "units"] as const;
+const sectionSchema = z.enum(["applicants", "residents", "staff", "units"]);
 
 export function PeopleScreen() {
   const { t } = useTranslation();
-  const { section = "applicants" } = useLocalSearchParams<{
-    section?: (typeof SECTIONS)[number];
-  }>();
+  const section = sectionSchema.catch("applicants").parse(useLocalSearchParams().section);
   const applicantsQuery = useApplicantsQuery();
   const staffQuery = usePendingStaffQuery();
   const staffCount = flattenPages(staffQuery.data).length;
   const applicantCount = (applicantsQuery.data?.pages[0]?.totalCount ?? 0) + staffCount;
-  const options = SECTIONS.map((value) => ({
+  const options = sectionSchema.options.map((value) => ({
     value,
     label: joinDetails(
       t(`people.sections.${value}`),

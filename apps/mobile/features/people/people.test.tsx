@@ -49,11 +49,29 @@ test.each([
   expect(screen.queryAllByText("Give a sign-in code")).toHaveLength(expected);
 });
 
+test("reinstates a suspended user", async () => {
+  mockResponse("post", "/users/user-2/reinstate", buildUser({ id: "user-2" }));
+  const user = await renderUserScreen({ status: "suspended" });
+
+  await user.press(screen.getByRole("button", { name: "Reinstate" }));
+
+  expect(await screen.findByText("Ada Okafor has access again")).toBeOnTheScreen();
+});
+
 test("shows the household's debt before its last member is removed", async () => {
   mockResponse("get", "/units/unit-1", buildUnitDetail());
   const user = await renderUserScreen({ role: "resident" });
 
   await user.press(screen.getByText("Remove from the estate"));
+
+  expect(await screen.findByText(/still owes ₦25,000.00/)).toBeOnTheScreen();
+});
+
+test("shows the household's debt before a move-out", async () => {
+  mockResponse("get", "/units/unit-1", buildUnitDetail());
+  const user = await renderRoute("/units/unit-1", MANAGER);
+
+  await user.press(await screen.findByText("Move everyone out"));
 
   expect(await screen.findByText(/still owes ₦25,000.00/)).toBeOnTheScreen();
 });
@@ -112,4 +130,15 @@ test.each([
   expect(onCreate).toHaveBeenCalledWith(
     expect.objectContaining({ inheritsVacancyCharges: expected }),
   );
+});
+
+test.each([
+  ["residents", "No residents yet"],
+  ["staff", "No staff yet"],
+])("the empty %s list shows %s", async (section, expected) => {
+  mockResponse("get", "/users", buildPage([]));
+
+  await renderRoute(`/people?section=${section}`, MANAGER);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

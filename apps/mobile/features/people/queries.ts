@@ -64,30 +64,23 @@ export function useVerifyUserMutation({ id, name }: UserResponse) {
   });
 }
 
-export function useRejectUserMutation(
-  { id, name }: UserResponse,
-  handlers: MutationHandlers<UserResponse>,
-) {
+export function useRejectUserMutation({ id, name }: UserResponse) {
   const { t } = useTranslation();
   return useApiMutation({
     sendRequest: (reason: string) => rejectUser({ path: { user_id: id }, body: { reason } }),
     failureMessage: t("people.rejectFailed", { name }),
     successMessage: t("people.rejected", { name }),
     invalidates: USER_OPERATIONS,
-    ...handlers,
   });
 }
 
-export function useSuspendUserMutation(
-  { id, name }: UserResponse,
-  handlers: MutationHandlers<UserResponse>,
-) {
+export function useSuspendUserMutation({ id, name }: UserResponse) {
   const { t } = useTranslation();
   return useApiMutation({
     sendRequest: () => suspendUser({ path: { user_id: id } }),
     failureMessage: t("people.suspendFailed", { name }),
+    successMessage: t("people.suspended", { name }),
     invalidates: USER_OPERATIONS,
-    ...handlers,
   });
 }
 
@@ -96,6 +89,7 @@ export function useReinstateUserMutation({ id, name }: UserResponse) {
   return useApiMutation({
     sendRequest: () => reinstateUser({ path: { user_id: id } }),
     failureMessage: t("people.reinstateFailed", { name }),
+    successMessage: t("people.reinstated", { name }),
     invalidates: USER_OPERATIONS,
   });
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useLocalSearchParams } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +9,8 @@ import { createFieldErrorHandler } from "@/lib/form-errors";
 import { closeScreen } from "@/lib/navigation";
 import { formatIdentifier } from "@/lib/phone";
 
-import { useUpdateUserMutation } from "./queries";
+import { FormLoader } from "./form-loader";
+import { useUpdateUserMutation, useUserQuery } from "./queries";
 import { UserFields } from "./user-fields";
 import {
   isManagedRole,
@@ -16,7 +18,6 @@ import {
   type UserFormValues,
   userSchema,
 } from "./user-form";
-import { UserFormLoader } from "./user-form-loader";
 
 function UserEditForm({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
@@ -59,9 +60,10 @@ function UserEditForm({ user }: { user: UserResponse }) {
 
 export function UserEditScreen() {
   const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
   return (
-    <UserFormLoader title={t("people.edit")}>
+    <FormLoader title={t("people.edit")} query={useUserQuery(userId)}>
       {(user) => <UserEditForm user={user} />}
-    </UserFormLoader>
+    </FormLoader>
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { TradeField } from "@/components/trade-field";
 import { EMAIL_FIELD, NAME_FIELD, PHONE_FIELD } from "@/components/ui/field-presets";
 import { FormTextField } from "@/components/ui/text-field";
-import { useCapabilitiesQuery } from "@/features/auth/queries";
+import { useHasSms } from "@/features/auth/queries";
 
 import { isManagedRole, type UserFormValues } from "./user-form";
 
 interface UserFieldsProps {
   control: Control<UserFormValues>;
-  /** False when the phone number is only a contact number and opens nothing. */
+  /** False when the phone number is a contact number and not a sign-in identifier. */
   setsIdentifiers: boolean;
 }
 
@@ -18,7 +18,7 @@ export function UserFields({ control, setsIdentifiers }: UserFieldsProps) {
   const { t } = useTranslation();
   const role = useWatch({ control, name: "role" });
   const { field: trade } = useController({ control, name: "trade" });
-  const hasSms = useCapabilitiesQuery().data?.sms ?? true;
+  const hasSms = useHasSms();
   const hintWithoutSms = t(isManagedRole(role) ? "people.staffCodeHint" : "people.emailOnlyHint");
   return (
     <>

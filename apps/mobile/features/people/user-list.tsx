@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PagedList } from "@/components/paged-list";
 import { SearchToolbar } from "@/components/search-toolbar";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
-import { RosterImportRow } from "@/features/units/roster-import-row";
+import { RosterImportRow } from "@/features/roster/roster-import-row";
 import { useSearchText } from "@/hooks/use-search-text";
 
 import { useUsersQuery } from "./queries";
@@ -34,9 +34,9 @@ export function UserList({ group }: { group: "residents" | "staff" }) {
             <NoMatchesState onClear={() => search.setText("")} />
           ) : (
             <EmptyState
-              illustration="estate"
-              title={t("people.noResidentsTitle")}
-              description={t("people.noResidentsDescription")}
+              illustration={isStaff ? "shield" : "estate"}
+              title={t(`people.emptyTitles.${group}`)}
+              description={t(`people.emptyDescriptions.${group}`)}
               actionLabel={t(`people.submitLabels.${defaultRole}`)}
               onAction={openUserForm}
             />

@@ -17,8 +17,7 @@ import type { UserDetailResponse } from "@/lib/api/types";
 import { ContactDetails } from "./contact-details";
 import { CredentialActions } from "./credential-actions";
 import { MembershipActions } from "./membership-actions";
-import { useUserQuery } from "./queries";
-import { SuspensionButton } from "./suspension-button";
+import { useReinstateUserMutation, useUserQuery } from "./queries";
 import { UserStatusPill } from "./user-status-pill";
 
 function ContactButtons({ user: { id, phone, status } }: { user: UserDetailResponse }) {
@@ -52,6 +51,7 @@ function UserDetails({ user }: { user: UserDetailResponse }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const isCurrentUser = useCurrentUser().id === user.id;
+  const reinstateMutation = useReinstateUserMutation(user);
   const { status } = user;
   return (
     <>
@@ -68,9 +68,15 @@ function UserDetails({ user }: { user: UserDetailResponse }) {
           onPress={() => router.dismissTo("/people?section=applicants")}
         />
       )}
+      {status === "suspended" && (
+        <Button
+          label={t("people.reinstate")}
+          isBusy={reinstateMutation.isPending}
+          onPress={reinstateMutation.mutate}
+        />
+      )}
       {(status === "verified" || status === "suspended") && <MembershipActions user={user} />}
       <CredentialActions user={user} />
-      <SuspensionButton user={user} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -100,12 +101,20 @@ export function RosterImportScreen() {
     <Screen
       header={header}
       footer={
-        <Button
-          label={t("roster.chooseFile")}
-          icon="upload-file"
-          isBusy={previewMutation.isPending}
-          onPress={chooseFile}
-        />
+        <>
+          <Button
+            label={t("roster.chooseFile")}
+            icon="upload-file"
+            isBusy={previewMutation.isPending}
+            onPress={chooseFile}
+          />
+          <Button
+            label={t("roster.addManually")}
+            variant="link"
+            size="small"
+            onPress={() => router.replace("/users/new?role=resident")}
+          />
+        </>
       }
     >
       <RosterIntroduction errorText={isRejected ? formatApiError(previewMutation.error) : null} />

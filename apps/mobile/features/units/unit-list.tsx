@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { PagedList } from "@/components/paged-list";
 import { SearchToolbar } from "@/components/search-toolbar";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
+import { RosterImportRow } from "@/features/roster/roster-import-row";
 import { useSearchText } from "@/hooks/use-search-text";
 
 import { useUnitsQuery } from "./queries";
-import { RosterImportRow } from "./roster-import-row";
 import { UnitRow } from "./unit-row";
 
 function openUnitForm(): void {

@@ -22,15 +22,7 @@ export function UnitPickerField({ unitLabel, onSelect, ...fieldProps }: UnitPick
         valueText={unitLabel || t("units.choose")}
         onPress={picker.open}
       />
-      {picker.isOpen && (
-        <UnitPickerSheet
-          onClose={picker.close}
-          onSelect={(unit) => {
-            onSelect(unit);
-            picker.close();
-          }}
-        />
-      )}
+      {picker.isOpen && <UnitPickerSheet onSelect={onSelect} onClose={picker.close} />}
     </>
   );
 }

@@ -23,11 +23,16 @@ export function UnitPickerSheet({ onSelect, onClose }: UnitPickerSheetProps) {
   const search = useSearchText();
   const unitsQuery = useUnitsQuery(search.term);
   const unitId = useRecordId();
-  const createMutation = useCreateUnitMutation({ onSuccess: onSelect });
+  const createMutation = useCreateUnitMutation({ onSuccess: selectUnit });
   const label = search.term;
   const isNewLabel =
     label !== "" &&
     flattenPages(unitsQuery.data).every((unit) => unit.label.toLowerCase() !== label.toLowerCase());
+
+  function selectUnit(unit: UnitResponse): void {
+    onSelect(unit);
+    onClose();
+  }
 
   return (
     <SearchSheet
@@ -49,7 +54,7 @@ export function UnitPickerSheet({ onSelect, onClose }: UnitPickerSheetProps) {
             />
           )
         }
-        renderItem={(unit) => <UnitRow unit={unit} onPress={() => onSelect(unit)} />}
+        renderItem={(unit) => <UnitRow unit={unit} onPress={() => selectUnit(unit)} />}
         emptyState={
           <EmptyState
             illustration="estate"

@@ -10,8 +10,8 @@ export function RosterImportRow() {
     <RowGroup>
       <MenuRow
         icon="upload-file"
-        title={t("units.importRoster")}
-        subtitle={t("units.importRosterHint")}
+        title={t("roster.open")}
+        subtitle={t("roster.openHint")}
         onPress={() => router.push("/roster-imports/new")}
       />
     </RowGroup>
