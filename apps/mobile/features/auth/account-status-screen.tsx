@@ -1,5 +1,6 @@
 import { Redirect, router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { BrandHeader } from "@/components/brand-header";
 import { Screen } from "@/components/screen";
@@ -37,7 +38,6 @@ export function AccountStatusScreen() {
   // Deletion revokes every session, so the server never returns this status for the current user.
   if (status === "deleted") return null;
 
-  const textKey = status === "removed" ? "formerMember" : (`accountStatus.${status}` as const);
   return (
     <Screen
       header={<BrandHeader />}
@@ -45,22 +45,20 @@ export function AccountStatusScreen() {
         <>
           {status === "pending" && (
             <Button
-              label={t("accountStatus.readRules")}
+              label={t("accountStatus.pending.action")}
               icon="menu-book"
               onPress={() => router.push("/rules")}
             />
           )}
           {(status === "rejected" || status === "removed") && (
             <Button
-              label={t(
-                status === "rejected" ? "accountStatus.applyAgain" : "formerMember.register",
-              )}
+              label={t(`accountStatus.${status}.action`)}
               onPress={() => router.push("/register")}
             />
           )}
           {status === "suspended" && officePhone !== null && (
             <Button
-              label={t("accountStatus.callOffice")}
+              label={t("accountStatus.suspended.action")}
               icon="call"
               onPress={() => callPhone(officePhone)}
             />
@@ -70,11 +68,14 @@ export function AccountStatusScreen() {
       }
     >
       <ScrollBody>
-        <EmptyState
-          illustration={STATUS_ILLUSTRATIONS[status]}
-          title={t(`${textKey}.title`)}
-          description={t(`${textKey}.description`)}
-        />
+        {/* Without part of its padding, a rejection's reason is in view on a small phone. */}
+        <View className="-my-7 grow">
+          <EmptyState
+            illustration={STATUS_ILLUSTRATIONS[status]}
+            title={t(`accountStatus.${status}.title`)}
+            description={t(`accountStatus.${status}.description`)}
+          />
+        </View>
         {rejectionReason !== null && (
           <Card>
             <Text variant="overline">{t("common.reason")}</Text>

@@ -29,6 +29,11 @@ export function useCapabilitiesQuery() {
   return useQuery(getCapabilitiesOptions());
 }
 
+/** Returns whether the server can send SMS. It is assumed to until the capabilities have loaded. */
+export function useHasSms(): boolean {
+  return useCapabilitiesQuery().data?.sms ?? true;
+}
+
 export function useProfileQuery({ shouldPoll }: { shouldPoll: boolean }) {
   return useQuery({
     ...getProfileOptions(),

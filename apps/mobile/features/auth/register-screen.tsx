@@ -1,75 +1,46 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useState } from "react";
+import { Controller, FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
+import { DiscardGuard } from "@/components/form-screen";
+import { ProfileFields } from "@/components/profile-fields";
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
-import { TradeField, TRADES } from "@/components/trade-field";
+import { TradeField } from "@/components/trade-field";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { ChoiceCards } from "@/components/ui/choice-cards";
 import { Field, PickerField } from "@/components/ui/field";
-import { NAME_FIELD, PHONE_FIELD, UNIT_FIELD } from "@/components/ui/field-presets";
+import { UNIT_FIELD } from "@/components/ui/field-presets";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { createFieldErrorHandler } from "@/lib/form-errors";
-import { i18n } from "@/lib/i18n";
 import { closeScreen } from "@/lib/navigation";
-import {
-  buildOptionalText,
-  buildRequiredText,
-  MAX_NAME_LENGTH,
-  MAX_PHONE_LENGTH,
-  MAX_UNIT_LABEL_LENGTH,
-} from "@/lib/validation";
 import { useSessionStore } from "@/stores/session-store";
 
 import { EstatePickerSheet } from "./estate-picker-sheet";
-import { useRegisterMutation, useSignOutMutation } from "./queries";
-
-const APPLICANT_ROLES = ["resident", "worker"] as const;
-
-const registrationSchema = z
-  .object({
-    estateId: z.string().min(1, i18n.t("register.estateRequired")),
-    estateName: z.string(),
-    role: z.enum(APPLICANT_ROLES),
-    name: buildRequiredText(MAX_NAME_LENGTH, i18n.t("validation.nameRequired")),
-    phone: buildRequiredText(MAX_PHONE_LENGTH, i18n.t("validation.phoneRequired")),
-    unitLabel: buildOptionalText(MAX_UNIT_LABEL_LENGTH),
-    trade: z.enum(TRADES),
-    directoryVisible: z.boolean(),
-  })
-  .refine(({ role, unitLabel }) => role === "worker" || unitLabel !== "", {
-    path: ["unitLabel"],
-    error: i18n.t("register.unitRequired"),
-  });
+import { useRegisterMutation } from "./queries";
+import { APPLICANT_ROLES, buildRegistrationValues, registrationSchema } from "./registration-form";
+import { SignOutSheet } from "./sign-out-button";
 
 export function RegisterScreen() {
   const { t } = useTranslation();
-  // A user exists here when a previous application is being replaced.
   const { user, identifier } = useSessionStore();
   const estatePicker = useDisclosure();
-  const form = useForm<z.infer<typeof registrationSchema>>({
+  const signOutSheet = useDisclosure();
+  const [estateName, setEstateName] = useState(user?.estate.name);
+  const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: {
-      estateId: user?.estate.id ?? "",
-      estateName: user?.estate.name ?? "",
-      role: user?.role === "worker" ? "worker" : "resident",
-      name: user?.name ?? "",
-      phone: user?.phone ?? (identifier.includes("@") ? "" : identifier),
-      unitLabel: user?.requestedUnitLabel ?? "",
-      trade: user?.trade ?? "plumbing",
-      directoryVisible: false,
-    },
+    defaultValues: buildRegistrationValues(user, identifier),
   });
-  const [role, estateName] = useWatch({ control: form.control, name: ["role", "estateName"] });
-  const signOutMutation = useSignOutMutation();
+  const role = useWatch({ control: form.control, name: "role" });
   const registerMutation = useRegisterMutation({ handleError: createFieldErrorHandler(form) });
-  const submitForm = form.handleSubmit(({ estateName: _estateName, unitLabel, ...values }) =>
+  const { isDirty } = form.formState;
+  const { isPending, isSuccess } = registerMutation;
+  const submitForm = form.handleSubmit(({ unitLabel, ...values }) =>
     registerMutation.mutate({ ...values, unitLabel: unitLabel || null }),
   );
 
@@ -78,22 +49,16 @@ export function RegisterScreen() {
       header={
         <StackHeader
           title={t("register.title")}
-          onNavigate={user ? closeScreen : signOutMutation.mutate}
+          onNavigate={user ? closeScreen : signOutSheet.open}
         />
       }
-      footer={
-        <Button
-          label={t("register.submit")}
-          isBusy={registerMutation.isPending}
-          onPress={submitForm}
-        />
-      }
+      footer={<Button label={t("register.submit")} isBusy={isPending} onPress={submitForm} />}
     >
       <ScrollBody>
         <PickerField
           label={t("fields.estate")}
           icon="location-city"
-          valueText={estateName || t("register.chooseEstate")}
+          valueText={estateName ?? t("register.chooseEstate")}
           error={form.formState.errors.estateId?.message}
           onPress={estatePicker.open}
         />
@@ -109,20 +74,9 @@ export function RegisterScreen() {
             onChange={(value) => form.setValue("role", value)}
           />
         </Field>
-        <FormTextField
-          {...NAME_FIELD}
-          control={form.control}
-          name="name"
-          label={t("fields.fullName")}
-          autoComplete="name"
-        />
-        <FormTextField
-          {...PHONE_FIELD}
-          control={form.control}
-          name="phone"
-          label={t("fields.phone")}
-          autoComplete="tel"
-        />
+        <FormProvider {...form}>
+          <ProfileFields />
+        </FormProvider>
         {role === "worker" ? (
           <Controller
             control={form.control}
@@ -160,11 +114,13 @@ export function RegisterScreen() {
           onClose={estatePicker.close}
           onSelect={(estate) => {
             form.setValue("estateId", estate.id, { shouldValidate: true });
-            form.setValue("estateName", estate.name);
+            setEstateName(estate.name);
             estatePicker.close();
           }}
         />
       )}
+      {signOutSheet.isOpen && <SignOutSheet onClose={signOutSheet.close} />}
+      {user && <DiscardGuard hasUnsavedInput={isDirty && !isPending && !isSuccess} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { i18n } from "@/lib/i18n";
 import { buildRequiredText, MAX_IDENTIFIER_LENGTH } from "@/lib/validation";
 import { useSessionStore } from "@/stores/session-store";
 
-import { useCapabilitiesQuery, useRequestCodeMutation } from "./queries";
+import { useHasSms, useRequestCodeMutation } from "./queries";
 import { SignInHero } from "./sign-in-hero";
 
 const signInSchema = z.object({
@@ -25,7 +25,7 @@ const signInSchema = z.object({
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const hasSms = useCapabilitiesQuery().data?.sms ?? true;
+  const hasSms = useHasSms();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { identifier: "" } });
   const requestMutation = useRequestCodeMutation({
     onSuccess: () => router.navigate("/verify-code"),

@@ -23,7 +23,7 @@ test("stores the token when an autofilled code is accepted", async () => {
   expect(deviceServices.tokenStorage.writeToken).toHaveBeenCalledWith("new-token");
 });
 
-test("says so when the code could not be sent", async () => {
+test("shows an error when the code could not be sent", async () => {
   mockApiError("post", "/auth/request-code", 503, "signInCodeNotSent");
 
   await requestCode(await renderRoute("/sign-in", null));
@@ -55,4 +55,27 @@ test("leaves the waiting screen once the user is verified", async () => {
   mockResponse("get", "/me", buildUser({ status: "verified" }));
 
   expect(await screen.findByText("Good afternoon, Ada")).toBeOnTheScreen();
+});
+
+test("asks for confirmation before Back on the registration form signs out", async () => {
+  mockResponse("post", "/auth/request-code", null);
+  mockResponse("post", "/auth/verify", { token: "new-token", user: null });
+  const user = await renderRoute("/sign-in", null);
+  await requestCode(user);
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), "123456");
+  await screen.findByText("Join your estate");
+
+  await user.press(screen.getByRole("button", { name: "Back" }));
+
+  expect(await screen.findByText("Sign out of Gatepost?")).toBeOnTheScreen();
+});
+
+test("asks for confirmation before discarding a rejected user's corrections", async () => {
+  const user = await renderRoute("/account-status", { status: "rejected" });
+  await user.press(screen.getByRole("button", { name: "Ask again" }));
+  await user.paste(await screen.findByLabelText("Unit"), "C4");
+
+  await user.press(screen.getByRole("button", { name: "Back" }));
+
+  expect(await screen.findByText("Discard what you typed?")).toBeOnTheScreen();
 });

@@ -6,40 +6,34 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 
 import { useSignOutAllMutation, useSignOutMutation } from "./queries";
 
-interface SignOutControlProps {
-  translationKey: "signOut" | "signOutAll";
-  mutation: { isPending: boolean; mutate: () => void };
+interface SignOutSheetProps {
+  scope?: "signOut" | "signOutAll";
+  onClose: () => void;
 }
 
-function SignOutControl({ translationKey, mutation }: SignOutControlProps) {
+export function SignOutSheet({ scope = "signOut", onClose }: SignOutSheetProps) {
   const { t } = useTranslation();
-  const confirmation = useDisclosure();
-
+  const mutations = { signOut: useSignOutMutation(), signOutAll: useSignOutAllMutation() };
+  const mutation = mutations[scope];
   return (
-    <>
-      <Button
-        label={t(`${translationKey}.action`)}
-        variant="dangerLink"
-        onPress={confirmation.open}
-      />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t(`${translationKey}.title`)}
-          description={t(`${translationKey}.description`)}
-          confirmLabel={t(`${translationKey}.confirm`)}
-          isBusy={mutation.isPending}
-          onConfirm={mutation.mutate}
-          onClose={confirmation.close}
-        />
-      )}
-    </>
+    <ConfirmSheet
+      title={t(`${scope}.title`)}
+      description={t(`${scope}.description`)}
+      confirmLabel={t(`${scope}.confirm`)}
+      isBusy={mutation.isPending}
+      onConfirm={() => mutation.mutate()}
+      onClose={onClose}
+    />
   );
 }
 
-export function SignOutButton() {
-  return <SignOutControl translationKey="signOut" mutation={useSignOutMutation()} />;
-}
-
-export function SignOutAllButton() {
-  return <SignOutControl translationKey="signOutAll" mutation={useSignOutAllMutation()} />;
+export function SignOutButton({ scope = "signOut" }: Pick<SignOutSheetProps, "scope">) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Button label={t(`${scope}.action`)} variant="dangerLink" onPress={sheet.open} />
+      {sheet.isOpen && <SignOutSheet scope={scope} onClose={sheet.close} />}
+    </>
+  );
 }

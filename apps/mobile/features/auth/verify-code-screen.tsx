@@ -11,6 +11,7 @@ import { CodeInput } from "@/components/ui/code-input";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
+import { formatIdentifier } from "@/lib/phone";
 import { CODE_LENGTH } from "@/lib/validation";
 import { useSessionStore } from "@/stores/session-store";
 
@@ -56,7 +57,7 @@ export function VerifyCodeScreen() {
           <Illustration name="envelope" size={64} />
           <View className="flex-1">
             <Text>{t("signIn.codeSentTo")}</Text>
-            <Text variant="heading">{identifier}</Text>
+            <Text variant="heading">{formatIdentifier(identifier)}</Text>
           </View>
         </View>
         <CodeInput

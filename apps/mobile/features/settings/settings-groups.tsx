@@ -22,19 +22,25 @@ export function HouseholdGroup() {
   const { directoryVisible } = useCurrentUser();
   const mutation = useUpdateProfileMutation();
   return (
-    <RowGroup>
-      <MenuRow
-        icon="group"
-        title={t("householdMembers.title")}
-        onPress={() => router.push("/household-members")}
-      />
-      <SwitchRow
-        title={t("fields.directoryVisible")}
-        subtitle={t("fields.directoryVisibleHint")}
-        value={mutation.isPending ? Boolean(mutation.variables.directoryVisible) : directoryVisible}
-        onChange={(value) => mutation.mutate({ directoryVisible: value })}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <MenuRow
+          icon="group"
+          title={t("householdMembers.title")}
+          onPress={() => router.push("/household-members")}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          title={t("fields.directoryVisible")}
+          subtitle={t("fields.directoryVisibleHint")}
+          value={
+            mutation.isPending ? Boolean(mutation.variables.directoryVisible) : directoryVisible
+          }
+          onChange={(value) => mutation.mutate({ directoryVisible: value })}
+        />
+      </RowGroup>
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
 import { IconButton } from "@/components/ui/icon-button";
-import { SignOutAllButton, SignOutButton } from "@/features/auth/sign-out-button";
+import { SignOutButton } from "@/features/auth/sign-out-button";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useCurrentUser } from "@/hooks/use-current-user";
 
@@ -39,7 +39,7 @@ function SettingsBody() {
       <EstateGroup />
       <View>
         <SignOutButton />
-        <SignOutAllButton />
+        <SignOutButton scope="signOutAll" />
       </View>
     </ScrollBody>
   );
