@@ -1,9 +1,11 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { QueryContent } from "@/components/query-body";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Sheet } from "@/components/ui/sheet";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -16,50 +18,67 @@ import { useBillingSummaryQuery } from "./queries";
 
 interface BatchConfirmSheetProps {
   draft: BatchDraft;
+  /** The label of the unit in `draft.unitId`. */
+  unitLabel: string;
   isBusy: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function BatchConfirmSheet({ draft, isBusy, onConfirm, onClose }: BatchConfirmSheetProps) {
+function BatchConfirmation({
+  draft,
+  unitLabel,
+  unitCount,
+  isBusy,
+  onConfirm,
+}: BatchConfirmSheetProps & { unitCount: number }) {
   const { t } = useTranslation();
-  const money = useMoney();
-  const estateTime = useEstateTime();
+  const amount = useMoney().formatAmount(draft.amountMinor);
+  const dueDate = useEstateTime().formatDate(draft.dueDate);
+  const payer = draft.scope === "unit" ? unitLabel : t("billing.unitCount", { count: unitCount });
   return (
-    <Sheet title={t("billing.confirmTitle")} onClose={onClose}>
+    <>
+      <Card>
+        <DetailRow label={t("receipt.for")} value={draft.title} />
+        <DetailRow label={t("billing.scope")} value={payer} />
+        <DetailRow label={t("billing.dueDate")} value={dueDate} />
+        <DetailRow
+          label={t("billing.recurrence")}
+          value={t(`billing.recurrences.${draft.recurrence ?? "once"}`)}
+        />
+        {unitCount > 1 && <DetailRow label={t("billing.amountPerUnit")} value={amount} />}
+        <DetailRow
+          label={t("billing.total")}
+          value={<LargeAmount amountMinor={unitCount * draft.amountMinor} />}
+        />
+      </Card>
+      <Text variant="secondary">{t("billing.confirmDescription")}</Text>
+      <Button label={t("billing.chargePayer", { payer })} isBusy={isBusy} onPress={onConfirm} />
+    </>
+  );
+}
+
+export function BatchConfirmSheet(props: BatchConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("billing.confirmTitle")} onClose={props.onClose}>
       <QueryContent query={useBillingSummaryQuery()} skeleton={<CardsSkeleton heights={[240]} />}>
-        {(summary) => {
-          const count = draft.scope === "unit" ? 1 : summary.unitCount;
-          return (
-            <>
-              <Card>
-                <DetailRow label={t("receipt.for")} value={draft.title} />
-                <DetailRow
-                  label={t("billing.dueDate")}
-                  value={estateTime.formatDate(draft.dueDate)}
-                />
-                <DetailRow
-                  label={t("billing.recurrence")}
-                  value={t(`billing.recurrences.${draft.recurrence ?? "once"}`)}
-                />
-                <DetailRow
-                  label={t("billing.unitCount", { count })}
-                  value={t("billing.amountEach", { amount: money.formatAmount(draft.amountMinor) })}
-                />
-                <DetailRow
-                  label={t("billing.total")}
-                  value={<LargeAmount amountMinor={count * draft.amountMinor} />}
-                />
-              </Card>
-              <Text variant="secondary">{t("billing.confirmDescription")}</Text>
-              <Button
-                label={t("billing.chargeUnits", { count })}
-                isBusy={isBusy}
-                onPress={onConfirm}
-              />
-            </>
-          );
-        }}
+        {({ unitCount }) =>
+          unitCount === 0 ? (
+            <EmptyState
+              illustration="estate"
+              title={t("units.emptyTitle")}
+              description={t("errors.noUnitsToCharge")}
+              actionLabel={t("roster.open")}
+              onAction={() => router.push("/roster-imports/new")}
+            />
+          ) : (
+            <BatchConfirmation
+              {...props}
+              unitCount={props.draft.scope === "unit" ? 1 : unitCount}
+            />
+          )
+        }
       </QueryContent>
     </Sheet>
   );

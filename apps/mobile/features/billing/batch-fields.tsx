@@ -18,12 +18,14 @@ export function KindField({ form: { control } }: BatchFieldProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: "kind" });
   return (
-    <ChipGroup
-      label={t("billing.kind")}
-      options={KINDS.map((value) => ({ value, label: t(`charges.kinds.${value}`) }))}
-      value={field.value}
-      onChange={field.onChange}
-    />
+    <Field label={t("billing.kind")}>
+      <ChipGroup
+        label={t("billing.kind")}
+        options={KINDS.map((value) => ({ value, label: t(`charges.kinds.${value}`) }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
   );
 }
 

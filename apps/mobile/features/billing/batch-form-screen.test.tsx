@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { mockApiError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
 
-async function renderFilledForm(amountText: string): Promise<TestUser> {
+async function renderFilledForm(amountText: string, query = ""): Promise<TestUser> {
   mockResponse("get", "/billing/summary", { unitCount: 600 });
-  const user = await renderRoute("/charge-batches/new", { role: "manager" });
+  const user = await renderRoute(`/charge-batches/new${query}`, { role: "manager" });
   await user.type(screen.getByLabelText("What it's for"), "Levy");
   await user.type(screen.getByLabelText("Amount per unit (NGN)"), amountText);
   return user;
@@ -24,7 +24,25 @@ test("confirms with the unit count and the total", async () => {
   expect(screen.getByText("₦15,000,000.00")).toBeOnTheScreen();
 });
 
-test("refuses an amount with a fraction of a minor unit", async () => {
+test("names the unit in the confirmation of a charge for one unit", async () => {
+  const user = await renderFilledForm("25,000", "?unitId=unit-1&unitLabel=B12");
+
+  await pressButton(user, "Continue");
+
+  expect(await screen.findByRole("button", { name: "Charge B12" })).toBeOnTheScreen();
+});
+
+test("offers the roster import when the estate has no units", async () => {
+  const user = await renderFilledForm("25,000");
+  mockResponse("get", "/billing/summary", { unitCount: 0 });
+  await pressButton(user, "Continue");
+
+  await pressButton(user, "Import from a spreadsheet");
+
+  expect(await screen.findByText("Start from your spreadsheet")).toBeOnTheScreen();
+});
+
+test("rejects an amount with a fraction of a minor unit", async () => {
   const user = await renderFilledForm("1.005");
 
   await pressButton(user, "Continue");

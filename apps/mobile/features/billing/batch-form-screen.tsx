@@ -76,6 +76,7 @@ export function BatchFormScreen() {
       {draft && (
         <BatchConfirmSheet
           draft={draft}
+          unitLabel={form.getValues("unitLabel")}
           isBusy={createMutation.isPending}
           onConfirm={() => createMutation.mutate({ ...draft, id: batchId })}
           onClose={() => setDraft(null)}

@@ -36,11 +36,11 @@ export function buildBatchSchema(money: Money, today: string) {
     })
     .refine(({ scope, unitId }) => scope === "allUnits" || unitId !== "", {
       path: ["unitId"],
-      message: i18n.t("billing.unitRequired"),
+      error: i18n.t("billing.unitRequired"),
     })
     .refine(({ recurrence, dueDate }) => recurrence === "once" || dueDate >= today, {
       path: ["dueDate"],
-      message: i18n.t("errors.scheduleStartsInPast"),
+      error: i18n.t("errors.scheduleStartsInPast"),
     })
     .transform(({ scope, unitId, kind, title, amount, dueDate, recurrence }): BatchDraft => ({
       scope,

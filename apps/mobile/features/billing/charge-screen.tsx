@@ -6,6 +6,7 @@ import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { MenuRow } from "@/components/ui/list-row";
+import { GroupTitle } from "@/components/ui/section-title";
 import { ChargeSummary, isOutstanding } from "@/features/payments/charge-summary";
 import { PaymentList } from "@/features/payments/payment-list";
 import { useChargeQuery } from "@/features/payments/queries";
@@ -69,6 +70,7 @@ export function ChargeScreen() {
                   onPress={() => router.push(`/statements/${charge.householdId}`)}
                 />
               </RowGroup>
+              <GroupTitle title={t("billing.recordTypes.payments")} />
             </>
           }
         />

@@ -18,7 +18,7 @@ import { useDebtorsQuery } from "./queries";
 
 const MAX_BADGE_LABEL_LENGTH = 4;
 
-export function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
+function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
   const { t } = useTranslation();
   const money = useMoney();
   const estateTime = useEstateTime();
@@ -43,14 +43,14 @@ export function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
         )}
       </View>
       <View className="flex-1">
-        <View className="flex-row gap-3">
-          <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="rowTitle" numberOfLines={2} className="max-w-full">
             {joinDetails(!isLabelInBadge && debtor.unitLabel, formatHouseholdName(debtor, 1))}
           </Text>
           <Text
             variant="rowTitle"
             color={overdueDayCount > 0 ? "danger" : undefined}
-            className="max-w-[65%]"
+            className="ml-auto"
           >
             {money.formatAmount(debtor.outstandingAmountMinor)}
           </Text>
@@ -63,19 +63,32 @@ export function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
   );
 }
 
-export function DebtorList({ header }: { header: ReactNode }) {
+interface DebtorListProps {
+  header?: ReactNode;
+  searchTerm?: string;
+}
+
+export function DebtorList({ header, searchTerm = "" }: DebtorListProps) {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={useDebtorsQuery()}
+      query={useDebtorsQuery(searchTerm)}
       header={header}
       renderItem={(debtor) => <DebtorRow debtor={debtor} />}
       emptyState={
-        <EmptyState
-          illustration="check"
-          title={t("billing.noDebtorsTitle")}
-          description={t("billing.noDebtorsDescription")}
-        />
+        searchTerm ? (
+          <EmptyState
+            illustration="search"
+            title={t("common.noMatchesTitle")}
+            description={t("billing.noDebtorMatches")}
+          />
+        ) : (
+          <EmptyState
+            illustration="check"
+            title={t("billing.noDebtorsTitle")}
+            description={t("billing.noDebtorsDescription")}
+          />
+        )
       }
     />
   );

@@ -1,14 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
 import { SearchToolbar } from "@/components/search-toolbar";
 import { StackHeader } from "@/components/stack-header";
-import { EmptyState } from "@/components/ui/empty-state";
 import { useSearchText } from "@/hooks/use-search-text";
 
-import { DebtorRow } from "./debtor-list";
-import { useDebtorsQuery } from "./queries";
+import { DebtorList } from "./debtor-list";
 
 export function DebtorSearchScreen() {
   const { t } = useTranslation();
@@ -16,17 +13,7 @@ export function DebtorSearchScreen() {
   return (
     <Screen header={<StackHeader title={t("billing.menu.debtors")} />}>
       <SearchToolbar searchLabel={t("billing.searchDebtors")} search={search} />
-      <PagedList
-        query={useDebtorsQuery(search.term)}
-        renderItem={(debtor) => <DebtorRow debtor={debtor} />}
-        emptyState={
-          <EmptyState
-            illustration="search"
-            title={t("common.noMatchesTitle")}
-            description={t("billing.noDebtorMatches")}
-          />
-        }
-      />
+      <DebtorList searchTerm={search.term} />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function useBillingSummaryQuery() {
   return useQuery(getBillingSummaryOptions());
 }
 
-export function useDebtorsQuery(search = "") {
+export function useDebtorsQuery(search: string) {
   useRealtimeInvalidation("billing.changed", ["listDebtors"]);
   return usePagedQuery(listDebtorsInfiniteOptions({ query: { search } }), {
     keepsPreviousData: true,

@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useMoney } from "@/hooks/use-money";
+import { flattenPages } from "@/lib/api/paging";
 import type { ChargeScheduleResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -64,12 +65,25 @@ function ScheduleRow({ schedule }: { schedule: ChargeScheduleResponse }) {
   );
 }
 
+function openScheduleForm(): void {
+  router.push("/charge-batches/new?recurrence=monthly");
+}
+
 export function SchedulesScreen() {
   const { t } = useTranslation();
+  const schedulesQuery = useSchedulesQuery();
+  const hasSchedules = flattenPages(schedulesQuery.data).length > 0;
   return (
-    <Screen header={<StackHeader title={t("billing.menu.schedules")} />}>
+    <Screen
+      header={<StackHeader title={t("billing.menu.schedules")} />}
+      footer={
+        hasSchedules && (
+          <Button label={t("billing.addSchedule")} icon="add" onPress={openScheduleForm} />
+        )
+      }
+    >
       <PagedList
-        query={useSchedulesQuery()}
+        query={schedulesQuery}
         renderItem={(schedule) => <ScheduleRow key={schedule.id} schedule={schedule} />}
         emptyState={
           <EmptyState
@@ -77,7 +91,7 @@ export function SchedulesScreen() {
             title={t("billing.noSchedulesTitle")}
             description={t("billing.noSchedulesDescription")}
             actionLabel={t("billing.addSchedule")}
-            onAction={() => router.push("/charge-batches/new?recurrence=monthly")}
+            onAction={openScheduleForm}
           />
         }
       />

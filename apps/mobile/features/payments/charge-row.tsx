@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { ListRow } from "@/components/ui/list-row";
-import { Text } from "@/components/ui/text";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useMoney } from "@/hooks/use-money";
 import type { ChargeResponse } from "@/lib/api/types";
 
+import { AmountColumn } from "./amount-column";
 import { ChargeStatusPill, useOverdueDayCount } from "./charge-summary";
 
 interface ChargeRowProps {
@@ -26,12 +25,12 @@ export function ChargeRow({ charge, title = charge.title, onSelect }: ChargeRowP
       subtitle={t("charges.due", { date: estateTime.formatDate(charge.dueDate) })}
       onPress={() => onSelect(charge)}
       trailing={
-        <View className="max-w-[55%] items-end gap-1">
-          <Text variant="rowTitle" color={isOverdue ? "danger" : undefined}>
-            {money.formatAmount(charge.amountMinor)}
-          </Text>
+        <AmountColumn
+          amountText={money.formatAmount(charge.amountMinor)}
+          color={isOverdue ? "danger" : undefined}
+        >
           <ChargeStatusPill charge={charge} />
-        </View>
+        </AmountColumn>
       }
     />
   );

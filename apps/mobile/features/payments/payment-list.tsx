@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { PagedList } from "@/components/paged-list";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -14,6 +13,7 @@ import { useMoney } from "@/hooks/use-money";
 import type { ListPaymentsData, PaymentResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
+import { AmountColumn } from "./amount-column";
 import { getPaymentState, PAYMENT_STATE_STYLES } from "./payment-state";
 import { usePaymentsQuery } from "./queries";
 
@@ -29,13 +29,12 @@ export function PaymentRow({ payment }: { payment: PaymentResponse }) {
       subtitle={joinDetails(day, t(`payments.methods.${payment.method}`))}
       onPress={() => router.push(`/payments/${payment.id}`)}
       trailing={
-        <View className="max-w-[55%] items-end gap-1">
-          <Text variant="rowTitle">{money.formatAmount(payment.amountMinor)}</Text>
+        <AmountColumn amountText={money.formatAmount(payment.amountMinor)}>
           <StatusPill
             tone={PAYMENT_STATE_STYLES[state].tone}
             label={t(`payments.states.${state}`)}
           />
-        </View>
+        </AmountColumn>
       }
     >
       <Text variant="caption">{payment.reference}</Text>

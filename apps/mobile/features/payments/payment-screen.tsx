@@ -33,6 +33,7 @@ function PaymentActions({ payment, ticketRef }: PaymentActionsProps) {
   const sharing = useSharing();
   const verifyMutation = useVerifyPaymentMutation(payment.id);
   const state = getPaymentState(payment);
+  const isAwaitingGateway = state === "confirming" || state === "open";
   const hasEndedUnpaid = payment.status !== "initiated" && payment.status !== "success";
   return (
     <>
@@ -43,7 +44,12 @@ function PaymentActions({ payment, ticketRef }: PaymentActionsProps) {
           onPress={() => sharing.shareViewImage(ticketRef)}
         />
       )}
-      {(state === "confirming" || state === "open") && (
+      {isAwaitingGateway && verifyMutation.data?.status === "initiated" && (
+        <Text variant="secondary" role="alert" className="pb-1 text-center">
+          {t("payments.stillWaiting")}
+        </Text>
+      )}
+      {isAwaitingGateway && (
         <Button
           label={t("payments.checkAgain")}
           icon="refresh"

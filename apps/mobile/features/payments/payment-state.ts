@@ -16,7 +16,7 @@ export const PAYMENT_STATE_STYLES = {
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
 /** The stored status, refined into the cases that need different words. */
-export type PaymentState = keyof typeof PAYMENT_STATE_STYLES;
+type PaymentState = keyof typeof PAYMENT_STATE_STYLES;
 
 export function getPaymentState(payment: PaymentResponse): PaymentState {
   switch (payment.status) {

@@ -23,10 +23,11 @@ export function PayerDetails({ payment }: { payment: PaymentResponse }) {
   const referenceKey = payment.method === "cash" ? "cashReference" : "transferReference";
   return (
     <>
-      <DetailRow
-        label={t("receipt.payer")}
-        value={payment.payerName ?? t("receipt.recordedByOffice")}
-      />
+      {payment.payerName === null ? (
+        <DetailRow label={t("receipt.recordedBy")} value={t("receipt.office")} />
+      ) : (
+        <DetailRow label={t("receipt.payer")} value={payment.payerName} />
+      )}
       {payment.externalReference !== null && (
         <DetailRow label={t(`receipt.${referenceKey}`)} value={payment.externalReference} />
       )}

@@ -55,6 +55,14 @@ test("keeps the transfer reference when the report fails", async () => {
   expect(screen.getByLabelText("Transfer reference")).toHaveDisplayValue("FT123");
 });
 
+test("hides the transfer form's submit button when the charge fails to load", async () => {
+  await renderRoute("/transfers/new?chargeId=unknown", { role: "resident" });
+
+  await screen.findByText("Couldn't load this");
+
+  expect(screen.queryByRole("button", { name: "I've sent the money" })).not.toBeOnTheScreen();
+});
+
 test("shares the receipt as an image", async () => {
   mockResponse("get", "/payments/payment-1", buildPayment({ status: "success", receiptNumber: 1 }));
   const deviceServices = createFakeDeviceServices();
@@ -63,4 +71,15 @@ test("shares the receipt as an image", async () => {
   await user.press(await screen.findByRole("button", { name: "Share receipt" }));
 
   expect(deviceServices.sharing.shareViewImage).toHaveBeenCalledTimes(1);
+});
+
+test("reports that a payment is still unconfirmed after a manual check", async () => {
+  const payment = buildPayment({ isConfirming: true });
+  mockResponse("get", "/payments/payment-1", payment);
+  mockResponse("post", "/payments/payment-1/verify", payment);
+  const user = await renderRoute("/payments/payment-1", { role: "resident" });
+
+  await user.press(await screen.findByRole("button", { name: "Check again" }));
+
+  expect(await screen.findByText("No news from the bank yet.")).toBeOnTheScreen();
 });

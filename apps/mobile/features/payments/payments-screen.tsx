@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -16,17 +17,16 @@ import { PaymentList } from "./payment-list";
 import { useBalanceQuery, useChargesQuery } from "./queries";
 import { TransferPrompt } from "./transfer-prompt";
 
-const SECTIONS = ["outstanding", "history"] as const;
-type Section = (typeof SECTIONS)[number];
+const sectionSchema = z.enum(["outstanding", "history"]);
 
-function selectSection(section: Section): void {
+function selectSection(section: z.infer<typeof sectionSchema>): void {
   router.setParams({ section });
 }
 
 export function PaymentsScreen() {
   const { t } = useTranslation();
   const { unitLabel } = useCurrentUser();
-  const { section = "outstanding" } = useLocalSearchParams<{ section?: Section }>();
+  const section = sectionSchema.catch("outstanding").parse(useLocalSearchParams().section);
   const balanceQuery = useBalanceQuery();
   const chargesQuery = useChargesQuery({ isOutstanding: true });
   const charges = flattenPages(chargesQuery.data);
@@ -39,7 +39,10 @@ export function PaymentsScreen() {
       )}
       <SegmentedControl
         label={t("payments.title")}
-        options={SECTIONS.map((value) => ({ value, label: t(`payments.sections.${value}`) }))}
+        options={sectionSchema.options.map((value) => ({
+          value,
+          label: t(`payments.sections.${value}`),
+        }))}
         value={section}
         onChange={selectSection}
       />

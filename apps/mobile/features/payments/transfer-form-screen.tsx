@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/form-screen";
-import { QueryContent } from "@/components/query-body";
 import { GroupTitle } from "@/components/ui/section-title";
 import { FormTextField } from "@/components/ui/text-field";
+import { FormLoader } from "@/features/people/form-loader";
 import { PhotoField } from "@/features/photos/photo-field";
 import { usePhotoDrafts } from "@/features/photos/use-photo-drafts";
 import { useRecordId } from "@/hooks/use-record-id";
+import type { ChargeResponse } from "@/lib/api/types";
 import { createFieldErrorHandler } from "@/lib/form-errors";
 import { i18n } from "@/lib/i18n";
 
@@ -23,10 +24,8 @@ const transferSchema = z.object({
   externalReference: externalReferenceSchema.min(1, i18n.t("transfers.referenceRequired")),
 });
 
-export function TransferFormScreen() {
+function TransferForm({ charge }: { charge: ChargeResponse }) {
   const { t } = useTranslation();
-  const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
-  const chargeQuery = useChargeQuery(chargeId);
   const paymentId = useRecordId();
   const photoDrafts = usePhotoDrafts();
   const form = useForm({
@@ -42,31 +41,35 @@ export function TransferFormScreen() {
       title={t("transfers.title")}
       submitLabel={t("transfers.submit")}
       onSubmit={form.handleSubmit((values) =>
-        reportMutation.mutate({ ...values, id: paymentId, chargeId }),
+        reportMutation.mutate({ ...values, id: paymentId, chargeId: charge.id }),
       )}
       isDirty={form.formState.isDirty || photoDrafts.files.length > 0}
       mutation={reportMutation}
     >
-      <QueryContent query={chargeQuery}>
-        {(charge) => (
-          <>
-            <ChargeSummary charge={charge} />
-            <GroupTitle title={t("transfers.sendStep")} />
-            <BankDetailsCard />
-            <GroupTitle title={t("transfers.reportStep")} />
-            <FormTextField
-              control={form.control}
-              name="externalReference"
-              icon="tag"
-              autoCapitalize="characters"
-              autoCorrect={false}
-              label={t("receipt.transferReference")}
-              hint={t("transfers.referenceHint")}
-            />
-            <PhotoField label={t("transfers.photo")} drafts={photoDrafts} maxCount={1} />
-          </>
-        )}
-      </QueryContent>
+      <ChargeSummary charge={charge} />
+      <GroupTitle title={t("transfers.sendStep")} />
+      <BankDetailsCard />
+      <GroupTitle title={t("transfers.reportStep")} />
+      <FormTextField
+        control={form.control}
+        name="externalReference"
+        icon="tag"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t("receipt.transferReference")}
+        hint={t("transfers.referenceHint")}
+      />
+      <PhotoField label={t("transfers.photo")} drafts={photoDrafts} maxCount={1} />
     </FormScreen>
+  );
+}
+
+export function TransferFormScreen() {
+  const { t } = useTranslation();
+  const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
+  return (
+    <FormLoader title={t("transfers.title")} query={useChargeQuery(chargeId)}>
+      {(charge) => <TransferForm charge={charge} />}
+    </FormLoader>
   );
 }

@@ -28,7 +28,7 @@ export function TransferPrompt({ charges }: { charges: ChargeResponse[] }) {
         <MenuRow
           icon="account-balance"
           tone="info"
-          title={t("transfers.prompt")}
+          title={t("transfers.title")}
           subtitle={t("transfers.promptHint")}
           onPress={unpaidCharges.length > 1 ? sheet.open : () => openTransferForm(firstCharge)}
         />
