@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 4;
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   valueText: string;
@@ -42,6 +42,7 @@ export function BarChart({ title, caption, bars }: BarChartProps) {
               {valueText}
             </Text>
             <View
+              testID={`bar-${label}`}
               className={`w-full rounded-lg ${index === bars.length - 1 ? "bg-accent" : "bg-border-strong"}`}
               style={{ height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT) }}
             />

@@ -9,10 +9,16 @@ import type { MonthlyCollection, OverviewResponse } from "@/lib/api/types";
 
 import { BarChart } from "./bar-chart";
 
-/** Rounds down, so that 100% means that everything is paid. */
-function formatCollectedShare(collection: MonthlyCollection | undefined): string {
-  if (!collection?.billedAmountMinor) return "–";
-  return `${(BigInt(collection.collectedAmountMinor) * 100n) / BigInt(collection.billedAmountMinor)}%`;
+/** Rounds down, so that 100 means that everything is paid. Null means that nothing was billed. */
+function getCollectedPercentage(collection: MonthlyCollection | undefined): number | null {
+  if (!collection?.billedAmountMinor) return null;
+  const { collectedAmountMinor, billedAmountMinor } = collection;
+  return Number((BigInt(collectedAmountMinor) * 100n) / BigInt(billedAmountMinor));
+}
+
+function formatCollectedPercentage(collection: MonthlyCollection | undefined): string {
+  const percentage = getCollectedPercentage(collection);
+  return percentage === null ? "–" : `${percentage}%`;
 }
 
 export function OverviewCounts({ overview }: { overview: OverviewResponse }) {
@@ -44,7 +50,7 @@ export function OverviewCounts({ overview }: { overview: OverviewResponse }) {
         />
         <StatTile
           label={t("overview.collected", { month })}
-          value={formatCollectedShare(overview.monthlyCollections.at(-1))}
+          value={formatCollectedPercentage(overview.monthlyCollections.at(-1))}
           icon="payments"
           onPress={() => router.navigate("/billing")}
         />
@@ -74,8 +80,8 @@ export function OverviewCharts({ overview }: { overview: OverviewResponse }) {
         caption={t("overview.collectionsTotal", { amount: money.formatAmount(totalMinor) })}
         bars={monthlyCollections.map((collection) => ({
           label: estateTime.formatPattern(collection.month, "MMM"),
-          value: collection.collectedAmountMinor,
-          valueText: formatCollectedShare(collection),
+          value: getCollectedPercentage(collection) ?? 0,
+          valueText: formatCollectedPercentage(collection),
         }))}
       />
     </>

@@ -11,14 +11,15 @@ import { QueueList } from "./queue-list";
 import { SetupChecklist } from "./setup-checklist";
 
 function OverviewContent({ overview }: { overview: OverviewResponse }) {
-  const hasFigures =
-    overview.setup === null || overview.dailyVisitors.some((day) => day.visitorCount > 0);
+  const { setup, queues, dailyVisitors } = overview;
+  const hasFigures = setup === null || dailyVisitors.some((day) => day.visitorCount > 0);
+  const hasQueuedItems = Object.values(queues).some((count) => count > 0);
   return (
     <>
       <PushDeniedBanner />
-      {overview.setup && <SetupChecklist progress={overview.setup} />}
       {hasFigures && <OverviewCounts overview={overview} />}
-      <QueueList counts={overview.queues} />
+      {(setup === null || hasQueuedItems) && <QueueList counts={queues} />}
+      {setup && <SetupChecklist progress={setup} />}
       {hasFigures && <OverviewCharts overview={overview} />}
     </>
   );
