@@ -44,15 +44,24 @@ test("the waiting screen opens Home once the manager creates the unit and verifi
   await expect(findText(applicantApp, `${estate.name} · B12`)).toBeVisible();
 });
 
-test("a rejected applicant reads the reason and applies again", async ({ estate, openApp }) => {
+test("a rejected applicant sees the manager's reason", async ({ estate, openApp }) => {
   const applicantApp = await openApp(await estate.addApplicant());
   const managerApp = await openApp(estate.manager, "/people");
 
   await pressButton(managerApp, "Reject Bola Adebayo");
   await fillField(managerApp, "Reason", "Not on the lease");
   await pressSheetButton(managerApp, "Reject");
+
   await expect(findText(applicantApp, "Not on the lease")).toBeVisible();
+});
+
+test("a rejected applicant is pending after applying again", async ({ estate, openApp }) => {
+  const applicant = await estate.addApplicant();
+  await estate.manager.api.post(`/users/${applicant.user.id}/reject`, { reason: "Wrong unit" });
+  const applicantApp = await openApp(applicant);
+
   await pressButton(applicantApp, "Ask again");
+  await fillField(applicantApp, "Unit", "C4");
   await pressButton(applicantApp, "Ask to join");
 
   await expect(findText(applicantApp, "Waiting for the estate office")).toBeVisible();
@@ -74,18 +83,18 @@ test("a guard whom the manager added signs in to the gate", async ({ estate, ope
   await expect(guardApp.getByRole("button", { name: "Scan a pass" })).toBeVisible();
 });
 
-test("a suspended resident loses the app at their next request", async ({ estate, openApp }) => {
+test("a suspended resident loses access at their next request", async ({ estate, openApp }) => {
   const resident = await estate.addResident();
   const managerApp = await openApp(estate.manager, `/users/${resident.user.id}`);
 
-  await pressButton(managerApp, "Suspend");
+  await pressButton(managerApp, /^Suspend/);
   await pressSheetButton(managerApp, "Suspend");
   await expect(findText(managerApp, "Suspended")).toBeVisible();
 
   await expect(findText(await openApp(resident), "Your account is suspended")).toBeVisible();
 });
 
-test("nothing of the previous user remains after another signs in", async ({ estate, openApp }) => {
+test("no data of the previous user remains after another signs in", async ({ estate, openApp }) => {
   const resident = await estate.addResident();
   const nextResident = await estate.addResident("Kunle Balogun", "C4");
   await createInvite(resident);

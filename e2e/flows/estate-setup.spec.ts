@@ -70,7 +70,7 @@ test("a manager sets up an empty estate, and an imported resident sees the dues"
   await expect(findText(residentApp, "₦25,000.00")).toBeVisible();
 });
 
-test("the preview names a problem by its row number", async ({ estate, openApp }) => {
+test("the preview identifies an error by its row number", async ({ estate, openApp }) => {
   const app = await openApp(estate.manager, "/roster-imports/new");
 
   await chooseRosterFile(app, ["Residents 2027", "Unit,Name,Phone", "A1,Sani Bello,2.34803E+12"]);
@@ -96,7 +96,7 @@ test("an imported resident takes over vacancy charges when the manager chooses s
   await expect(findText(app, "Temi Afolabi")).toBeVisible();
 });
 
-test("the template holds the headings", async ({ estate, openApp }) => {
+test("the template contains only the header row", async ({ estate, openApp }) => {
   const app = await openApp(estate.manager, "/roster-imports/new");
 
   const content = await downloadText(app, "Get a blank template");
@@ -104,7 +104,7 @@ test("the template holds the headings", async ({ estate, openApp }) => {
   expect(content).toBe("\uFEFFUnit,Name,Phone,Email\r\n");
 });
 
-test("the export holds each resident's sign-in number", async ({ estate, openApp }) => {
+test("the export contains each resident's sign-in number", async ({ estate, openApp }) => {
   const { user } = await estate.addResident();
   const app = await openApp(estate.manager, "/roster-imports/new");
 

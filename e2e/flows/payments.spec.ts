@@ -126,7 +126,10 @@ test("a charge for all units reaches a resident's open screen", async ({ estate,
   await expect(findText(residentApp, "Security levy")).toBeVisible();
 });
 
-test("the manager records cash from a statement, and reverses it", async ({ estate, openApp }) => {
+test("reversing a recorded cash payment returns the charge to unpaid", async ({
+  estate,
+  openApp,
+}) => {
   await addChargedResident(estate);
   const app = await openApp(estate.manager, "/billing");
   await pressButton(app, /Ada Okafor/);

@@ -26,12 +26,21 @@ async function getUnitPath(manager: Account): Promise<string> {
 }
 
 captureScreen({ name: "manager/audit-log", getUser, path: "/audit-log" });
-captureScreen({ name: "manager/unit-detail", getUser, path: getUnitPath, states: DETAIL_STATES });
+
+for (const screen of [
+  { name: "manager/unit-detail", path: getUnitPath },
+  { name: "manager/worker-edit", path: selectUserPath("tunde", "/edit") },
+  { name: "manager/move-resident", path: selectUserPath("halima", "/unit/edit") },
+]) {
+  captureScreen({ ...screen, getUser, states: DETAIL_STATES });
+}
 
 for (const screen of [
   { name: "manager/worker-page", path: selectUserPath("tunde") },
-  { name: "manager/worker-edit", path: selectUserPath("tunde", "/edit") },
-  { name: "manager/move-resident", path: selectUserPath("halima", "/unit/edit") },
+  {
+    name: "manager/unit-rename",
+    path: async (manager: Account) => `${await getUnitPath(manager)}/edit?label=B12`,
+  },
   { name: "manager/resident-form", path: "/users/new?role=resident" },
   {
     name: "manager/staff-code",
@@ -92,7 +101,7 @@ captureScreen({
   name: "account/staff-code-sign-in",
   getUser: () => Promise.resolve(null),
   path: "/sign-in",
-  interact: openSheetWith("I have a code"),
+  interact: openSheetWith("I have a code from the office"),
   states: STATIC_STATES,
 });
 captureScreen({

@@ -1,4 +1,4 @@
-import { fillField, pressButton } from "../support/actions";
+import { fillField, pressButton, selectOption } from "../support/actions";
 import type { Account } from "../support/api";
 import { createUnregisteredSession, generatePhone, TestEstate } from "../support/estate";
 import type { Session } from "../support/fixtures";
@@ -41,6 +41,13 @@ captureScreen({
   name: "auth/register",
   getUser: getUnregisteredUser,
   path: "/",
+  states: STATIC_STATES,
+});
+captureScreen({
+  name: "auth/register-worker",
+  getUser: getUnregisteredUser,
+  path: "/",
+  interact: (page) => selectOption(page, "Worker"),
   states: STATIC_STATES,
 });
 captureScreen({

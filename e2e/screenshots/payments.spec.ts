@@ -53,6 +53,13 @@ captureScreen({
   states: DETAIL_STATES,
 });
 captureScreen({
+  name: "resident/payment-transfer-charge",
+  getUser: getResident,
+  path: "/payments",
+  interact: openSheetWith(/^Pay by bank transfer/),
+  states: STATIC_STATES,
+});
+captureScreen({
   name: "resident/payment-checkout",
   getUser: createPayer,
   path: async (payer) => `/checkout/${(await startCheckout(payer)).id}`,
