@@ -1,6 +1,7 @@
 import "./global.css";
 import "@/native/intl-polyfills";
 
+import { installCrashHandler } from "@/native/crash-reporter";
 import { nativeDeviceServices } from "@/native/device-services";
 import { registerApp } from "@/providers/register-app";
 
@@ -9,4 +10,5 @@ if (!apiUrl) {
   throw new Error("EXPO_PUBLIC_API_URL was unset at build time; expected the server's address");
 }
 
+installCrashHandler();
 registerApp({ apiUrl, deviceServices: nativeDeviceServices });

@@ -85,6 +85,7 @@ export interface PushService {
 }
 
 export interface CrashReporter {
+  /** Reports the type and the stack of `error`, and never its message. */
   recordError: (error: Error) => void;
 }
 

@@ -1,24 +1,28 @@
-import { render } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { CrashBoundary } from "./crash-boundary";
 
+const RENDER_ERROR = new TypeError("render failed");
+const recordError = jest.fn();
+
 function FailingComponent(): never {
-  throw new TypeError("cannot call +2348035550142");
+  throw RENDER_ERROR;
 }
 
-test("reports a crash with its stack and without its message", () => {
+beforeEach(() => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation();
-  const recordError = jest.fn<void, [Error]>();
-
   render(
     <CrashBoundary crashReporter={{ recordError }}>
       <FailingComponent />
     </CrashBoundary>,
   );
+});
 
-  const reportedError = recordError.mock.lastCall?.[0];
-  expect(reportedError?.message).toBe("TypeError");
-  expect(reportedError?.stack).toContain("FailingComponent");
-  expect(reportedError?.stack).not.toContain("8035550142");
+test("reports a rendering error", () => {
+  expect(recordError).toHaveBeenCalledWith(RENDER_ERROR);
+});
+
+test("offers to start again after a rendering error", () => {
+  expect(screen.getByRole("button", { name: "Start again" })).toBeOnTheScreen();
 });

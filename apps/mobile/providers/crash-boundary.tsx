@@ -5,13 +5,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import type { CrashReporter } from "@/lib/device-services";
 import { i18n } from "@/lib/i18n";
 
-/** Keeps the type and the stack frames. A message can quote a name, a code or a phone number. */
-function redactError(error: Error): Error {
-  const redactedError = new Error(error.name);
-  redactedError.stack = error.stack?.replace(error.message, "");
-  return redactedError;
-}
-
 export class CrashBoundary extends Component<PropsWithChildren<{ crashReporter: CrashReporter }>> {
   state = { hasCrashed: false };
 
@@ -20,7 +13,7 @@ export class CrashBoundary extends Component<PropsWithChildren<{ crashReporter: 
   }
 
   componentDidCatch(error: Error): void {
-    this.props.crashReporter.recordError(redactError(error));
+    this.props.crashReporter.recordError(error);
   }
 
   render(): ReactNode {
