@@ -38,6 +38,17 @@ test("reports the return address instead of loading it", () => {
   expect(onReturn).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [RETURN_URL, 1],
+  ["https://bank.example.com/3ds", 0],
+])("when a form posts to %s it reports %i returns", (url, expectedCount) => {
+  const onReturn = renderCheckout();
+
+  fireEvent(screen.root, "loadStart", { nativeEvent: { url } });
+
+  expect(onReturn).toHaveBeenCalledTimes(expectedCount);
+});
+
 test.each(["https://bank.example.com/3ds", "about:blank"])("loads %s in the view", (url) => {
   renderCheckout();
 
@@ -63,6 +74,12 @@ test("reports a banking app that is not installed", async () => {
   requestNavigation("bankapp://pay");
 
   await waitFor(() => expect(useToastStore.getState().toast?.message).toMatch(/open that app/));
+});
+
+test("keeps no cookies between checkouts", () => {
+  renderCheckout();
+
+  expect(screen.root).toHaveProp("incognito", true);
 });
 
 test("offers Retry when the page fails to load", () => {

@@ -39,9 +39,15 @@ export function CheckoutView({ url, returnUrl, onReturn }: CheckoutViewProps) {
     <WebView
       key={loadCount}
       source={{ uri: url }}
+      // The provider's cookies can hold a saved card, which the phone's next user must not get.
+      incognito
       // The default list sends other schemes through canOpenURL, which rejects undeclared apps.
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={handleNavigation}
+      // Android skips the callback above for a POST, and when JavaScript takes over 250 ms to answer.
+      onLoadStart={({ nativeEvent }) => {
+        if (nativeEvent.url.startsWith(returnUrl)) onReturn();
+      }}
       onContentProcessDidTerminate={restartPage}
       onRenderProcessGone={restartPage}
       startInLoadingState
