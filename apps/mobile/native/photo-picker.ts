@@ -7,22 +7,25 @@ import type { LocalFile, PhotoPicker } from "@/lib/device-services";
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.7;
 
-async function compressPhoto({
-  uri,
-  width,
-  height,
-}: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+async function compressPhoto(uri: string): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
+  // The picker reports a size of 0 when the system provides none, so the size is read here.
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const resized = await context.renderAsync();
+  const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  for (const nativeObject of [context, original, resized]) nativeObject.release();
   return { uri: result.uri, name: "photo.jpg", type: "image/jpeg" };
 }
 
-function compressPhotos(result: ImagePicker.ImagePickerResult): Promise<LocalFile[]> {
-  return Promise.all((result.assets ?? []).map(compressPhoto));
+/** Runs in sequence, because a decoded photo of 12 megapixels takes 48 MB until it is released. */
+async function compressPhotos({ assets }: ImagePicker.ImagePickerResult): Promise<LocalFile[]> {
+  const files: LocalFile[] = [];
+  for (const { uri } of assets ?? []) files.push(await compressPhoto(uri));
+  return files;
 }
 
 export const photoPicker: PhotoPicker = {
