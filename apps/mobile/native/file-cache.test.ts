@@ -1,9 +1,11 @@
 import { File } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 
 import { fileCache } from "./file-cache";
 import { sharing } from "./sharing";
 
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({}));
 
@@ -15,4 +17,10 @@ test("deletes a file that was shared", async () => {
   await fileCache.deleteFiles();
 
   expect(file.exists).toBe(false);
+});
+
+test("deletes the cached thumbnails", async () => {
+  await fileCache.deleteFiles();
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import { Directory, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 
 import type { FileCache } from "@/lib/device-services";
 
@@ -12,5 +13,7 @@ export const fileCache: FileCache = {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }
+    // expo-image stores a copy of each thumbnail that a form shows.
+    await Image.clearDiskCache();
   },
 };
