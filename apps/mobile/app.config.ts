@@ -13,12 +13,35 @@ const iosServicesFile = process.env.GOOGLE_SERVICES_PLIST;
 const CAMERA_PERMISSION =
   "Gatepost uses the camera to scan passes and take photos that you attach.";
 
-// Expo's template and modules request these by default. WRITE_EXTERNAL_STORAGE stays, because
+// Libraries add these to the merged manifest. WRITE_EXTERNAL_STORAGE stays, because
 // expo-image-picker cannot take a photo without it on Android 9 and older.
 const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.RECEIVE_BOOT_COMPLETED",
   "android.permission.SYSTEM_ALERT_WINDOW",
+  // From androidx.biometric, a dependency of expo-secure-store.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // From the install referrer client, a dependency of expo-application.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // From ShortcutBadger, a dependency of expo-notifications. The app sets no launcher badge.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
 // These plugins fail without the Firebase services files.
