@@ -61,7 +61,9 @@ export function getServerTime(): number {
  */
 function getMinServerTime(): number {
   const { latestClockReading, latestUptimeMs } = useDeviceStore.getState();
-  return latestClockReading + Math.max(0, performance.now() - latestUptimeMs);
+  const uptimeMs = performance.now();
+  // A smaller uptime means a reboot, since which `uptimeMs` has elapsed.
+  return latestClockReading + (uptimeMs < latestUptimeMs ? uptimeMs : uptimeMs - latestUptimeMs);
 }
 
 function setClockReading(serverTime: number): void {
