@@ -1,4 +1,5 @@
 import { router, Stack } from "expo-router";
+import { getFocusedRouteNameFromRoute, type Route } from "expo-router/react-navigation";
 import { Fragment, useEffect, useRef } from "react";
 
 import { SessionMonitor } from "@/features/auth/session-monitor";
@@ -7,9 +8,15 @@ import { EntryRequestMonitor } from "@/features/entry-requests/entry-request-mon
 import { NotificationMonitor } from "@/features/notifications/notification-monitor";
 import { PushRegistration } from "@/features/notifications/push-registration";
 import { CurrentUserProvider } from "@/providers/current-user-provider";
+import { getRouteAnimation } from "@/providers/signed-in-stack";
 import { selectAccessScope, useSessionStore } from "@/stores/session-store";
 
 const ROLES = ["resident", "guard", "manager", "worker"] as const;
+
+/** A screen of another group opens by pushing that group, which then needs its animation. */
+function getGroupOptions({ route }: { route: Partial<Route<string>> }) {
+  return { animation: getRouteAnimation(getFocusedRouteNameFromRoute(route) ?? "(tabs)") };
+}
 
 export default function RootLayout() {
   const { isSignedIn, user } = useSessionStore();
@@ -41,11 +48,11 @@ export default function RootLayout() {
         </Stack.Protected>
         {ROLES.map((role) => (
           <Stack.Protected key={role} guard={isVerified && user.role === role}>
-            <Stack.Screen name={`(${role})`} options={{ animation: "fade" }} />
+            <Stack.Screen name={`(${role})`} options={getGroupOptions} />
           </Stack.Protected>
         ))}
         <Stack.Protected guard={isVerified}>
-          <Stack.Screen name="(shared)" />
+          <Stack.Screen name="(shared)" options={getGroupOptions} />
         </Stack.Protected>
       </Stack>
       {isSignedIn && <SessionMonitor />}

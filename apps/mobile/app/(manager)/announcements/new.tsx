@@ -1,1 +1,0 @@
-export { NewAnnouncementScreen as default } from "@/features/forum/topic-form-screens";

@@ -1,1 +1,0 @@
-export { PollFormScreen as default } from "@/features/polls/poll-form-screen";
