@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
+const DURATIONS_MS = { success: 3000, danger: 10_000 };
+
 export interface Toast {
   tone: "success" | "danger";
   message: string;
@@ -18,6 +20,7 @@ export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [
 /** Replaces the current toast. */
 export function presentToast(toast: Toast): void {
   useToastStore.setState({ toast });
+  setTimeout(() => dismissToast(toast), DURATIONS_MS[toast.tone]);
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 

@@ -2,13 +2,11 @@ import { useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { dismissToast, registerToastHost, useToastStore } from "@/stores/toast-store";
+import { registerToastHost, useToastStore } from "@/stores/toast-store";
 
 import { Button } from "./button";
 import { Icon } from "./icon";
 import { Text } from "./text";
-
-const DURATIONS_MS = { success: 3000, danger: 10_000 };
 
 /**
  * Shows the toast at the bottom of its parent. Each screen and sheet has a host, because a native
@@ -20,12 +18,6 @@ export function ToastHost() {
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
   useEffect(() => registerToastHost(hostId), [hostId]);
-
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => dismissToast(toast), DURATIONS_MS[toast.tone]);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) return null;
   return (
