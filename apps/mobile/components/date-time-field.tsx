@@ -26,6 +26,7 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
         {...fieldProps}
         icon={mode === "date" ? "event" : "schedule"}
         valueText={valueTexts[mode]}
+        hasChevron={false}
         onPress={picker.open}
       />
       {picker.isOpen && (

@@ -1,6 +1,6 @@
 /** Amounts are integers of a currency's minor unit. They are converted as text, never divided. */
 
-export const MAX_AMOUNT_MINOR = 999_999_999_999;
+const MAX_AMOUNT_MINOR = 999_999_999_999;
 
 export interface Currency {
   currency: string;
@@ -35,7 +35,7 @@ export function formatAmount(amountMinor: number, exponent: number): string {
 }
 
 /** Returns what precedes an amount of `currency` in `country`, such as `₦` or `CHF `. */
-export function getCurrencyPrefix(currency: string, country: string): string {
+function getCurrencyPrefix(currency: string, country: string): string {
   // Hermes on iOS lacks formatToParts, so the number is removed from a formatted zero.
   const symbol = new Intl.NumberFormat(`en-${country}`, { style: "currency", currency })
     .format(0)

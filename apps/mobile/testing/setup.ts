@@ -9,6 +9,7 @@ import { useSessionStore } from "@/stores/session-store";
 import { useToastStore } from "@/stores/toast-store";
 
 import { NOW } from "./factories";
+import { setFontScale } from "./font-scale";
 import { mockServer } from "./mock-server";
 
 jest.mock("react-native-worklets", () =>
@@ -44,6 +45,7 @@ beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse(NOW) });
+  setFontScale(1);
   useSessionStore.setState(useSessionStore.getInitialState());
   useDeviceStore.setState(useDeviceStore.getInitialState());
   useToastStore.setState(useToastStore.getInitialState());

@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren } from "react";
 import { ActivityIndicator, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useThemeColors } from "@/hooks/use-theme";
 import type { ColorName } from "@/lib/theme";
 
@@ -71,8 +72,9 @@ export function Button({
   );
 }
 
-/** Lays out buttons side by side at equal widths. */
+/** Lays out buttons side by side at equal widths, or stacks them for large text. */
 export function ButtonRow({ children }: PropsWithChildren) {
+  if (useIsLargeText()) return <View className="gap-2">{children}</View>;
   return (
     <View className="flex-row gap-3">
       {Children.map(children, (child) => child && <View className="flex-1">{child}</View>)}

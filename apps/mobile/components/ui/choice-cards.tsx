@@ -1,9 +1,11 @@
 import { View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+
 import type { Option, SelectionProps } from "./chip-group";
 import { Icon } from "./icon";
+import { RadioCard } from "./radio-card";
 import { Text } from "./text";
-import { Touchable } from "./touchable";
 
 interface ChoiceCardsProps<Value extends string> extends SelectionProps<Value> {
   options: readonly (Option<Value> & { description: string })[];
@@ -15,18 +17,18 @@ export function ChoiceCards<Value extends string>({
   value,
   onChange,
 }: ChoiceCardsProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-3">
+    <View role="radiogroup" aria-label={label} className={`gap-3 ${isLargeText ? "" : "flex-row"}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioCard
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            containerStyle={{ flex: 1 }}
-            className={`grow flex-row items-center gap-1 rounded-card border-2 bg-surface p-3.5 ${isSelected ? "border-accent" : "border-surface"}`}
+            containerStyle={isLargeText ? undefined : { flex: 1 }}
+            className="flex-row items-center gap-1 p-3.5"
           >
             <View className="flex-1">
               <Text variant="rowTitle">{option.label}</Text>
@@ -36,7 +38,7 @@ export function ChoiceCards<Value extends string>({
               name={isSelected ? "check-circle" : "radio-button-unchecked"}
               color={isSelected ? "accent-text" : "border-strong"}
             />
-          </Touchable>
+          </RadioCard>
         );
       })}
     </View>

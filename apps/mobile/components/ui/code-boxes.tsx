@@ -11,7 +11,7 @@ export function CodeBoxes({ code, isFocused = true }: { code: string; isFocused?
       {Array.from({ length: CODE_LENGTH }, (_, index) => (
         <View
           key={index}
-          className={`h-16 flex-1 items-center justify-center rounded-input border-2 bg-surface ${isFocused && index === code.length ? "border-accent" : "border-surface"}`}
+          className={`h-16 flex-1 items-center justify-center rounded-input bg-surface ${isFocused && index === code.length ? "border-2 border-accent" : "border border-border-strong"}`}
         >
           <Text variant="title">{code[index]}</Text>
         </View>

@@ -1,21 +1,36 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+
 import { Text } from "./text";
 
+const LAYOUTS = {
+  sideBySide: {
+    row: "flex-row items-center gap-4",
+    label: "max-w-[50%]",
+    value: "flex-1 items-end",
+    text: "text-right",
+  },
+  stacked: { row: "", label: "", value: "items-start", text: "" },
+};
+
 export function DetailRow({ label, value }: { label: string; value: ReactNode }) {
+  const classes = useIsLargeText() ? LAYOUTS.stacked : LAYOUTS.sideBySide;
   return (
-    <View className="flex-row items-center justify-between gap-4">
-      <Text variant="secondary" className="max-w-[50%]">
+    <View className={classes.row}>
+      <Text variant="secondary" className={classes.label}>
         {label}
       </Text>
-      {typeof value === "string" ? (
-        <Text variant="rowTitle" className="flex-1 text-right">
-          {value}
-        </Text>
-      ) : (
-        <View className="flex-1 items-end">{value}</View>
-      )}
+      <View className={classes.value}>
+        {typeof value === "string" ? (
+          <Text variant="rowTitle" className={`max-w-full ${classes.text}`}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
     </View>
   );
 }

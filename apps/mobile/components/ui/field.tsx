@@ -36,11 +36,19 @@ export function Field({ label, error, hint, children }: PropsWithChildren<FieldP
 interface PickerFieldProps extends FieldProps {
   icon: IconName;
   valueText: string;
+  /** A date or a time has none, because two of them share a line. */
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
+export function PickerField({
+  icon,
+  valueText,
+  hasChevron = true,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -52,6 +60,7 @@ export function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerF
         <Text variant="emphasis" className="flex-1 py-1">
           {valueText}
         </Text>
+        {hasChevron && <Icon name="expand-more" size={20} color="foreground-muted" />}
       </Touchable>
     </Field>
   );

@@ -12,8 +12,10 @@ function SafeContent({ children }: PropsWithChildren) {
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {children}
-      <ToastHost />
+      <View className="flex-1">
+        {children}
+        <ToastHost />
+      </View>
     </View>
   );
 }

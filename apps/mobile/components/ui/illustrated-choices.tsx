@@ -5,8 +5,8 @@ import type { IllustrationName } from "@/lib/illustrations";
 import type { Option, SelectionProps } from "./chip-group";
 import { Icon } from "./icon";
 import { Illustration } from "./illustration";
+import { RadioCard } from "./radio-card";
 import { Text } from "./text";
-import { Touchable } from "./touchable";
 
 interface IllustratedChoicesProps<Value extends string> extends SelectionProps<Value> {
   options: readonly (Option<Value> & { illustration: IllustrationName })[];
@@ -18,13 +18,12 @@ export function IllustratedChoices<Value extends string>(props: IllustratedChoic
   return (
     <View role="radiogroup" aria-label={props.label} className="-m-1 flex-row flex-wrap">
       {props.options.map(({ value, label, illustration }) => (
-        <Touchable
+        <RadioCard
           key={value}
-          role="radio"
-          aria-checked={value === props.value}
+          isSelected={value === props.value}
           onPress={() => props.onChange(value)}
           containerStyle={{ width: `${Math.floor(1000 / props.columnCount) / 10}%`, padding: 4 }}
-          className={`grow items-center gap-1 rounded-card border-2 bg-surface py-3 ${value === props.value ? "border-accent" : "border-surface"}`}
+          className="items-center gap-1 py-3"
         >
           <Illustration name={illustration} size={44} />
           <Text variant="pill" maxFontSizeMultiplier={1.2} className="text-center">
@@ -35,7 +34,7 @@ export function IllustratedChoices<Value extends string>(props: IllustratedChoic
               <Icon name="check-circle" size={20} color="accent-text" />
             </View>
           )}
-        </Touchable>
+        </RadioCard>
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { Tone } from "@/lib/theme";
 
 import { IconBadge } from "./avatar";
@@ -8,12 +9,12 @@ import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-const ROW_CLASSES = "min-h-control flex-row items-center gap-3 px-4 py-3.5";
-
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** A decorative picture. Large text takes its space. */
   leading?: ReactNode;
+  /** With large text, a wide one moves below the title. */
   trailing?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
@@ -21,10 +22,12 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, children, onPress }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const rowClasses = `min-h-control flex-row items-center gap-x-3 gap-y-1 px-4 py-3.5 ${isLargeText ? "flex-wrap" : ""}`;
   const content = (
     <>
-      {leading}
-      <View className="flex-1">
+      {!isLargeText && leading}
+      <View className={isLargeText ? "grow basis-3/4" : "flex-1"}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
@@ -32,9 +35,9 @@ export function ListRow({ title, subtitle, leading, trailing, children, onPress 
       {trailing}
     </>
   );
-  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  if (!onPress) return <View className={rowClasses}>{content}</View>;
   return (
-    <Touchable className={ROW_CLASSES} onPress={() => onPress()}>
+    <Touchable className={rowClasses} onPress={() => onPress()}>
       {content}
     </Touchable>
   );

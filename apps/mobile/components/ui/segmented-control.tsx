@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             containerStyle={{ flex: 1 }}
-            className={`min-h-11 items-center justify-center rounded-full px-1 ${isSelected ? "bg-accent" : "bg-surface"}`}
+            className={`min-h-11 grow items-center justify-center rounded-full px-1 ${isSelected ? "bg-accent" : "bg-surface"}`}
           >
             <Text
               variant="label"

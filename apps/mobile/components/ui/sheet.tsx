@@ -49,7 +49,7 @@ function SheetPanel({ title, onClose, children }: SheetProps) {
               <View collapsable={false} className="gap-1 px-5 py-2">
                 <View className="h-1 w-9 self-center rounded-full bg-border-strong" />
                 <View className="flex-row items-center gap-3">
-                  <Text variant="heading" role="heading" className="flex-1">
+                  <Text variant="heading" role="heading" numberOfLines={3} className="flex-1">
                     {title}
                   </Text>
                   <IconButton icon="close" label={t("common.close")} onPress={onClose} />

@@ -62,10 +62,8 @@ const VARIANTS = {
   },
 } satisfies Record<string, { className: string; color: ColorName; maxScale: number }>;
 
-export type TextVariant = keyof typeof VARIANTS;
-
 interface TextProps extends NativeTextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof VARIANTS;
   color?: ColorName;
 }
 

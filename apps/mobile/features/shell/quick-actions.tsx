@@ -12,10 +12,10 @@ import { EmergencyKindTiles } from "@/features/emergency-alerts/emergency-kinds"
 import { useDisclosure } from "@/hooks/use-disclosure";
 
 const SHORTCUTS = [
-  { name: "reportFault", illustration: "tools", href: "/maintenance-requests/new" },
-  { name: "post", illustration: "chat", href: "/topics/new" },
-  { name: "book", illustration: "pool", href: "/amenities" },
-  { name: "callGate", illustration: "barrier", href: "/on-duty" },
+  { name: "maintenanceRequest", illustration: "tools", href: "/maintenance-requests/new" },
+  { name: "topic", illustration: "chat", href: "/topics/new" },
+  { name: "booking", illustration: "pool", href: "/amenities" },
+  { name: "onDuty", illustration: "barrier", href: "/on-duty" },
 ] as const;
 
 export function QuickActions() {

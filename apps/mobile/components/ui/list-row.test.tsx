@@ -1,0 +1,17 @@
+import { render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
+
+import { setFontScale } from "@/testing/font-scale";
+
+import { ListRow } from "./list-row";
+
+test.each([
+  [1.49, 1],
+  [1.5, 0],
+])("at font scale %d it shows %i leading pictures", (fontScale, expectedCount) => {
+  setFontScale(fontScale);
+
+  render(<ListRow title="Swimming pool" leading={<View testID="picture" />} />);
+
+  expect(screen.queryAllByTestId("picture")).toHaveLength(expectedCount);
+});
