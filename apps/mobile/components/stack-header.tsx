@@ -36,7 +36,7 @@ export function StackHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         ) : null}

@@ -24,7 +24,7 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
       </Text>
       <View className={classes.value}>
         {typeof value === "string" ? (
-          <Text variant="rowTitle" className={`max-w-full ${classes.text}`}>
+          <Text variant="rowTitle" className={`self-stretch ${classes.text}`}>
             {value}
           </Text>
         ) : (

@@ -31,7 +31,11 @@ export function EmptyState({
         {title}
       </Text>
       <Text className="mb-3 max-w-full text-center">{description}</Text>
-      {actionLabel && onAction ? <Button label={actionLabel} onPress={onAction} /> : null}
+      {actionLabel && onAction ? (
+        <View className="min-w-40">
+          <Button label={actionLabel} onPress={onAction} />
+        </View>
+      ) : null}
     </View>
   );
 }

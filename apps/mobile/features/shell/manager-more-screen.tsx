@@ -27,7 +27,7 @@ export function ManagerMoreScreen() {
           <MenuLink href="/visitor-log" icon="badge" title={t("entries.logTitle")} />
           <MenuLink href="/flagged-entries" icon="gpp-maybe" title={t("flaggedEntries.title")} />
           <MenuLink href="/emergency-alerts" icon="emergency" title={t("emergencyAlerts.title")} />
-          <MenuLink href="/on-duty" icon="local-police" title={t("shifts.onDutyTitle")} />
+          <MenuLink href="/on-duty" icon="local-police" title={t("menus.onDuty")} />
           <MenuLink href="/parcels" icon="inventory-2" title={t("parcels.title")} />
           <MenuLink
             href="/vehicle-lookup"

@@ -8,11 +8,9 @@ async function pushRoute(href: Href): Promise<void> {
   await act(async () => router.push(href));
 }
 
-/** Returns the animation of the screen on top of the root stack. */
-function getRootAnimation(): string {
-  const [rootItem] = screen.UNSAFE_getAllByType(ScreenStackItem);
-  return rootItem?.parent?.findAllByType(ScreenStackItem, { deep: false }).at(-1)?.props
-    .stackAnimation;
+function getGroupAnimation(groupName: string): string | undefined {
+  const stackItems = screen.UNSAFE_getAllByType(ScreenStackItem);
+  return stackItems.find(({ props }) => props.screenId.startsWith(groupName))?.props.stackAnimation;
 }
 
 test.each(["/announcements/new", "/polls/new"])(
@@ -29,12 +27,12 @@ test.each(["/announcements/new", "/polls/new"])(
 );
 
 test.each([
-  ["/topics/new", "slide_from_bottom"],
-  ["/household-members", "default"],
-])("opens %s from another route group with the %s animation", async (path, expectedAnimation) => {
+  ["/topics/new", "(shared)", "slide_from_bottom"],
+  ["/household-members", "(resident)", "default"],
+])("opens %s in %s with the %s animation", async (path, groupName, expectedAnimation) => {
   await renderRoute("/rules", { role: "resident" });
 
   await pushRoute(path);
 
-  expect(getRootAnimation()).toBe(expectedAnimation);
+  expect(getGroupAnimation(groupName)).toBe(expectedAnimation);
 });

@@ -26,7 +26,7 @@ export function TabHeader({ title, caption }: TabHeaderProps) {
     <View className="flex-row items-center gap-3 px-5 py-3">
       <View className="flex-1">
         {caption ? (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {caption}
           </Text>
         ) : null}
