@@ -1,0 +1,38 @@
+import { act, screen } from "@testing-library/react-native";
+import { type Href, router } from "expo-router";
+import { ScreenStackItem } from "react-native-screens";
+
+import { renderRoute } from "@/testing/render-route";
+
+async function pushRoute(href: Href): Promise<void> {
+  await act(async () => router.push(href));
+}
+
+function getGroupAnimation(groupName: string): string | undefined {
+  const stackItems = screen.UNSAFE_getAllByType(ScreenStackItem);
+  return stackItems.find(({ props }) => props.screenId.startsWith(groupName))?.props.stackAnimation;
+}
+
+test.each(["/announcements/new", "/polls/new"])(
+  "returns to the forum from a topic that replaced %s",
+  async (formPath) => {
+    const user = await renderRoute("/forum", { role: "manager" });
+    await pushRoute(formPath);
+    await act(async () => router.replace("/topics/topic-1"));
+
+    await user.press(await screen.findByRole("button", { name: "Back" }));
+
+    expect(await screen.findByRole("button", { name: "Announce" })).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ["/topics/new", "(shared)", "slide_from_bottom"],
+  ["/household-members", "(resident)", "default"],
+])("opens %s in %s with the %s animation", async (path, groupName, expectedAnimation) => {
+  await renderRoute("/rules", { role: "resident" });
+
+  await pushRoute(path);
+
+  expect(getGroupAnimation(groupName)).toBe(expectedAnimation);
+});
