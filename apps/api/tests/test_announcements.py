@@ -75,6 +75,15 @@ def test_repeated_announcement_notifies_each_resident_once(db, run_task, residen
     assert list_notification_titles(db, resident) == ["Water off"]
 
 
+def test_deleting_an_announcement_cancels_its_broadcast(db, run_task, resident, manager_client):
+    topic_id = post_topic(manager_client, isAnnouncement=True).json["id"]
+
+    manager_client.delete(f"/topics/{topic_id}")
+    run_task(expand_broadcasts)
+
+    assert list_notification_titles(db, resident) == []
+
+
 def test_entry_request_is_pushed_before_an_earlier_announcement(
     clock, run_task, message_log, resident, manager_client, guard_client
 ):
@@ -124,10 +133,9 @@ def test_resident_receives_no_read_count(resident_client):
     assert get_item_values(resident_client.get("/topics"), "readHouseholdCount") == [None]
 
 
-def test_latest_announcement_is_the_newest_visible_one(db, resident):
+def test_latest_announcement_is_the_newest_one(db, resident):
     AnnouncementFactory(title="Older", created_at=NOW - timedelta(days=2))
     AnnouncementFactory(title="Newer", pinned=False, created_at=NOW - timedelta(days=1))
-    AnnouncementFactory(title="Hidden", hidden=True)
     TopicFactory()
 
     assert find_latest_announcement(db, resident).title == "Newer"

@@ -113,6 +113,39 @@ def test_retried_action_succeeds_and_is_recorded_once(
     assert get_item_values(get_thread(client, request.id), "action") == [action]
 
 
+def test_retried_unassignment_succeeds_and_is_recorded_once(
+    worker_client, manager_client, create_request
+):
+    request = create_request("assigned")
+    post_unassignment = partial(post_action, worker_client, request.id, "unassign", reason="Unwell")
+
+    responses = run_concurrently([post_unassignment] * 2)
+
+    assert sort_status_codes(responses) == [200, 200]
+    assert get_item_values(get_thread(manager_client, request.id), "action") == ["unassign"]
+
+
+def test_retried_unassignment_is_not_found_after_reassignment(
+    worker_client, manager_client, create_request
+):
+    request = create_request("assigned")
+    post_action(worker_client, request.id, "unassign", reason="Unwell")
+    assign_worker(manager_client, request.id, WorkerFactory())
+
+    response = post_action(worker_client, request.id, "unassign", reason="Unwell")
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("status", ["open", "assigned"])
+def test_unassignment_by_another_worker_is_not_found(create_client, create_request, status):
+    other_client = create_client(WorkerFactory())
+
+    response = post_action(other_client, create_request(status).id, "unassign", reason="Unwell")
+
+    assert response.status_code == 404
+
+
 def test_action_that_another_user_performed_is_rejected(
     resident_client, manager_client, create_request
 ):

@@ -126,6 +126,14 @@ def test_move_to_the_current_unit_keeps_live_invites(manager_client, resident_cl
     assert get_item_values(resident_client.get("/invites"), "status") == ["active"]
 
 
+def test_resident_can_leave_the_same_household_twice(manager_client, resident):
+    HouseholdMemberFactory(resident=resident)
+    move_resident(manager_client, resident, HouseholdFactory().unit_id)
+    move_resident(manager_client, resident, resident.unit_id)
+
+    assert manager_client.post(f"/users/{resident.id}/remove").status_code == 200
+
+
 def test_guard_cannot_be_moved_into_a_unit(manager_client, guard, resident):
     response = move_resident(manager_client, guard, resident.unit_id)
 

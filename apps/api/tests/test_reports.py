@@ -2,14 +2,19 @@ from functools import partial
 
 import pytest
 
-from gatepost.models.topics import Reply, Topic
-from gatepost.tasks.broadcasts import expand_broadcasts
+from gatepost.models.topics import Reply
 from tests.factories.direct_messages import DirectMessageFactory
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.forum import ReplyFactory, TopicFactory
+from tests.factories.forum import (
+    AnnouncementFactory,
+    ManagerTopicFactory,
+    PollFactory,
+    ReplyFactory,
+    TopicFactory,
+)
 from tests.factories.users import ResidentFactory
 from tests.support.concurrency import run_concurrently
-from tests.support.forum import post_reply, post_report, post_topic, report_as_new_residents
+from tests.support.forum import post_reply, post_report, report_as_new_residents
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values, sort_status_codes
 
@@ -78,15 +83,27 @@ def test_hiding_a_reply_withdraws_its_notification(db, create_client, resident, 
     assert list_notification_titles(db, resident) == []
 
 
-def test_hiding_an_announcement_cancels_its_broadcast(
-    db, run_task, create_client, resident, manager_client
-):
-    topic_id = post_topic(manager_client, isAnnouncement=True).json["id"]
-    report_as_new_residents(create_client, db.get(Topic, topic_id), 3)
+def test_three_reports_do_not_hide_an_announcement(create_client, resident_client):
+    announcement = AnnouncementFactory()
 
-    run_task(expand_broadcasts)
+    report_as_new_residents(create_client, announcement, 3)
 
-    assert list_notification_titles(db, resident) == []
+    assert resident_client.get(f"/topics/{announcement.id}").status_code == 200
+
+
+def test_three_reports_do_not_hide_a_poll(create_client, resident_client):
+    topic = ManagerTopicFactory()
+    PollFactory(topic=topic)
+
+    report_as_new_residents(create_client, topic, 3)
+
+    assert resident_client.get(f"/polls/{topic.id}").status_code == 200
+
+
+def test_reported_announcement_enters_the_queue(create_client, manager_client):
+    report_as_new_residents(create_client, AnnouncementFactory(), 3)
+
+    assert get_item_values(manager_client.get("/moderation/queue"), "hidden") == [False]
 
 
 def test_manager_still_reads_a_hidden_reply(create_client, manager_client):

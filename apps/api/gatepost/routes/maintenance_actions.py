@@ -35,7 +35,8 @@ def assign_worker(request_id: UUID, body: AssignWorkerRequest) -> MaintenanceReq
 @blueprint.input(MaintenanceReasonRequest, arg_name="body")
 @blueprint.output(MaintenanceRequestResponse)
 def unassign_worker(request_id: UUID, body: MaintenanceReasonRequest) -> MaintenanceRequestResponse:
-    return perform_action(request_id, MaintenanceAction.UNASSIGN, body.reason)
+    worker, now = get_current_user(), datetime.now(UTC)
+    return commit_change(workflow.unassign_worker(get_db(), worker, request_id, body.reason, now))
 
 
 @blueprint.post("/maintenance-requests/<uuid:request_id>/start")

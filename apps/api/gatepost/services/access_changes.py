@@ -5,6 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
@@ -69,7 +70,9 @@ def release_membership(db: Session, change: AccessChange, user: User, now: datet
     deactivate_user(db, change, user, now)
     db.execute(delete(Notification).filter_by(user_id=user.id))
     if user.household_id:
-        db.merge(FormerMember(household_id=user.household_id, user_id=user.id))
+        # A resident can leave a household, return to it and leave again.
+        former_member = insert(FormerMember).values(household_id=user.household_id, user_id=user.id)
+        db.execute(former_member.on_conflict_do_nothing())
 
 
 def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:

@@ -16,11 +16,11 @@ def build_announcement_scope(user: User) -> ColumnElement[bool]:
 
 
 def find_latest_announcement(db: Session, resident: User) -> Topic | None:
-    """Return the newest visible announcement, with the fields of `AnnouncementSummary`."""
+    """Return the newest announcement, with the fields of `AnnouncementSummary`."""
     statement = (
         select(Topic)
         .options(load_only(Topic.title, Topic.body, Topic.created_at))
-        .where(build_announcement_scope(resident), ~Topic.hidden)
+        .where(build_announcement_scope(resident))
     )
     return db.scalar(statement.order_by(Topic.created_at.desc()).limit(1))
 
@@ -40,7 +40,7 @@ def update_announcement(
 
 def record_read(db: Session, resident: User, topic_id: UUID) -> None:
     # The lock serializes the check and the counter among the household's members.
-    topic = lock_record(db, Topic, topic_id, build_announcement_scope(resident), ~Topic.hidden)
+    topic = lock_record(db, Topic, topic_id, build_announcement_scope(resident))
     key = {"topic_id": topic_id, "household_id": resident.household_id}
     if db.get(AnnouncementRead, key) is None:
         db.add(AnnouncementRead(**key))

@@ -27,11 +27,11 @@ def move_out_household(
 ) -> tuple[Unit, AccessChange]:
     """Remove every member of the unit. A vacant unit is left as it is, so a retry is harmless."""
     change = begin_access_change(db, manager.estate_id)
-    household = units.lock_current_household(db, manager.estate_id, unit_id)
-    unit = units.get_unit(db, manager, unit_id)
-    if member_ids := db.scalars(select(User.id).filter_by(household_id=household.id)).all():
-        for member_id in member_ids:
-            member = users.lock_user(db, manager, member_id, *MEMBER_STATUSES)
+    unit = units.lock_unit(db, manager.estate_id, unit_id)
+    household = units.get_current_household(db, unit.id)
+    household_members = select(User).filter_by(household_id=household.id)
+    if members := db.scalars(household_members.with_for_update(of=User, key_share=True)).all():
+        for member in members:
             end_membership(db, change, member, now)
         end_household(db, change, household, now)
         record_audit_event(db, manager, AuditAction.HOUSEHOLD_MOVED_OUT, now, detail=unit.label)

@@ -16,7 +16,7 @@ from gatepost.services.notifications import NotificationDraft
 FORUM_ROLES = [Role.RESIDENT, Role.MANAGER]
 
 
-# Announcements and polls come from the estate, so blocking their author does not hide them.
+# Announcements and polls come from the estate, so neither a block nor reports hide them.
 IS_OFFICIAL_TOPIC = or_(
     Topic.is_announcement, exists().where(Poll.topic_id == Topic.id).correlate(Topic)
 )
@@ -32,6 +32,12 @@ def build_visibility_condition(model: type[Post], viewer: User) -> ColumnElement
     if viewer.role is not Role.MANAGER:
         conditions.append(~model.hidden)
     return and_(*conditions)
+
+
+def is_official_post(db: Session, post: Post) -> bool:
+    if not isinstance(post, Topic):
+        return False
+    return db.scalars(select(IS_OFFICIAL_TOPIC).where(Topic.id == post.id)).one()
 
 
 def get_topic_id(post: Post) -> UUID:

@@ -67,11 +67,13 @@ def create_report(
 def apply_report_count(
     db: Session, target: ReportTarget, report_count: int, now: datetime
 ) -> Post | None:
-    """Tell the managers of a first report, and hide and return a post that has enough of them."""
+    """Notify the managers of a first report. Hide and return a post at `HIDING_REPORT_COUNT`."""
     managers = Audience(estate_id=target.estate_id, roles=[Role.MANAGER])
     if report_count == 1:
         notify_users(db, managers, FIRST_REPORT_DRAFT, now)
     if not isinstance(target, Post) or target.hidden or report_count < HIDING_REPORT_COUNT:
+        return None
+    if posts.is_official_post(db, target):
         return None
     target.hidden = True
     posts.withdraw_post_notifications(db, type(target), type(target).id == target.id)

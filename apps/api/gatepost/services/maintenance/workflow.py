@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from gatepost.core.errors import ConflictError
+from gatepost.core.errors import ConflictError, NotFoundError
 from gatepost.models.maintenance import (
     MAINTENANCE_RECORD_TYPE,
     MaintenanceAction,
@@ -22,7 +22,7 @@ from gatepost.services.maintenance.notifications import notify_new_request, noti
 from gatepost.services.maintenance.queries import build_request_scope, lock_request
 from gatepost.services.maintenance.status_change import StatusChange
 from gatepost.services.maintenance.transitions import TRANSITIONS, list_allowed_actions
-from gatepost.services.records import find_repeated_create
+from gatepost.services.records import find_repeated_create, lock_record
 from gatepost.services.write_limits import MAINTENANCE_REQUEST_LIMIT, enforce_write_limit
 
 
@@ -78,6 +78,20 @@ def assign_worker(
     )
 
 
+def unassign_worker(
+    db: Session, worker: User, request_id: UUID, reason: str, now: datetime
+) -> StatusChange | RepeatedAction:
+    # The first attempt removes the request from the worker's scope, so a retry needs the estate's.
+    in_estate = MaintenanceRequest.estate_id == worker.estate_id
+    request = lock_record(db, MaintenanceRequest, request_id, in_estate)
+    if is_repeated_action(db, worker, request, MaintenanceAction.UNASSIGN):
+        return RepeatedAction(request)
+    if request.worker_id != worker.id:
+        raise NotFoundError(f"MaintenanceRequest id={request_id} was not found")
+    require_allowed_action(worker, request, MaintenanceAction.UNASSIGN)
+    return apply_transition(db, request, MaintenanceAction.UNASSIGN, worker, now, reason=reason)
+
+
 def perform_action(
     db: Session,
     user: User,
@@ -86,7 +100,7 @@ def perform_action(
     reason: str,
     now: datetime,
 ) -> StatusChange | RepeatedAction:
-    """Perform any action except `assign`."""
+    """Perform any action except `assign` and `unassign`."""
     if action is MaintenanceAction.REOPEN:
         # A move-out does not lock closed requests.
         users.lock_membership(db, user)
