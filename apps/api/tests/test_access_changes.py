@@ -17,14 +17,14 @@ from tests.support.clock import NOW
 from tests.support.notifications import list_notification_titles
 from tests.support.registration import build_registration_body
 
-each_deactivation = pytest.mark.parametrize("operation", ["suspend", "remove"])
+parametrize_deactivation = pytest.mark.parametrize("operation", ["suspend", "remove"])
 
 
-def move_out(manager_client, resident):
+def move_out_household(manager_client, resident):
     manager_client.post(f"/units/{resident.unit_id}/move-out")
 
 
-@each_deactivation
+@parametrize_deactivation
 def test_deactivation_reopens_a_workers_request(manager_client, worker, operation):
     request = MaintenanceRequestFactory(worker=worker)
 
@@ -33,7 +33,7 @@ def test_deactivation_reopens_a_workers_request(manager_client, worker, operatio
     assert manager_client.get(f"/maintenance-requests/{request.id}").json["status"] == "open"
 
 
-@each_deactivation
+@parametrize_deactivation
 def test_deactivation_ends_a_guards_shift(manager_client, guard, db, operation):
     shift = ShiftFactory(guard=guard)
 
@@ -43,7 +43,7 @@ def test_deactivation_ends_a_guards_shift(manager_client, guard, db, operation):
     assert shift.ended_at is not None
 
 
-@each_deactivation
+@parametrize_deactivation
 def test_deactivation_refreshes_the_guards_invites(
     manager_client, resident, emitted_events, operation
 ):
@@ -52,7 +52,7 @@ def test_deactivation_refreshes_the_guards_invites(
     assert emitted_events["invite.changed", f"estate:{resident.estate_id}:guard"] == [{}]
 
 
-@each_deactivation
+@parametrize_deactivation
 @pytest.mark.parametrize("create_record", [BookingFactory, HouseholdStaffFactory])
 def test_deactivation_cancels_bookings_and_staff_invites(
     manager_client, resident, db, create_record, operation
@@ -74,17 +74,15 @@ def test_registration_refreshes_the_managers_queue(create_client, estate, emitte
 def test_move_out_cancels_a_pending_entry_request(manager_client, resident):
     request = EntryRequestFactory(resident=resident)
 
-    move_out(manager_client, resident)
+    move_out_household(manager_client, resident)
 
     assert manager_client.get(f"/entry-requests/{request.id}").json["status"] == "cancelled"
 
 
-def test_cancelled_entry_request_is_announced_to_the_guards(
-    manager_client, resident, emitted_events
-):
+def test_cancelled_entry_request_is_emitted_to_the_guards(manager_client, resident, emitted_events):
     request = EntryRequestFactory(resident=resident)
 
-    move_out(manager_client, resident)
+    move_out_household(manager_client, resident)
 
     guard_room = get_role_room(resident.estate_id, Role.GUARD)
     assert emitted_events["entryRequest.changed", guard_room] == [{"requestId": str(request.id)}]
@@ -93,7 +91,7 @@ def test_cancelled_entry_request_is_announced_to_the_guards(
 def test_move_out_closes_an_open_maintenance_request(manager_client, resident):
     request = MaintenanceRequestFactory(resident=resident)
 
-    move_out(manager_client, resident)
+    move_out_household(manager_client, resident)
 
     assert manager_client.get(f"/maintenance-requests/{request.id}").json["status"] == "closed"
 
@@ -101,7 +99,7 @@ def test_move_out_closes_an_open_maintenance_request(manager_client, resident):
 def test_move_out_deletes_the_households_vehicles(manager_client, resident, db):
     VehicleFactory(resident=resident)
 
-    move_out(manager_client, resident)
+    move_out_household(manager_client, resident)
 
     assert db.scalars(select(Vehicle.id)).all() == []
 
@@ -110,7 +108,7 @@ def test_only_the_next_tenant_gets_the_units_entry_requests(
     manager_client, guard_client, resident, db
 ):
     next_tenant = ApplicantFactory()
-    move_out(manager_client, resident)
+    move_out_household(manager_client, resident)
     manager_client.post(f"/users/{next_tenant.id}/verify", json={})
 
     body = {"id": uuid4(), "unitId": resident.unit_id, "visitorName": "Sani Bello"}

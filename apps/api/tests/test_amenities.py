@@ -112,8 +112,8 @@ def test_unconfirmed_change_lists_the_affected_bookings_and_saves_nothing(
     assert manager_client.get("/amenities").json == stored_amenities
 
 
-def test_confirmed_change_cancels_the_booking_and_notifies_its_household(
-    db, manager_client, resident_client, resident, schedule_change
+def test_confirmed_change_cancels_the_booking(
+    manager_client, resident_client, resident, schedule_change
 ):
     booking = BookingFactory(resident=resident)
 
@@ -122,6 +122,15 @@ def test_confirmed_change_cancels_the_booking_and_notifies_its_household(
     )
 
     assert resident_client.get(f"/bookings/{booking.id}").json["status"] == "cancelled"
+
+
+def test_confirmed_change_notifies_the_household(db, manager_client, resident):
+    booking = BookingFactory(resident=resident)
+
+    update_amenity(
+        manager_client, booking.amenity_id, confirmedBookingIds=[booking.id], isBookable=False
+    )
+
     assert list_notification_titles(db, resident) == ["Tennis court booking cancelled"]
 
 

@@ -9,7 +9,7 @@ from tests.support.responses import get_error, get_item_values
 
 
 @pytest.fixture
-def neighbour():
+def neighbor():
     return ResidentFactory(name="Kunle Balogun", directory_visible=True)
 
 
@@ -18,45 +18,45 @@ def list_blocked_names(client):
 
 
 def test_blocked_user_cannot_message_the_blocker(
-    resident_client, resident, neighbour, create_client
+    resident_client, resident, neighbor, create_client
 ):
-    create_client(neighbour).put(f"/blocks/{resident.id}")
+    create_client(neighbor).put(f"/blocks/{resident.id}")
 
-    assert get_error(send_message(resident_client, neighbour)) == (409, "recipientUnavailable")
-
-
-def test_blocked_user_sees_the_blocker_as_unavailable(resident_client, resident, neighbour):
-    BlockFactory(blocker=neighbour, blocked=resident)
-
-    assert get_send_restriction(resident_client, neighbour) == "peerUnavailable"
+    assert get_error(send_message(resident_client, neighbor)) == (409, "recipientUnavailable")
 
 
-def test_blocker_is_restricted_too(resident_client, resident, neighbour):
-    BlockFactory(blocker=resident, blocked=neighbour)
+def test_blocked_user_sees_the_blocker_as_unavailable(resident_client, resident, neighbor):
+    BlockFactory(blocker=neighbor, blocked=resident)
 
-    assert get_send_restriction(resident_client, neighbour) == "blockedByCaller"
-
-
-def test_unblocking_allows_messages_again(resident_client, resident, neighbour, create_client):
-    BlockFactory(blocker=neighbour, blocked=resident)
-
-    create_client(neighbour).delete(f"/blocks/{resident.id}")
-
-    assert send_message(resident_client, neighbour).status_code == 201
+    assert get_send_restriction(resident_client, neighbor) == "peerUnavailable"
 
 
-def test_blocked_user_cannot_remove_the_block(resident_client, resident, neighbour, create_client):
-    BlockFactory(blocker=resident, blocked=neighbour)
+def test_blocker_is_restricted_too(resident_client, resident, neighbor):
+    BlockFactory(blocker=resident, blocked=neighbor)
 
-    create_client(neighbour).delete(f"/blocks/{resident.id}")
+    assert get_send_restriction(resident_client, neighbor) == "blockedByCaller"
+
+
+def test_unblocking_allows_messages_again(resident_client, resident, neighbor, create_client):
+    BlockFactory(blocker=neighbor, blocked=resident)
+
+    create_client(neighbor).delete(f"/blocks/{resident.id}")
+
+    assert send_message(resident_client, neighbor).status_code == 201
+
+
+def test_blocked_user_cannot_remove_the_block(resident_client, resident, neighbor, create_client):
+    BlockFactory(blocker=resident, blocked=neighbor)
+
+    create_client(neighbor).delete(f"/blocks/{resident.id}")
 
     assert list_blocked_names(resident_client) == ["Kunle Balogun"]
 
 
-def test_repeated_block_is_stored_once(resident_client, resident, neighbour):
-    BlockFactory(blocker=resident, blocked=neighbour)
+def test_repeated_block_is_stored_once(resident_client, resident, neighbor):
+    BlockFactory(blocker=resident, blocked=neighbor)
 
-    response = resident_client.put(f"/blocks/{neighbour.id}")
+    response = resident_client.put(f"/blocks/{neighbor.id}")
 
     assert (response.status_code, list_blocked_names(resident_client)) == (204, ["Kunle Balogun"])
 
@@ -72,15 +72,15 @@ def test_user_cannot_block_themselves(resident_client, resident):
 
 
 def test_user_of_another_estate_cannot_be_blocked(resident_client):
-    outsider = ResidentFactory(estate=OtherEstateFactory())
+    other_estate_user = ResidentFactory(estate=OtherEstateFactory())
 
-    assert get_error(resident_client.put(f"/blocks/{outsider.id}")) == (404, "notFound")
+    assert get_error(resident_client.put(f"/blocks/{other_estate_user.id}")) == (404, "notFound")
 
 
-def test_deleted_user_leaves_the_block_list(db, resident_client, resident, neighbour):
-    BlockFactory(blocker=resident, blocked=neighbour)
+def test_deleted_user_leaves_the_block_list(db, resident_client, resident, neighbor):
+    BlockFactory(blocker=resident, blocked=neighbor)
 
-    delete_user_blocks(db, neighbour.id)
+    delete_user_blocks(db, neighbor.id)
     db.commit()
 
     assert list_blocked_names(resident_client) == []

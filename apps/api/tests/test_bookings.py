@@ -157,11 +157,11 @@ def test_slot_list_counts_an_overlapping_booking(resident_client, rescheduled_am
     assert get_item_values(response, "status")[:2] == ["full", "available"]
 
 
-def test_booking_of_another_household_is_not_found(resident_client):
-    booking = BookingFactory()
+@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/cancel")])
+def test_booking_of_another_household_is_not_found(resident_client, method, suffix):
+    response = resident_client.open(f"/bookings/{BookingFactory().id}{suffix}", method=method)
 
-    assert resident_client.get(f"/bookings/{booking.id}").status_code == 404
-    assert resident_client.post(f"/bookings/{booking.id}/cancel").status_code == 404
+    assert response.status_code == 404
 
 
 @pytest.mark.parametrize(

@@ -16,29 +16,29 @@ from tests.support.responses import get_error, get_item_values, sort_status_code
 
 
 @pytest.fixture
-def neighbour():
+def neighbor():
     return ResidentFactory(name="Kunle Balogun", directory_visible=True)
 
 
-def test_recipient_reads_the_trimmed_message(resident_client, resident, neighbour, create_client):
-    send_message(resident_client, neighbour, body="  Your lights are on ")
+def test_recipient_reads_the_trimmed_message(resident_client, resident, neighbor, create_client):
+    send_message(resident_client, neighbor, body="  Your lights are on ")
 
-    response = list_messages(create_client(neighbour), resident)
+    response = list_messages(create_client(neighbor), resident)
 
     assert get_item_values(response, "body") == ["Your lights are on"]
 
 
-def test_message_notifies_the_recipient(resident_client, neighbour, db):
-    send_message(resident_client, neighbour)
+def test_message_notifies_the_recipient(resident_client, neighbor, db):
+    send_message(resident_client, neighbor)
 
-    assert list_notification_titles(db, neighbour) == ["Message from Ada Okafor"]
+    assert list_notification_titles(db, neighbor) == ["Message from Ada Okafor"]
 
 
-def test_event_reaches_only_the_participants(resident_client, resident, neighbour, emitted_events):
-    send_message(resident_client, neighbour)
+def test_event_reaches_only_the_participants(resident_client, resident, neighbor, emitted_events):
+    send_message(resident_client, neighbor)
 
     rooms = {room for name, room in emitted_events if name == "conversation.changed"}
-    assert rooms == {get_user_room(resident.id), get_user_room(neighbour.id)}
+    assert rooms == {get_user_room(resident.id), get_user_room(neighbor.id)}
 
 
 @pytest.mark.parametrize(
@@ -46,21 +46,21 @@ def test_event_reaches_only_the_participants(resident_client, resident, neighbou
     [("😀" * 2000, 201), ("😀" * 2001, 422), (" \n ", 422), ("a\x00b", 422)],
     ids=["longest", "too_long", "blank", "nul"],
 )
-def test_body_limits(resident_client, neighbour, body, expected):
-    assert send_message(resident_client, neighbour, body=body).status_code == expected
+def test_body_has_1_to_2000_characters(resident_client, neighbor, body, expected):
+    assert send_message(resident_client, neighbor, body=body).status_code == expected
 
 
-def test_repeated_id_has_no_second_effect(resident_client, neighbour, db):
-    message_id = send_message(resident_client, neighbour).json["id"]
+def test_repeated_id_has_no_second_effect(resident_client, neighbor, db):
+    message_id = send_message(resident_client, neighbor).json["id"]
 
-    response = send_message(resident_client, neighbour, id=message_id)
+    response = send_message(resident_client, neighbor, id=message_id)
 
     assert response.status_code == 201
-    assert list_notification_titles(db, neighbour) == ["Message from Ada Okafor"]
+    assert list_notification_titles(db, neighbor) == ["Message from Ada Okafor"]
 
 
-def test_id_of_another_users_message_conflicts(resident_client, neighbour):
-    response = send_message(resident_client, neighbour, id=str(DirectMessageFactory().id))
+def test_id_of_another_users_message_conflicts(resident_client, neighbor):
+    response = send_message(resident_client, neighbor, id=str(DirectMessageFactory().id))
 
     assert get_error(response) == (409, "idConflict")
 
@@ -97,9 +97,9 @@ def test_manager_can_start_with_a_hidden_resident(manager_client):
 
 
 def test_user_of_another_estate_is_not_found(manager_client):
-    outsider = ResidentFactory(estate=OtherEstateFactory(), directory_visible=True)
+    other_estate_user = ResidentFactory(estate=OtherEstateFactory(), directory_visible=True)
 
-    assert get_error(send_message(manager_client, outsider)) == (404, "notFound")
+    assert get_error(send_message(manager_client, other_estate_user)) == (404, "notFound")
 
 
 def test_user_cannot_message_themselves(manager_client, manager):
@@ -139,19 +139,19 @@ def test_guard_can_reply_to_a_resident(guard_client, guard, resident):
     assert send_message(guard_client, resident).status_code == 201
 
 
-def test_guard_cannot_start_with_a_resident(guard_client, neighbour):
-    assert get_error(send_message(guard_client, neighbour)) == (404, "notFound")
+def test_guard_cannot_start_with_a_resident(guard_client, neighbor):
+    assert get_error(send_message(guard_client, neighbor)) == (404, "notFound")
 
 
 def test_resident_starts_at_most_20_conversations_an_hour(resident_client):
-    neighbours = ResidentFactory.create_batch(21, directory_visible=True)
+    neighbors = ResidentFactory.create_batch(21, directory_visible=True)
 
-    responses = [send_message(resident_client, neighbour) for neighbour in neighbours]
+    responses = [send_message(resident_client, neighbor) for neighbor in neighbors]
 
     assert sort_status_codes(responses) == [201] * 20 + [429]
 
 
-def test_messages_to_one_peer_count_as_one_conversation(resident_client, neighbour):
-    responses = [send_message(resident_client, neighbour) for _ in range(21)]
+def test_messages_to_one_peer_count_as_one_conversation(resident_client, neighbor):
+    responses = [send_message(resident_client, neighbor) for _ in range(21)]
 
     assert sort_status_codes(responses) == [201] * 21

@@ -16,20 +16,20 @@ def list_names(client, path="/directory", **query):
 
 
 def test_entry_has_name_and_unit_and_no_contact_details(resident_client):
-    neighbour = create_listed_resident(household__unit__label="C4")
+    neighbor = create_listed_resident(household__unit__label="C4")
 
     response = resident_client.get("/directory")
 
     assert response.json["items"] == [
-        {"id": str(neighbour.id), "name": "Kunle Balogun", "role": "resident", "unitLabel": "C4"}
+        {"id": str(neighbor.id), "name": "Kunle Balogun", "role": "resident", "unitLabel": "C4"}
     ]
 
 
 @pytest.mark.parametrize("search", ["", "kunle", "C4"])
 def test_resident_who_hides_is_absent(resident_client, create_client, search):
-    neighbour = create_listed_resident(household__unit__label="C4")
+    neighbor = create_listed_resident(household__unit__label="C4")
 
-    create_client(neighbour).patch("/me", json={"directoryVisible": False})
+    create_client(neighbor).patch("/me", json={"directoryVisible": False})
 
     assert list_names(resident_client, search=search) == []
 

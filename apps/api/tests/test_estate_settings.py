@@ -26,7 +26,7 @@ def test_invalid_phone_names_its_field(manager_client):
     assert list(response.json["fieldErrors"]) == ["officePhone"]
 
 
-def test_incomplete_bank_details_are_refused(manager_client):
+def test_incomplete_bank_details_are_rejected(manager_client):
     response = manager_client.put("/estate/settings", json=SETTINGS | {"bankName": None})
 
     assert response.status_code == 422

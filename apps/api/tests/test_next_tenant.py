@@ -22,7 +22,7 @@ RESIDENT_READS = [
 LIST_PATHS = [path for path in RESIDENT_READS if "<" not in path]
 DETAIL_RULES = [path for path in RESIDENT_READS if "<" in path]
 # A route with a required query parameter answers 422 before it reads the record.
-REFUSAL_CODES = (404, 422)
+REJECTION_STATUS_CODES = (404, 422)
 
 
 @pytest.fixture
@@ -74,7 +74,7 @@ def test_next_tenant_cannot_open_a_previous_record(next_client, record_ids_by_mo
         for rule in DETAIL_RULES
         for record_ids in record_ids_by_model.values()
         if next_client.get(re.sub(r"<\w+>", str(record_ids[0]), rule)).status_code
-        not in REFUSAL_CODES
+        not in REJECTION_STATUS_CODES
     }
 
     assert readable_rules == set()

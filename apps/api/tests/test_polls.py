@@ -126,7 +126,7 @@ def test_two_members_voting_at_once_count_once(create_client, resident, manager_
     assert sorted(get_vote_counts(manager_client, poll)) == [0, 1]
 
 
-def test_forum_tells_a_member_that_the_household_has_voted(
+def test_has_voted_is_true_for_another_member_of_the_household(
     create_client, resident, resident_client
 ):
     poll = PollFactory(voter_type=VoterType.HOUSEHOLD)

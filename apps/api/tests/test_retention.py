@@ -25,7 +25,7 @@ from tests.support.table_scan import find_tables_matching
 
 
 @pytest.fixture
-def enforce_after(clock, run_task):
+def enforce_retention_after(clock, run_task):
     def run_tasks_after(day_count):
         clock.shift(timedelta(days=day_count))
         run_task(enforce_retention)
@@ -43,24 +43,24 @@ def count_rows(db, model):
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(89, "+2348035550111"), (90, None)])
-def test_guests_phone_is_erased_after_90_days(enforce_after, db, day_count, expected):
+def test_guests_phone_is_erased_after_90_days(enforce_retention_after, db, day_count, expected):
     InviteFactory(guest_phone="+2348035550111", used=True)
 
-    enforce_after(day_count)
+    enforce_retention_after(day_count)
 
     assert db.scalars(select(Invite.guest_phone)).all() == [expected]
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(89, 2), (90, 0)])
 def test_gate_photos_are_erased_after_90_days(
-    enforce_after, guard_client, guard, db, day_count, expected
+    enforce_retention_after, guard_client, guard, db, day_count, expected
 ):
     owners = {"entryRequest": EntryRequestFactory(), "parcel": ParcelFactory(collected=True)}
     for owner_type, owner in owners.items():
         attach_photos(db, guard, [upload_photo(guard_client)], owner_type, owner.id)
     db.commit()
 
-    enforce_after(day_count)
+    enforce_retention_after(day_count)
 
     assert count_rows(db, Photo) == expected
 
@@ -69,27 +69,27 @@ def test_gate_photos_are_erased_after_90_days(
     ("limit", "day_count", "expected"), [(365, 364, 1), (365, 365, 0), (None, 3000, 1)]
 )
 def test_entries_are_deleted_at_the_limit(
-    enforce_after, manager_client, db, limit, day_count, expected
+    enforce_retention_after, manager_client, db, limit, day_count, expected
 ):
     set_entry_limit(manager_client, limit)
     EntryFactory()
 
-    enforce_after(day_count)
+    enforce_retention_after(day_count)
 
     assert count_rows(db, Entry) == expected
 
 
-def test_limit_does_not_apply_to_another_estate(enforce_after, manager_client, db):
+def test_limit_does_not_apply_to_another_estate(enforce_retention_after, manager_client, db):
     set_entry_limit(manager_client, 90)
     EntryFactory(estate=OtherEstateFactory())
 
-    enforce_after(100)
+    enforce_retention_after(100)
 
     assert count_rows(db, Entry) == 1
 
 
 def test_limit_erases_the_visitors_name_from_every_table(
-    enforce_after, manager_client, resident, db
+    enforce_retention_after, manager_client, resident, db
 ):
     set_entry_limit(manager_client, 90)
     EntryFactory(invite_id=InviteFactory(guest_name="Chidi Eze").id)
@@ -98,18 +98,20 @@ def test_limit_erases_the_visitors_name_from_every_table(
         user_id=resident.id, category=NotificationCategory.VISITORS, title="Chidi Eze"
     )
 
-    enforce_after(91)
+    enforce_retention_after(91)
 
     assert find_tables_matching(db, "Chidi") == set()
 
 
-def test_limit_deletes_finished_parcels_alerts_and_shifts(enforce_after, manager_client, db):
+def test_limit_deletes_finished_parcels_alerts_and_shifts(
+    enforce_retention_after, manager_client, db
+):
     set_entry_limit(manager_client, 90)
     ParcelFactory(collected=True)
     EmergencyAlertFactory(resolved=True)
     ShiftFactory()
 
-    enforce_after(90)
+    enforce_retention_after(90)
 
     assert [count_rows(db, model) for model in (Parcel, EmergencyAlert, Shift)] == [0, 0, 0]
 
@@ -117,7 +119,7 @@ def test_limit_deletes_finished_parcels_alerts_and_shifts(enforce_after, manager
 @pytest.mark.parametrize(
     ("day_count", "expected"), [(89, 422), (90, 200), (3650, 200), (3651, 422)]
 )
-def test_limit_has_bounds(manager_client, day_count, expected):
+def test_limit_is_90_to_3650_days(manager_client, day_count, expected):
     assert set_entry_limit(manager_client, day_count).status_code == expected
 
 

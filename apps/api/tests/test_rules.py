@@ -90,14 +90,14 @@ def test_publishing_emits_an_event_to_residents(manager_client, estate, emitted_
         ("body", 5001, 422),
     ],
 )
-def test_section_length_limits(manager_client, field, length, expected):
+def test_section_text_length_is_validated(manager_client, field, length, expected):
     section = build_section(**{field: f" {'😀' * length} "})
 
     assert publish_rules(manager_client, [section]).status_code == expected
 
 
 @pytest.mark.parametrize(("section_count", "expected"), [(40, 200), (41, 422)])
-def test_section_count_limit(manager_client, section_count, expected):
+def test_rules_have_at_most_40_sections(manager_client, section_count, expected):
     sections = [build_section() for _ in range(section_count)]
 
     assert publish_rules(manager_client, sections).status_code == expected

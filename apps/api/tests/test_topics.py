@@ -176,7 +176,7 @@ def test_resident_cannot_delete_another_authors_topic(resident_client):
     assert resident_client.delete(f"/topics/{TopicFactory().id}").status_code == 404
 
 
-def test_new_topic_is_announced_to_residents_and_managers_only(
+def test_new_topic_is_emitted_to_residents_and_managers_only(
     estate, resident_client, emitted_events
 ):
     post_topic(resident_client)

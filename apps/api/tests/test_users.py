@@ -31,11 +31,11 @@ def test_added_guard_signs_in_verified(manager_client, client, message_log):
 
 def test_repeated_create_returns_the_same_user(manager_client):
     body = build_guard_body()
-    first = manager_client.post("/users", json=body)
+    first_response = manager_client.post("/users", json=body)
 
-    second = manager_client.post("/users", json=body)
+    response = manager_client.post("/users", json=body)
 
-    assert (second.status_code, second.json) == (201, first.json)
+    assert (response.status_code, response.json) == (201, first_response.json)
 
 
 def test_create_rejects_a_phone_number_that_opens_an_account(manager_client, resident):
@@ -94,14 +94,16 @@ def test_last_manager_cannot_be_suspended(manager_client, manager):
 
 @pytest.mark.parametrize("manager_count", [2, 3])
 def test_managers_who_suspend_each_other_leave_one_active(create_client, db, manager_count):
-    first, second, *_ = ManagerFactory.create_batch(manager_count)
+    first_manager, second_manager, *_ = ManagerFactory.create_batch(manager_count)
 
     run_concurrently(
         [
-            partial(create_client(first).post, f"/users/{second.id}/suspend"),
-            partial(create_client(second).post, f"/users/{first.id}/suspend"),
+            partial(create_client(first_manager).post, f"/users/{second_manager.id}/suspend"),
+            partial(create_client(second_manager).post, f"/users/{first_manager.id}/suspend"),
         ]
     )
 
-    statuses = db.scalars(select(User.status).where(User.id.in_([first.id, second.id])))
+    statuses = db.scalars(
+        select(User.status).where(User.id.in_([first_manager.id, second_manager.id]))
+    )
     assert sorted(statuses) == ["suspended", "verified"]

@@ -102,7 +102,7 @@ class Charge(ChargeTerms, HouseholdRecord):
 
 
 class ChargeTemplate(ChargeTerms, EstateRecord):
-    """What to charge, and which units."""
+    """The terms of a charge, and the units that it applies to."""
 
     __abstract__ = True
 

@@ -17,7 +17,7 @@ class FormerMember(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
 
 
-# Who a household's charges are listed under: its members, or its former ones once it has ended.
+# The names on a household's charges: its members, or its former ones once it has ended.
 BILLED_MEMBERS = union_all(
     select(User.household_id, User.estate_id, User.name, User.name_key),
     select(FormerMember.household_id, User.estate_id, User.name, User.name_key)

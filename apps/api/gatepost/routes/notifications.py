@@ -60,7 +60,7 @@ def mark_inbox_read(body: MarkInboxReadRequest) -> str:
     return ""
 
 
-# An applicant registers a token too, to be told of their verification.
+# An applicant registers a token too, to be notified of their verification.
 @blueprint.put("/auth/push-token")
 @blueprint.auth_required(session_auth)
 @blueprint.input(PushTokenRequest, arg_name="body")

@@ -1,4 +1,4 @@
-"""The addresses that the gateway calls. Each only prompts a verification, and proves nothing."""
+"""Gateway callbacks. Each only triggers a verification, and its content sets no status."""
 
 from uuid import UUID
 

@@ -42,7 +42,7 @@ def create_payment(body: CreatePaymentRequest) -> PaymentDetailResponse:
     if gateway is None:
         raise ConflictError(BillingErrorCode.GATEWAY_NOT_CONFIGURED, "PAYMENT_GATEWAY is not set")
     payment = checkouts.create_checkout(db, payer, body, datetime.now(UTC))
-    # The reference is stored before the gateway learns it, so reconciliation survives a crash.
+    # The reference is committed before the gateway call, so reconciliation survives a crash.
     db.commit()
     if payment.is_checkout_open and payment.checkout_url is None:
         return_url = build_return_url(payment)

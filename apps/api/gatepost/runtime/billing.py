@@ -33,7 +33,7 @@ def publish_batch_change(batch: ChargeBatch) -> None:
 
 
 def verify_checkout(payment: Payment) -> bool:
-    """Ask the gateway about `payment` and commit the outcome. Return whether it answered."""
+    """Verify `payment` and commit the outcome. Return whether the gateway responded."""
     db = get_db()
     previous_status = payment.status
     # Ending the transaction frees its locks and its connection during the gateway call.

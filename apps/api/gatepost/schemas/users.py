@@ -33,7 +33,7 @@ class UserQuery(PageQuery):
 
 class UnitAssignment(RequestModel):
     unit_id: UUID | None = None
-    # Whether the first resident of a vacant unit owes the charges issued during the vacancy.
+    # Whether the first resident of a vacant unit inherits the charges issued during the vacancy.
     inherits_vacancy_charges: bool = False
 
 

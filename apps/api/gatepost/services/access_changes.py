@@ -1,4 +1,4 @@
-"""What each feature does when a user loses access or a household ends."""
+"""Each feature's cleanup when a user loses access or a household ends."""
 
 from dataclasses import dataclass, field
 from datetime import datetime

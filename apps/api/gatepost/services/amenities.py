@@ -70,7 +70,7 @@ def update_amenity(
 def lock_affected_bookings(
     db: Session, proposed_amenity: Amenity, zone: ZoneInfo, now: datetime
 ) -> list[Booking]:
-    """Return the upcoming bookings that lose their slot, or were made last in an overfull one."""
+    """Return the upcoming bookings whose slot is removed, or that exceed its new capacity."""
     bookings = db.scalars(
         select(Booking)
         .filter_by(amenity_id=proposed_amenity.id, cancelled_at=None)

@@ -1,4 +1,4 @@
-"""What move-out, member removal and account deletion do to the forum and its polls."""
+"""Cleanup of the forum and its polls on move-out, member removal and account deletion."""
 
 from uuid import UUID
 
@@ -43,6 +43,6 @@ def erase_topics(db: Session, author_id: UUID) -> None:
     has_replies = exists().where(Reply.topic_id == Topic.id).correlate(Topic)
     db.execute(delete(Topic).where(is_authored, ~is_poll, ~has_replies))
     for topic, has_poll in db.execute(select(Topic, is_poll).where(is_authored)):
-        # A poll's question is the estate's record, and its result means nothing without it.
+        # A poll keeps its title, which is the question that its votes answer.
         topic.set_text(topic.title if has_poll else ERASED_TOPIC_TITLE, "")
         topic.is_announcement = topic.pinned = False

@@ -31,7 +31,7 @@ AUDIT_DETAILS = {
 }
 
 EarlierReport = aliased(Report)
-# The earliest unresolved report of each target stands for that target in the queue.
+# The earliest unresolved report of each target represents that target in the queue.
 EARLIEST_REPORTS = select(Report).where(
     ~Report.resolved,
     ~exists().where(

@@ -19,7 +19,7 @@ from gatepost.models.users import Role
 
 @dataclass(frozen=True)
 class NotificationDraft:
-    """What to tell users. `Notification` documents the fields that it shares."""
+    """An unstored notification. `Notification` documents the fields that it shares."""
 
     category: NotificationCategory
     title: str

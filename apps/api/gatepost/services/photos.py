@@ -1,4 +1,4 @@
-"""Photos are uploaded first, then attached to the record that decides who may see them."""
+"""Photos are uploaded first, then attached to the record whose readers may read them."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta

@@ -1,4 +1,4 @@
-"""What one viewer may know of a poll: totals and their own selection, never another voter's."""
+"""A poll's response for one viewer: totals and their own selection, never another voter's."""
 
 from collections import Counter
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""What topics and replies share: who can read them, and their deletion."""
+"""Visibility, notifications and deletion of topics and replies."""
 
 from uuid import UUID
 

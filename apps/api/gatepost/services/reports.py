@@ -45,7 +45,7 @@ def create_report(
     if report := find_repeated_create(db, Report, request.id, Report.reporter_id == reporter.id):
         return CreatedReport(report)
     users.lock_membership(db, reporter)
-    # The lock makes each of several concurrent reports count the earlier ones.
+    # The lock serializes concurrent reports, so that `report_count` includes each of them.
     target = lock_target(db, reporter, request, DirectMessage.recipient_id == reporter.id)
     if target.author_id == reporter.id:
         message = f"targetId={target.id} is the reporter's own post"

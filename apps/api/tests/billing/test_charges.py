@@ -50,13 +50,13 @@ def test_batch_for_one_unit_reaches_only_that_household(db, manager_client, resi
     assert list_notification_titles(db, neighbor) == []
 
 
-def test_batch_for_another_estates_unit_is_refused(manager_client):
+def test_batch_for_another_estates_unit_is_rejected(manager_client):
     household = HouseholdFactory(estate=OtherEstateFactory())
 
     assert post_batch(manager_client, scope="unit", unitId=household.unit_id).status_code == 404
 
 
-def test_batch_without_units_is_refused(manager_client):
+def test_batch_without_units_is_rejected(manager_client):
     assert get_error(post_batch(manager_client)) == (409, "noUnitsToCharge")
 
 
@@ -100,7 +100,7 @@ def test_amount_is_stored_exactly(manager_client, resident_client, amount_minor)
         {"scope": "allUnits", "unitId": "00000000-0000-4000-8000-000000000000"},
     ],
 )
-def test_invalid_batch_is_refused(manager_client, resident, fields):
+def test_invalid_batch_is_rejected(manager_client, resident, fields):
     assert post_batch(manager_client, **fields).status_code == 422
 
 
@@ -110,7 +110,7 @@ def test_voiding_a_charge_stores_the_reason(manager_client, charge):
     assert (response.json["status"], response.json["voidReason"]) == ("void", "Waived")
 
 
-def test_voiding_a_paid_charge_is_refused(manager_client):
+def test_voiding_a_paid_charge_is_rejected(manager_client):
     charge = ChargeFactory(paid=True)
 
     response = manager_client.post(f"/charges/{charge.id}/void", json=REASON)

@@ -37,7 +37,7 @@ def test_repeated_start_returns_the_same_checkout(resident_client, charge):
 @pytest.mark.parametrize(
     ("trait", "expected"), [("paid", "chargeAlreadyPaid"), ("void", "chargeVoid")]
 )
-def test_checkout_is_refused_for_a_charge_that_is_not_outstanding(
+def test_checkout_is_rejected_for_a_charge_that_is_not_outstanding(
     resident_client, resident, trait, expected
 ):
     charge = ChargeFactory(resident=resident, **{trait: True})
@@ -47,13 +47,13 @@ def test_checkout_is_refused_for_a_charge_that_is_not_outstanding(
     assert get_error(response) == (409, expected)
 
 
-def test_checkout_is_refused_for_another_households_charge(resident_client):
+def test_checkout_is_rejected_for_another_households_charge(resident_client):
     response = resident_client.post("/payments", json=build_payment_body(ChargeFactory()))
 
     assert response.status_code == 404
 
 
-def test_checkout_is_refused_without_a_gateway(resident_client, charge, replace_integrations):
+def test_checkout_is_rejected_without_a_gateway(resident_client, charge, replace_integrations):
     replace_integrations(payment_gateway=None)
 
     response = resident_client.post("/payments", json=build_payment_body(charge))
@@ -126,7 +126,7 @@ def test_other_member_cannot_close_the_checkout(checkout, member_client):
 def test_closing_the_checkout_verifies_first(checkout, gateway_status, expected):
     checkout.set_outcome(gateway_status)
 
-    checkout.close()
+    checkout.close_checkout()
 
     assert checkout.get_statuses() == expected
 
@@ -134,7 +134,7 @@ def test_closing_the_checkout_verifies_first(checkout, gateway_status, expected)
 def test_closing_with_an_unreachable_gateway_keeps_confirming(checkout, gateway, monkeypatch):
     monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
 
-    response = checkout.close()
+    response = checkout.close_checkout()
 
     assert response.json["isConfirming"] is True
     assert checkout.get_statuses() == ("initiated", "pending")
@@ -164,7 +164,7 @@ def test_return_url_after_paying_settles_the_charge(checkout):
     assert checkout.get_charge()["paymentRef"] == checkout.reference
 
 
-def test_webhook_with_a_bad_signature_is_refused(checkout, client, gateway):
+def test_webhook_with_a_bad_signature_is_rejected(checkout, client, gateway):
     checkout.set_outcome("success")
     body, _ = gateway.build_webhook(checkout.reference)
     _, other_headers = gateway.build_webhook("GP-OTHER")
@@ -198,13 +198,13 @@ def test_five_webhooks_and_a_return_give_one_receipt(db, checkout, resident):
     assert list_notification_titles(db, resident) == ["Payment received: receipt 000001"]
 
 
-def test_settlement_is_announced_to_the_household(checkout, resident, emitted_events):
+def test_settlement_is_emitted_to_the_household(checkout, resident, emitted_events):
     checkout.deliver_outcome("success")
 
     assert emitted_events["billing.changed", get_household_room(resident.household_id)] == [{}]
 
 
 def test_history_can_omit_abandoned_checkouts(checkout, resident_client):
-    checkout.close()
+    checkout.close_checkout()
 
     assert resident_client.get("/payments?includesAbandoned=false").json["items"] == []

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.audit_events import AuditEvent
-from tests.factories.users import ResidentFactory
+from tests.factories.users import ManagerFactory, ResidentFactory
 from tests.support.billing import (
     REASON,
     build_payment_body,
@@ -87,15 +87,18 @@ def test_manager_cannot_confirm_a_checkout(checkout, manager_client):
     assert get_error(response) == (409, "paymentStatusConflict")
 
 
-def test_transfer_photo_is_visible_to_managers_and_not_to_neighbors(
-    resident_client, charge, manager_client, create_client
+@pytest.mark.parametrize(
+    ("create_viewer", "expected"), [(ManagerFactory, 200), (ResidentFactory, 404)]
+)
+def test_transfer_photo_has_the_readers_of_its_payment(
+    resident_client, charge, create_client, create_viewer, expected
 ):
     photo_id = upload_photo(resident_client)
-
     report_transfer(resident_client, charge, photoId=photo_id)
 
-    assert manager_client.get(f"/photos/{photo_id}").status_code == 200
-    assert create_client(ResidentFactory()).get(f"/photos/{photo_id}").status_code == 404
+    response = create_client(create_viewer()).get(f"/photos/{photo_id}")
+
+    assert response.status_code == expected
 
 
 def test_recorded_payment_pays_the_charge(manager_client, charge):
@@ -114,7 +117,7 @@ def test_repeated_recorded_payment_is_audited_once(db, manager_client, charge):
     assert db.scalars(select(AuditEvent.detail)).all() == ["₦25,000.00 for January dues · B12"]
 
 
-def test_second_recorded_payment_is_refused(manager_client, charge):
+def test_second_recorded_payment_is_rejected(manager_client, charge):
     record_cash_payment(manager_client, charge)
 
     assert get_error(record_cash_payment(manager_client, charge)) == (409, "chargeAlreadyPaid")

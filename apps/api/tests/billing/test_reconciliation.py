@@ -9,7 +9,7 @@ from tests.support.clock import NOW
 
 
 @pytest.fixture
-def reconcile_after(clock, run_task):
+def reconcile_payments_after(clock, run_task):
     def run_reconciliation(**duration):
         clock.move_to(NOW + timedelta(**duration))
         run_task(reconcile_payments)
@@ -21,38 +21,38 @@ def reconcile_after(clock, run_task):
     ("minute_count", "expected"), [(29, ("initiated", "pending")), (30, ("abandoned", "unpaid"))]
 )
 def test_unclosed_checkout_is_released_after_30_minutes(
-    checkout, reconcile_after, minute_count, expected
+    checkout, reconcile_payments_after, minute_count, expected
 ):
-    reconcile_after(minutes=minute_count)
+    reconcile_payments_after(minutes=minute_count)
 
     assert checkout.get_statuses() == expected
 
 
 def test_unclosed_checkout_is_released_while_the_gateway_is_unreachable(
-    checkout, gateway, monkeypatch, reconcile_after
+    checkout, gateway, monkeypatch, reconcile_payments_after
 ):
     monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
 
-    reconcile_after(minutes=30)
+    reconcile_payments_after(minutes=30)
 
     assert checkout.get_statuses() == ("abandoned", "unpaid")
 
 
 def test_closed_checkout_stays_pending_while_the_gateway_is_unreachable(
-    checkout, gateway, monkeypatch, reconcile_after
+    checkout, gateway, monkeypatch, reconcile_payments_after
 ):
     monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
-    checkout.close()
+    checkout.close_checkout()
 
-    reconcile_after(hours=71)
+    reconcile_payments_after(hours=71)
 
     assert checkout.get_statuses() == ("initiated", "pending")
 
 
-def test_backoff_does_not_delay_the_release(checkout, reconcile_after):
-    reconcile_after(minutes=29)
+def test_backoff_does_not_delay_the_release(checkout, reconcile_payments_after):
+    reconcile_payments_after(minutes=29)
 
-    reconcile_after(minutes=30)
+    reconcile_payments_after(minutes=30)
 
     assert checkout.get_statuses() == ("abandoned", "unpaid")
 
@@ -61,38 +61,40 @@ def test_backoff_does_not_delay_the_release(checkout, reconcile_after):
     ("hour_count", "expected"), [(71, ("initiated", "pending")), (72, ("abandoned", "unpaid"))]
 )
 def test_processing_payment_holds_its_charge_for_72_hours(
-    checkout, reconcile_after, hour_count, expected
+    checkout, reconcile_payments_after, hour_count, expected
 ):
     checkout.set_outcome("processing")
 
-    reconcile_after(hours=hour_count)
+    reconcile_payments_after(hours=hour_count)
 
     assert checkout.get_statuses() == expected
 
 
 @pytest.mark.parametrize("first_status", ["notCompleted", "failed"])
-def test_late_success_without_a_webhook_pays_the_charge(checkout, reconcile_after, first_status):
+def test_late_success_without_a_webhook_pays_the_charge(
+    checkout, reconcile_payments_after, first_status
+):
     checkout.set_outcome(first_status)
-    checkout.close()
-    reconcile_after(hours=71)
+    checkout.close_checkout()
+    reconcile_payments_after(hours=71)
     checkout.set_outcome("success")
 
-    reconcile_after(hours=72)
+    reconcile_payments_after(hours=72)
 
     assert checkout.get_statuses() == ("success", "paid")
 
 
-def test_reference_is_not_rechecked_after_72_hours(checkout, reconcile_after):
-    reconcile_after(hours=72)
+def test_reference_is_not_rechecked_after_72_hours(checkout, reconcile_payments_after):
+    reconcile_payments_after(hours=72)
     checkout.set_outcome("success")
 
-    reconcile_after(days=30)
+    reconcile_payments_after(days=30)
 
     assert checkout.get_statuses() == ("abandoned", "unpaid")
 
 
-def test_webhook_after_72_hours_pays_the_charge(checkout, reconcile_after):
-    reconcile_after(hours=73)
+def test_webhook_after_72_hours_pays_the_charge(checkout, reconcile_payments_after):
+    reconcile_payments_after(hours=73)
 
     checkout.deliver_outcome("success")
 
@@ -100,13 +102,13 @@ def test_webhook_after_72_hours_pays_the_charge(checkout, reconcile_after):
 
 
 def test_closed_checkout_is_released_once_the_gateway_answers(
-    checkout, gateway, monkeypatch, reconcile_after
+    checkout, gateway, monkeypatch, reconcile_payments_after
 ):
     monkeypatch.setattr(gateway, "verify_payment", raise_connection_error)
-    checkout.close()
+    checkout.close_checkout()
     monkeypatch.undo()
 
-    reconcile_after(minutes=1)
+    reconcile_payments_after(minutes=1)
 
     assert checkout.get_statuses() == ("abandoned", "unpaid")
 
@@ -115,8 +117,14 @@ def test_closed_checkout_is_released_once_the_gateway_answers(
     ("gateway_status", "expected"),
     [(GatewayStatus.SUCCESS, "paid"), (GatewayStatus.NOT_COMPLETED, "unpaid")],
 )
-def test_checkout_is_settled_when_the_server_dies_after_starting_it(
-    resident_client, charge, gateway, monkeypatch, reconcile_after, gateway_status, expected
+def test_checkout_is_settled_when_the_server_exits_after_starting_it(
+    resident_client,
+    charge,
+    gateway,
+    monkeypatch,
+    reconcile_payments_after,
+    gateway_status,
+    expected,
 ):
     start_checkout = gateway.start_checkout
 
@@ -129,6 +137,6 @@ def test_checkout_is_settled_when_the_server_dies_after_starting_it(
     with pytest.raises(SystemExit):
         resident_client.post("/payments", json=build_payment_body(charge))
 
-    reconcile_after(minutes=30)
+    reconcile_payments_after(minutes=30)
 
     assert get_charge_status(resident_client, charge) == expected

@@ -12,12 +12,12 @@ from tests.support.notifications import list_notification_titles
 
 
 @pytest.fixture
-def run_beat_twice(clock, run_task):
-    def send_reminders_at(local_time):
+def run_reminder_task_twice(clock, run_task):
+    def run_task_concurrently_at(local_time):
         clock.move_to(datetime.fromisoformat(f"{local_time}+01:00"))
         run_concurrently([partial(run_task, send_payment_reminders)] * 2)
 
-    return send_reminders_at
+    return run_task_concurrently_at
 
 
 @pytest.mark.parametrize(
@@ -33,17 +33,17 @@ def run_beat_twice(clock, run_task):
     ],
 )
 def test_reminder_is_sent_from_nine_on_its_day(
-    db, charge, resident, run_beat_twice, local_time, expected
+    db, charge, resident, run_reminder_task_twice, local_time, expected
 ):
-    run_beat_twice(local_time)
+    run_reminder_task_twice(local_time)
 
     assert list_notification_titles(db, resident) == expected
 
 
-def test_each_reminder_is_sent_once(db, charge, resident, run_beat_twice):
-    run_beat_twice("2027-01-28T09:00")
-    run_beat_twice("2027-01-28T09:05")
-    run_beat_twice("2027-01-31T09:00")
+def test_each_reminder_is_sent_once(db, charge, resident, run_reminder_task_twice):
+    run_reminder_task_twice("2027-01-28T09:00")
+    run_reminder_task_twice("2027-01-28T09:05")
+    run_reminder_task_twice("2027-01-31T09:00")
 
     assert list_notification_titles(db, resident) == [
         "Due in 3 days: January dues",
@@ -52,18 +52,20 @@ def test_each_reminder_is_sent_once(db, charge, resident, run_beat_twice):
 
 
 @pytest.mark.parametrize("trait", ["paid", "void"])
-def test_only_unpaid_charges_get_a_reminder(db, resident, run_beat_twice, trait):
+def test_only_unpaid_charges_get_a_reminder(db, resident, run_reminder_task_twice, trait):
     ChargeFactory(resident=resident, **{trait: True})
 
-    run_beat_twice("2027-01-31T09:00")
+    run_reminder_task_twice("2027-01-31T09:00")
 
     assert list_notification_titles(db, resident) == []
 
 
-def test_reminder_goes_by_push_and_email(charge, resident, run_beat_twice, run_task, message_log):
+def test_reminder_goes_by_push_and_email(
+    charge, resident, run_reminder_task_twice, run_task, message_log
+):
     AuthSessionFactory(user=resident, push_token="android:token")
     SignInIdentifierFactory(value="ada@example.com", user_id=resident.id)
-    run_beat_twice("2027-01-31T09:00")
+    run_reminder_task_twice("2027-01-31T09:00")
 
     run_task(deliver_outbox)
 

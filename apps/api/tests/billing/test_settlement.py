@@ -13,7 +13,7 @@ from tests.support.responses import get_error, get_item_values
 
 @pytest.fixture
 def old_checkout(checkout):
-    checkout.close()
+    checkout.close_checkout()
     return checkout
 
 
@@ -69,7 +69,7 @@ def test_mismatched_success_stores_what_was_received(checkout):
     assert (payment["currency"], payment["currencyExponent"]) == ("XOF", 0)
 
 
-def test_managers_are_told_about_a_review(db, checkout, manager):
+def test_managers_are_notified_of_a_review(db, checkout, manager):
     checkout.deliver_outcome("success", amount_minor=1)
 
     assert list_notification_titles(db, manager) == ["A payment needs your review"]

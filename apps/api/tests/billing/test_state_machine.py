@@ -32,12 +32,12 @@ OUTCOMES = st.sampled_from(
 class ChargeMachine(RuleBasedStateMachine):
     checkouts = Bundle("checkouts")
 
-    def __init__(self, charge, resident_client, manager_client, reconcile_after):
+    def __init__(self, charge, resident_client, manager_client, reconcile_payments_after):
         super().__init__()
         self.charge = charge
         self.resident_client = resident_client
         self.manager_client = manager_client
-        self.reconcile_after = reconcile_after
+        self.reconcile_payments_after = reconcile_payments_after
 
     @initialize(target=checkouts)
     def start_first_checkout(self):
@@ -46,12 +46,12 @@ class ChargeMachine(RuleBasedStateMachine):
     @rule(target=checkouts)
     def start_checkout(self):
         response = self.resident_client.post("/payments", json=build_payment_body(self.charge))
-        is_refused = response.status_code == 409
-        return multiple() if is_refused else Checkout(self.resident_client, response.json)
+        is_rejected = response.status_code == 409
+        return multiple() if is_rejected else Checkout(self.resident_client, response.json)
 
     @rule(checkout=checkouts)
     def close_checkout(self, checkout):
-        assert checkout.close().status_code == 200
+        assert checkout.close_checkout().status_code == 200
 
     @rule(checkout=checkouts, outcome=OUTCOMES)
     def set_outcome_without_webhook(self, checkout, outcome):
@@ -78,7 +78,7 @@ class ChargeMachine(RuleBasedStateMachine):
 
     @rule(minute_count=st.sampled_from([2, 31, 73 * 60]))
     def reconcile_payments(self, minute_count):
-        self.reconcile_after(minute_count)
+        self.reconcile_payments_after(minute_count)
 
     @invariant()
     def check_charge_matches_payments(self):
@@ -98,14 +98,14 @@ class ChargeMachine(RuleBasedStateMachine):
 
 @pytest.fixture
 def create_machine(resident, resident_client, manager_client, clock, run_task):
-    def reconcile_after(minute_count):
+    def reconcile_payments_after(minute_count):
         clock.shift(minute_count * 60)
         run_task(reconcile_payments)
 
     @seed(SEED)
     def create_charge_machine():
         charge = ChargeFactory(resident=resident)
-        return ChargeMachine(charge, resident_client, manager_client, reconcile_after)
+        return ChargeMachine(charge, resident_client, manager_client, reconcile_payments_after)
 
     return create_charge_machine
 

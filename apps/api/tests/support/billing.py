@@ -68,7 +68,7 @@ class Checkout:
     def open_return_url(self):
         return self.client.application.test_client().get(self.return_url)
 
-    def close(self):
+    def close_checkout(self):
         return self.client.post(f"{self.path}/abandon")
 
     def get_payment(self):

@@ -67,7 +67,7 @@ def start_checkout(
 
 
 def discard_unstarted_checkout(db: Session, payment: Payment) -> None:
-    """Delete a payment whose page nobody received, so that the client can retry with its id."""
+    """Delete a payment without a `checkout_url`, so that the client can retry with its id."""
     charge = settlement.lock_payment_charge(db, payment)
     if payment.status is PaymentStatus.INITIATED and payment.checkout_url is None:
         settlement.end_attempt(charge, payment, PaymentStatus.FAILED)
@@ -90,7 +90,7 @@ def close_checkout(db: Session, payer: User, payment_id: UUID) -> Payment:
 
 
 def fetch_verification(gateway: PaymentGateway | None, payment: Payment) -> Verification | None:
-    """Return the gateway's answer, or None when it cannot be asked."""
+    """Return the gateway's verification, or None when it is absent or unreachable."""
     try:
         return gateway.verify_payment(payment.reference) if gateway else None
     # An operator's gateway can raise any exception type.
@@ -102,7 +102,7 @@ def fetch_verification(gateway: PaymentGateway | None, payment: Payment) -> Veri
 def settle_checkout(
     db: Session, payment: Payment, verification: Verification | None, now: datetime
 ) -> None:
-    """Apply the gateway's answer. A repeated or outdated answer has no effect."""
+    """Apply `verification` to `payment`. A repeated or outdated one has no effect."""
     charge = settlement.lock_payment_charge(db, payment)
     gateway_status = verification.status if verification else None
     if payment.status is PaymentStatus.REVERSED:
@@ -135,7 +135,7 @@ def is_abandoned(payment: Payment, gateway_status: GatewayStatus | None, now: da
     age = now - payment.created_at
     if gateway_status is not GatewayStatus.PROCESSING and not payment.is_checkout_closed:
         return age >= CHECKOUT_TIMEOUT
-    # Releasing a charge while its payment is being confirmed would invite a second payment.
+    # Releasing a charge while its payment is being confirmed would allow a second payment.
     return gateway_status is GatewayStatus.NOT_COMPLETED or age >= RECHECK_PERIOD
 
 

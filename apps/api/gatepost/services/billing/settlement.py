@@ -68,7 +68,7 @@ def reserve_receipt_number(db: Session, payment: Payment) -> int:
 
 
 def end_attempt(charge: Charge, payment: Payment, status: PaymentStatus) -> None:
-    """Give `payment` a `status` in which it holds no money."""
+    """Set the `status` of `payment` to failed, abandoned or reversed, and release its charge."""
     release_charge(charge, payment)
     payment.status, payment.needs_manager = status, False
 

@@ -1,4 +1,4 @@
-"""What suspension, move-out and account deletion do to maintenance requests."""
+"""Cleanup of maintenance requests on suspension, move-out and account deletion."""
 
 from datetime import datetime
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""What the household, the worker and the managers are told about a maintenance request."""
+"""Notifications about a maintenance request, for its household, its worker and the managers."""
 
 from dataclasses import replace
 from datetime import datetime
@@ -86,7 +86,7 @@ def notify_new_message(
 ) -> None:
     audience = build_audience(request, author)
     if request.worker_id:
-        # Once there is a worker to answer, only managers who wrote in the thread are notified.
+        # After assignment, only managers who wrote in the thread are notified.
         manager_ids = db.scalars(
             select(User.id)
             .join(MaintenanceMessage, MaintenanceMessage.author_id == User.id)

@@ -8,7 +8,7 @@ from gatepost.core.errors import InvalidInputError
 from gatepost.core.search_keys import build_unit_key
 from gatepost.schemas.roster import RosterColumn, RosterErrorCode, RosterField
 
-# When a file has several columns for one field, the earlier synonym wins.
+# When a file has several columns for one field, the earlier synonym takes precedence.
 HEADER_SYNONYMS = {
     RosterField.BLOCK: ["block", "blockname", "building", "buildingname", "tower", "wing"],
     RosterField.UNIT: [
@@ -114,6 +114,6 @@ def build_layout(headers: Sequence[str]) -> ColumnLayout:
     for match, index in sorted(indexes.items()):
         people[match.person_number].setdefault(match.field, index)
     first_person = people.pop("1")
-    # "Phone 2" without "Name 2" is a spare number, not another person.
+    # "Phone 2" without "Name 2" is a secondary number, not another person.
     other_people = [person for person in people.values() if person.keys() & NAME_FIELDS]
     return ColumnLayout(headers, [first_person, *other_people])

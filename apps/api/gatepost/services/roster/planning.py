@@ -111,7 +111,7 @@ def list_warning_codes(
 ) -> Iterator[RosterWarningCode]:
     if plan.member_names.get(unit_key):
         yield RosterWarningCode.UNIT_OCCUPIED
-    # A deleted account leaves no name or identifier to match, so only the manager can tell.
+    # A deleted account leaves no name or identifier to match, so the manager must check the row.
     elif unit_key in plan.former_member_names:
         yield RosterWarningCode.UNIT_VACATED
     if unit_key in plan.vacancy_amounts_minor:

@@ -90,7 +90,7 @@ def read_visible_sheets(content: bytes) -> Iterator[list[Row]]:
     with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
         for sheet in workbook.worksheets:
             if sheet.sheet_state == "visible":
-                # Some programs store wrong dimensions, which would cut rows off.
+                # Some programs store wrong dimensions, which would truncate the sheet.
                 sheet.reset_dimensions()
                 yield collect_rows(number_rows(sheet.iter_rows(values_only=True)))
 
