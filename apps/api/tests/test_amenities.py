@@ -84,6 +84,12 @@ def test_residents_list_only_the_estates_bookable_amenities(resident_client):
     assert get_item_values(resident_client.get("/amenities"), "name") == ["Pool"]
 
 
+def test_amenity_of_another_estate_is_not_found(resident_client):
+    amenity = AmenityFactory(estate=OtherEstateFactory())
+
+    assert resident_client.get(f"/amenities/{amenity.id}").status_code == 404
+
+
 def test_amenity_of_another_estate_cannot_be_updated(manager_client):
     amenity = AmenityFactory(estate=OtherEstateFactory())
 

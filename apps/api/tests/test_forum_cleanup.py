@@ -20,6 +20,15 @@ def test_move_out_does_not_disclose_a_vote_through_the_totals(
     assert get_vote_counts(manager_client, poll) == [1, 0]
 
 
+@pytest.mark.parametrize("voter_type", VoterType)
+def test_move_out_anonymizes_the_vote(db, resident, resident_client, manager_client, voter_type):
+    put_vote(resident_client, PollFactory(voter_type=voter_type), 0)
+
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+    assert db.scalars(select(Vote.voter_id)).one() not in (resident.id, resident.household_id)
+
+
 def test_move_out_lowers_the_read_count(resident, resident_client, manager_client):
     resident_client.post(f"/topics/{AnnouncementFactory().id}/read")
 

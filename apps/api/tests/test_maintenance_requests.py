@@ -159,6 +159,17 @@ def test_worker_sees_the_reporters_phone_until_closure(worker_client, worker, st
     assert get_request(worker_client, request.id).json["reporterPhone"] == expected
 
 
+def test_worker_does_not_see_the_phone_of_a_removed_reporter(
+    manager_client, worker_client, worker, resident
+):
+    HouseholdMemberFactory(resident=resident)
+    request = MaintenanceRequestFactory(resident=resident, worker=worker)
+
+    manager_client.post(f"/users/{resident.id}/remove")
+
+    assert get_request(worker_client, request.id).json["reporterPhone"] is None
+
+
 def test_home_omits_closed_requests(db, resident):
     MaintenanceRequestFactory(resident=resident, status=MaintenanceStatus.CLOSED)
     open_request = MaintenanceRequestFactory(resident=resident)

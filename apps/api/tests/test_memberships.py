@@ -7,9 +7,11 @@ from gatepost.models.units import Household
 from gatepost.models.users import UserStatus
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.invites import InviteFactory
+from tests.factories.notifications import NotificationFactory
 from tests.factories.users import HouseholdMemberFactory, SignInIdentifierFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
+from tests.support.notifications import list_notification_titles
 from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 
@@ -110,6 +112,14 @@ def test_moved_resident_sees_only_the_new_households_invites(
     move_resident(manager_client, resident, invite.unit_id)
 
     assert get_item_values(resident_client.get("/invites"), "guestName") == ["New unit's guest"]
+
+
+def test_move_deletes_the_previous_households_notifications(db, manager_client, resident):
+    NotificationFactory(user=resident)
+
+    move_resident(manager_client, resident, HouseholdFactory(unit__label="C4").unit_id)
+
+    assert list_notification_titles(db, resident) == ["Your unit is now C4"]
 
 
 def test_moving_the_last_member_ends_the_household(manager_client, resident, db):

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from gatepost.models.notifications import MutedCategory, NotificationCategory
+from gatepost.models.users import UserStatus
 from gatepost.services.broadcasts import queue_broadcast
 from gatepost.services.notifications import (
     Audience,
@@ -13,7 +14,12 @@ from gatepost.services.notifications import (
 from gatepost.tasks.broadcasts import expand_broadcasts
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.users import AuthSessionFactory, ResidentFactory, SignInIdentifierFactory
+from tests.factories.users import (
+    AuthSessionFactory,
+    HouseholdMemberFactory,
+    ResidentFactory,
+    SignInIdentifierFactory,
+)
 from tests.support.clock import NOW
 from tests.support.notifications import list_notification_titles
 
@@ -79,6 +85,14 @@ def test_queued_messages_are_dropped_after_suspension(
     run_task(deliver_outbox)
 
     assert message_log.list_messages() == []
+
+
+def test_suspended_member_gets_no_notification(notify_resident, db, resident):
+    member = HouseholdMemberFactory(resident=resident, status=UserStatus.SUSPENDED)
+
+    notify_resident()
+
+    assert list_notification_titles(db, member) == []
 
 
 def test_withdrawn_notification_is_not_delivered(notify_resident, run_task, message_log, db):

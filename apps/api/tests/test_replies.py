@@ -34,6 +34,15 @@ def test_create_reply_enforces_body_limits(resident_client, topic, body, expecte
     assert post_reply(resident_client, topic, body=body).status_code == expected_status
 
 
+@pytest.mark.parametrize(("directory_visible", "expected_label"), [(True, "C4"), (False, None)])
+def test_new_reply_has_a_unit_label_only_if_its_author_is_in_the_directory(
+    create_client, topic, directory_visible, expected_label
+):
+    author = ResidentFactory(household__unit__label="C4", directory_visible=directory_visible)
+
+    assert post_reply(create_client(author), topic).json["authorUnitLabel"] == expected_label
+
+
 def test_replies_are_listed_newest_first(resident_client, topic):
     ReplyFactory(topic=topic, body="First", created_at=NOW - timedelta(minutes=1))
     ReplyFactory(topic=topic, body="Second")

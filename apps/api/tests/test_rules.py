@@ -112,3 +112,9 @@ def test_section_id_of_another_estate_conflicts(manager_client, create_client):
     publish_rules(create_client(ManagerFactory(estate=OtherEstateFactory())), sections)
 
     assert get_error(publish_rules(manager_client, sections)) == (409, "idConflict")
+
+
+def test_rules_omit_another_estates_sections(manager_client, create_client):
+    publish_rules(create_client(ManagerFactory(estate=OtherEstateFactory())), [build_section()])
+
+    assert list_titles(manager_client) == []

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.estates import OtherEstateFactory, UnitFactory
+from tests.factories.estates import HouseholdFactory, OtherEstateFactory, UnitFactory
 from tests.support.responses import get_error, get_item_values
 
 
@@ -52,6 +52,17 @@ def test_rename_conflicts_only_with_another_unit(manager_client, resident, label
     response = manager_client.patch(f"/units/{resident.unit_id}", json={"label": label})
 
     assert get_error(response) == expected
+
+
+@pytest.mark.parametrize("method", ["GET", "PATCH"])
+def test_unit_of_another_estate_is_not_found(manager_client, method):
+    household = HouseholdFactory(estate=OtherEstateFactory())
+
+    response = manager_client.open(
+        f"/units/{household.unit_id}", method=method, json={"label": "A1"}
+    )
+
+    assert response.status_code == 404
 
 
 def test_members_see_the_new_label(manager_client, resident_client, resident):

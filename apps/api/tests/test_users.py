@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.users import User, UserStatus
+from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import InviteFactory
 from tests.factories.users import (
     HouseholdMemberFactory,
@@ -54,6 +55,18 @@ def test_search_matches_name_or_unit(manager_client, search, expected):
     response = manager_client.get("/users", query_string={"search": search})
 
     assert get_item_values(response, "name") == expected
+
+
+def test_list_omits_another_estates_users(manager_client):
+    ResidentFactory(estate=OtherEstateFactory())
+
+    assert get_item_values(manager_client.get("/users"), "name") == ["Ngozi Eze"]
+
+
+def test_user_of_another_estate_is_not_found(manager_client):
+    user = ResidentFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get(f"/users/{user.id}").status_code == 404
 
 
 def test_suspension_applies_to_the_next_request(manager_client, resident_client, resident):

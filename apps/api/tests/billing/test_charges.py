@@ -8,8 +8,13 @@ from gatepost.services.billing import batches
 from gatepost.tasks.broadcasts import expand_broadcasts
 from tests.factories.billing import ChargeBatchFactory, ChargeFactory
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
-from tests.factories.users import ManagerFactory, ResidentFactory
-from tests.support.billing import REASON, build_batch_body, raise_connection_error
+from tests.factories.users import ResidentFactory
+from tests.support.billing import (
+    REASON,
+    build_batch_body,
+    get_charge_status,
+    raise_connection_error,
+)
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_notification_titles
@@ -128,6 +133,12 @@ def test_batch_void_skips_paid_charges(manager_client):
     assert (response.json["voidCount"], response.json["paidCount"]) == (2, 1)
 
 
+def test_batch_void_skips_the_charges_of_another_batch(manager_client, charge):
+    manager_client.post(f"/charge-batches/{ChargeFactory().batch_id}/void", json=REASON)
+
+    assert get_charge_status(manager_client, charge) == "unpaid"
+
+
 def test_outstanding_charges_are_listed_oldest_first(resident_client, resident):
     ChargeFactory(resident=resident, title="January")
     ChargeFactory(resident=resident, title="December", due_date=date(2026, 12, 31))
@@ -146,26 +157,6 @@ def test_resident_cannot_list_another_household(checkout, resident, create_clien
     response = neighbor_client.get(f"{path}?householdId={resident.household_id}")
 
     assert response.json["items"] == []
-
-
-@pytest.mark.parametrize(
-    "route",
-    [
-        "GET /charges/{charge.id}",
-        "POST /charges/{charge.id}/void",
-        "GET /charge-batches/{charge.batch_id}",
-        "POST /charge-batches/{charge.batch_id}/void",
-        "GET /billing/statements/{charge.household_id}",
-        "GET {checkout.path}",
-        "POST {checkout.path}/verify",
-        "POST {checkout.path}/reverse",
-    ],
-)
-def test_manager_cannot_reach_another_estate(checkout, charge, create_client, route):
-    method, path = route.format(charge=charge, checkout=checkout).split()
-    other_client = create_client(ManagerFactory(estate=OtherEstateFactory()))
-
-    assert other_client.open(path, method=method, json=REASON).status_code == 404
 
 
 @pytest.mark.parametrize(

@@ -109,6 +109,12 @@ def test_other_member_gets_no_checkout_url(checkout, member_client):
     assert member_client.get(checkout.path).json["checkoutUrl"] is None
 
 
+def test_id_of_another_members_checkout_conflicts(checkout, member_client, charge):
+    body = build_payment_body(charge, id=checkout.get_payment()["id"])
+
+    assert get_error(member_client.post("/payments", json=body)) == (409, "idConflict")
+
+
 def test_other_member_cannot_close_the_checkout(checkout, member_client):
     assert member_client.post(f"{checkout.path}/abandon").status_code == 404
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.audit_events import AuditEvent
+from gatepost.services.billing.checkouts import CHECKOUT_TIMEOUT
 from tests.factories.users import ManagerFactory, ResidentFactory
 from tests.support.billing import (
     REASON,
@@ -41,6 +42,14 @@ def test_repeated_report_notifies_the_managers_once(db, resident_client, charge,
     assert list_notification_titles(db, manager) == ["Bank transfer to confirm"]
 
 
+def test_id_of_another_households_transfer_conflicts(resident_client, charge, create_client):
+    payment_id = report_transfer(resident_client, charge).json["id"]
+
+    response = report_transfer(create_client(ResidentFactory()), charge, id=payment_id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_reported_transfer_blocks_checkout(transfer_path, resident_client, charge):
     response = resident_client.post("/payments", json=build_payment_body(charge))
 
@@ -54,6 +63,25 @@ def test_reported_transfer_blocks_a_recorded_payment(transfer_path, manager_clie
 @pytest.mark.parametrize("action", ["verify", "abandon"])
 def test_checkout_routes_cannot_release_a_reported_transfer(transfer_path, resident_client, action):
     assert resident_client.post(f"{transfer_path}/{action}").status_code == 404
+
+
+def test_return_url_of_a_reported_transfer_is_not_found(resident_client, charge, client):
+    payment_id = report_transfer(resident_client, charge).json["id"]
+
+    assert client.get(f"/payment-gateway/return/{payment_id}").status_code == 404
+
+
+def test_webhook_cannot_release_a_reported_transfer(
+    resident_client, charge, gateway, client, clock
+):
+    body, headers = gateway.build_webhook(
+        report_transfer(resident_client, charge).json["reference"]
+    )
+    clock.shift(CHECKOUT_TIMEOUT)
+
+    client.post("/payment-gateway/webhook", data=body, headers=headers)
+
+    assert get_charge_status(resident_client, charge) == "pending"
 
 
 def test_confirming_a_transfer_pays_the_charge(transfer_path, manager_client, charge):

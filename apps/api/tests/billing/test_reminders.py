@@ -6,7 +6,8 @@ import pytest
 from gatepost.tasks.billing import send_payment_reminders
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.billing import ChargeFactory
-from tests.factories.users import AuthSessionFactory, SignInIdentifierFactory
+from tests.factories.estates import OtherEstateFactory
+from tests.factories.users import AuthSessionFactory, ResidentFactory, SignInIdentifierFactory
 from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_notification_titles
 
@@ -54,6 +55,23 @@ def test_each_reminder_is_sent_once(db, charge, resident, run_reminder_task_twic
 @pytest.mark.parametrize("trait", ["paid", "void"])
 def test_only_unpaid_charges_get_a_reminder(db, resident, run_reminder_task_twice, trait):
     ChargeFactory(resident=resident, **{trait: True})
+
+    run_reminder_task_twice("2027-01-31T09:00")
+
+    assert list_notification_titles(db, resident) == []
+
+
+@pytest.mark.usefixtures("checkout")
+def test_pending_charge_gets_no_reminder(db, resident, run_reminder_task_twice):
+    run_reminder_task_twice("2027-01-31T09:00")
+
+    assert list_notification_titles(db, resident) == []
+
+
+@pytest.mark.usefixtures("estate")
+def test_reminder_waits_for_nine_in_the_charges_own_estate(db, run_reminder_task_twice):
+    resident = ResidentFactory(estate=OtherEstateFactory(timezone="America/Sao_Paulo"))
+    ChargeFactory(resident=resident)
 
     run_reminder_task_twice("2027-01-31T09:00")
 

@@ -34,6 +34,15 @@ def test_balance_totals_the_households_charges(resident_client, resident, checko
     }
 
 
+@pytest.mark.parametrize(("due_date", "expected"), [(date(2027, 1, 9), 0), (date(2027, 1, 8), 1)])
+def test_balance_counts_a_charge_as_overdue_after_its_due_date(
+    resident_client, resident, due_date, expected
+):
+    ChargeFactory(resident=resident, due_date=due_date)
+
+    assert resident_client.get("/billing/balance").json["overdueCount"] == expected
+
+
 def test_debtors_are_paged_by_descending_amount(manager_client, resident):
     ChargeFactory.create_batch(2, resident=resident, amount_minor=300)
     ChargeFactory(amount_minor=500)

@@ -61,6 +61,12 @@ def test_mismatched_success_goes_to_review(checkout, manager_client, received, e
     assert checkout.get_statuses() == ("success", "unpaid")
 
 
+def test_currency_in_lower_case_settles_the_charge(checkout):
+    checkout.deliver_outcome("success", currency="ngn")
+
+    assert checkout.get_statuses() == ("success", "paid")
+
+
 def test_mismatched_success_stores_what_was_received(checkout):
     checkout.deliver_outcome("success", amount_minor=900, currency="XOF")
 
@@ -141,6 +147,16 @@ def test_reversing_a_duplicate_keeps_the_charge_paid(old_checkout, new_checkout)
     old_checkout.deliver_outcome("reversed")
 
     assert new_checkout.get_statuses() == ("success", "paid")
+
+
+def test_reversal_makes_the_charge_pending_while_another_attempt_is_open(
+    old_checkout, new_checkout
+):
+    old_checkout.deliver_outcome("success")
+
+    old_checkout.deliver_outcome("reversed")
+
+    assert new_checkout.get_statuses() == ("initiated", "pending")
 
 
 def test_manager_cannot_reverse_an_unfinished_payment(checkout, manager_client):
