@@ -65,6 +65,17 @@ def test_deactivation_cancels_bookings_and_staff_invites(
     assert record.cancelled_at == NOW
 
 
+@parametrize_deactivation
+def test_deactivation_of_a_guard_is_emitted_to_residents(
+    manager_client, guard, emitted_events, operation
+):
+    ShiftFactory(guard=guard)
+
+    manager_client.post(f"/users/{guard.id}/{operation}")
+
+    assert emitted_events["shift.changed", f"estate:{guard.estate_id}:resident"] == [{}]
+
+
 def test_registration_refreshes_the_managers_queue(create_client, estate, emitted_events):
     create_client(None).post("/auth/register", json=build_registration_body(estate))
 

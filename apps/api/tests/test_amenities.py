@@ -84,6 +84,12 @@ def test_residents_list_only_the_estates_bookable_amenities(resident_client):
     assert get_item_values(resident_client.get("/amenities"), "name") == ["Pool"]
 
 
+def test_id_of_another_estates_amenity_conflicts(manager_client):
+    body = build_amenity_body(id=AmenityFactory(estate=OtherEstateFactory()).id)
+
+    assert get_error(manager_client.post("/amenities", json=body)) == (409, "idConflict")
+
+
 def test_amenity_of_another_estate_is_not_found(resident_client):
     amenity = AmenityFactory(estate=OtherEstateFactory())
 

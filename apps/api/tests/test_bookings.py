@@ -46,6 +46,12 @@ def test_concurrent_retries_book_once(resident_client):
     assert len(resident_client.get("/bookings").json["items"]) == 1
 
 
+def test_id_of_another_households_booking_conflicts(resident_client):
+    response = post_booking(resident_client, AmenityFactory(), id=BookingFactory().id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_concurrent_requests_respect_the_household_limit(resident_client):
     amenity = AmenityFactory(max_upcoming_bookings=2)
     starts = [SLOT_START + index * HOUR for index in range(3)]

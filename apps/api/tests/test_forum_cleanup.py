@@ -2,9 +2,11 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.polls import Vote, VoterType
+from gatepost.tasks.broadcasts import expand_broadcasts
 from tests.factories.forum import AnnouncementFactory, PollFactory, ReplyFactory, TopicFactory
 from tests.factories.users import ManagerFactory
-from tests.support.forum import get_vote_counts, post_report, put_vote
+from tests.support.forum import get_vote_counts, post_report, post_topic, put_vote
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_item_values
 
 
@@ -70,6 +72,18 @@ def test_account_deletion_erases_a_topics_text_and_keeps_the_replies_of_others(
 
     [topic] = manager_client.get("/topics").json["items"]
     assert (topic["title"], topic["body"], topic["replyCount"]) == ("Deleted topic", "", 1)
+
+
+def test_account_deletion_cancels_the_broadcast_of_an_announcement(
+    db, run_task, resident, manager_client
+):
+    ManagerFactory()
+    post_topic(manager_client, isAnnouncement=True)
+
+    manager_client.delete("/me")
+    run_task(expand_broadcasts)
+
+    assert list_notification_titles(db, resident) == []
 
 
 def test_poll_keeps_its_question_and_votes_after_its_authors_account_deletion(

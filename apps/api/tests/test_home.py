@@ -2,9 +2,12 @@ import pytest
 
 from tests.factories.billing import ChargeFactory
 from tests.factories.entry_requests import EntryRequestFactory
+from tests.factories.estates import OtherEstateFactory
 from tests.factories.forum import AnnouncementFactory
 from tests.factories.maintenance import MaintenanceRequestFactory
 from tests.factories.parcels import ParcelFactory
+from tests.factories.shifts import ShiftFactory
+from tests.factories.users import GuardFactory
 from tests.factories.vehicles import VehicleFactory
 
 
@@ -27,6 +30,13 @@ def test_balance_totals_only_the_households_charges(resident_client, resident):
     ChargeFactory()
 
     assert resident_client.get("/home").json["balance"]["outstandingAmountMinor"] == 3000
+
+
+def test_home_names_only_the_estates_guards_on_duty(resident_client, guard):
+    ShiftFactory(guard=guard)
+    ShiftFactory(guard=GuardFactory(estate=OtherEstateFactory()))
+
+    assert resident_client.get("/home").json["onDutyGuardNames"] == ["Musa Ibrahim"]
 
 
 def test_home_has_the_latest_announcement(resident_client):

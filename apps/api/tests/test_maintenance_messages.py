@@ -33,6 +33,15 @@ def test_concurrent_retries_create_one_message(manager_client):
     assert get_item_values(get_thread(manager_client, request.id), "id") == [message_id]
 
 
+def test_id_of_a_message_in_another_thread_conflicts(manager_client, resident_client, resident):
+    message_id = post_message(manager_client, MaintenanceRequestFactory().id).json["id"]
+    request = MaintenanceRequestFactory(resident=resident)
+
+    response = post_message(resident_client, request.id, id=message_id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_message_is_emitted_to_the_requests_room(manager_client, emitted_events):
     request = MaintenanceRequestFactory()
 

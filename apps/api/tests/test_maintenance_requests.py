@@ -67,6 +67,12 @@ def test_description_has_1_to_2000_characters(resident_client, length, expected)
     assert post_request(resident_client, description="a" * length).status_code == expected
 
 
+def test_id_of_another_households_request_conflicts(resident_client):
+    response = post_request(resident_client, id=MaintenanceRequestFactory().id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_concurrent_retries_create_one_request(db, resident_client, manager):
     fields = {"id": str(uuid4()), "photoIds": [upload_photo(resident_client)]}
 

@@ -97,6 +97,7 @@ def test_turnout_follows_the_voter_type(
 ):
     poll = PollFactory(voter_type=voter_type)
     ResidentFactory()
+    ResidentFactory(estate=OtherEstateFactory())
     put_vote(create_client(HouseholdMemberFactory(resident=resident)), poll, 0)
 
     assert put_vote(resident_client, poll, 0).json["turnout"] == expected_turnout

@@ -1,8 +1,11 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
 from gatepost.models.topics import Reply
+from gatepost.schemas.reports import CreateReportRequest
+from gatepost.services.reports import create_report
 from tests.factories.direct_messages import DirectMessageFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.forum import (
@@ -13,8 +16,10 @@ from tests.factories.forum import (
     TopicFactory,
 )
 from tests.factories.users import ResidentFactory
+from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
-from tests.support.forum import post_reply, post_report, report_as_new_residents
+from tests.support.forum import build_target_body, post_reply, post_report, report_as_new_residents
+from tests.support.locks import commit_during_request
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values, sort_status_codes
 
@@ -66,6 +71,18 @@ def test_hidden_topics_text_is_in_no_response_even_to_its_author(
     response = resident_client.get(path.format(id=topic.id))
 
     assert "Offensive" not in response.text
+
+
+def test_third_report_counts_an_uncommitted_second_one(db, create_client, resident, manager_client):
+    reply = ReplyFactory()
+    report_as_new_residents(create_client, reply, 1)
+    third_client = create_client(ResidentFactory())
+    second_report = CreateReportRequest(id=uuid4(), reason="Spam", **build_target_body(reply))
+    create_report(db, resident, second_report, NOW)
+
+    commit_during_request(db, partial(post_report, third_client, reply))
+
+    assert get_reply_count(manager_client, reply) == 0
 
 
 def test_repeated_create_does_not_return_a_hidden_reply(resident, resident_client):
@@ -134,6 +151,13 @@ def test_author_cannot_report_their_own_post(resident, resident_client):
     response = post_report(resident_client, TopicFactory(author=resident))
 
     assert get_error(response) == (409, "ownPostReported")
+
+
+def test_id_of_another_users_report_conflicts(resident_client, manager_client):
+    topic = TopicFactory()
+    report_id = post_report(manager_client, topic).json["id"]
+
+    assert get_error(post_report(resident_client, topic, id=report_id)) == (409, "idConflict")
 
 
 def test_report_requires_a_reason(resident_client):

@@ -5,8 +5,9 @@ from sqlalchemy import func, select
 
 from gatepost.models.emergency_alerts import EmergencyAlert
 from gatepost.models.entries import Entry
+from gatepost.models.entry_requests import EntryRequest
 from gatepost.models.invites import Invite
-from gatepost.models.notifications import NotificationCategory
+from gatepost.models.notifications import Notification, NotificationCategory
 from gatepost.models.parcels import Parcel
 from gatepost.models.photos import Photo
 from gatepost.models.shifts import Shift
@@ -20,6 +21,7 @@ from tests.factories.invites import EntryFactory, InviteFactory
 from tests.factories.notifications import NotificationFactory
 from tests.factories.parcels import ParcelFactory
 from tests.factories.shifts import ShiftFactory
+from tests.factories.users import ResidentFactory
 from tests.support.photos import upload_photo
 from tests.support.table_scan import find_tables_matching
 
@@ -81,11 +83,16 @@ def test_entries_are_deleted_at_the_limit(
 
 def test_limit_does_not_apply_to_another_estate(enforce_retention_after, manager_client, db):
     set_entry_limit(manager_client, 90)
-    EntryFactory(estate=OtherEstateFactory())
+    resident = ResidentFactory(estate=OtherEstateFactory())
+    EntryFactory(resident=resident)
+    InviteFactory(resident=resident)
+    EntryRequestFactory(resident=resident)
+    NotificationFactory(user=resident, category=NotificationCategory.VISITORS)
 
     enforce_retention_after(100)
 
-    assert count_rows(db, Entry) == 1
+    row_counts = [count_rows(db, model) for model in (Entry, Invite, EntryRequest, Notification)]
+    assert row_counts == [1, 1, 1, 1]
 
 
 def test_limit_erases_the_visitors_name_from_every_table(

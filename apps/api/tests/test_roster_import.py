@@ -103,6 +103,23 @@ def test_contact_number_does_not_count_as_an_account(manager_client):
     assert post_rows(manager_client, ROW).json["residentCount"] == 1
 
 
+def test_import_creates_a_unit_whose_label_another_estate_has(manager_client):
+    HouseholdFactory(estate=OtherEstateFactory(), unit__label="B12")
+
+    post_rows(manager_client, ROW)
+
+    assert export_rows(manager_client) == [f"B12,Temi Afolabi,'{PHONE},"]
+
+
+def test_resident_does_not_join_another_estates_unit_with_the_same_label(manager_client):
+    HouseholdFactory(unit__label="B12")
+    HouseholdFactory(estate=OtherEstateFactory(), unit__label="B12")
+
+    post_rows(manager_client, ROW)
+
+    assert export_rows(manager_client) == [f"B12,Temi Afolabi,'{PHONE},"]
+
+
 def test_export_omits_an_unproved_contact_number(manager_client, resident):
     SignInIdentifierFactory(value="ada@example.com", user_id=resident.id)
 

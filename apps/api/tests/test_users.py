@@ -39,6 +39,12 @@ def test_repeated_create_returns_the_same_user(manager_client):
     assert (response.status_code, response.json) == (201, first_response.json)
 
 
+def test_id_of_another_estates_user_conflicts(manager_client):
+    body = build_guard_body() | {"id": ResidentFactory(estate=OtherEstateFactory()).id}
+
+    assert get_error(manager_client.post("/users", json=body)) == (409, "idConflict")
+
+
 def test_create_rejects_a_phone_number_that_opens_an_account(manager_client, resident):
     SignInIdentifierFactory(value="+2348035550102", user_id=resident.id)
 
@@ -102,6 +108,8 @@ def test_reinstatement_restores_access(manager_client, create_client):
 
 
 def test_last_manager_cannot_be_suspended(manager_client, manager):
+    ManagerFactory(estate=OtherEstateFactory())
+
     assert get_error(manager_client.post(f"/users/{manager.id}/suspend")) == (409, "lastManager")
 
 

@@ -26,6 +26,13 @@ def test_queue_separates_the_proved_identifier_from_the_typed_phone(manager_clie
     assert (item["signInIdentifiers"], item["phone"]) == (["bola@example.com"], "+2348035550199")
 
 
+def test_queue_does_not_match_another_estates_unit(manager_client):
+    HouseholdFactory(estate=OtherEstateFactory(), unit__label="B12")
+    ApplicantFactory(requested_unit_label="B12")
+
+    assert get_item_values(manager_client.get("/applicants"), "matchingUnit") == [None]
+
+
 def test_queue_omits_another_estates_applicants(manager_client):
     ApplicantFactory(estate=OtherEstateFactory())
 

@@ -25,7 +25,9 @@ def publish_access_change(change: AccessChange) -> None:
     disconnect_sockets(set(change.socket_ids))
     emit_event(UsersChangedEvent(), manager_room)
     emit_event(InviteChangedEvent(), guard_room, *map(get_household_room, change.household_ids))
-    emit_event(ShiftChangedEvent(), guard_room, manager_room)
+    if change.includes_guard:
+        resident_room = get_role_room(change.estate_id, Role.RESIDENT)
+        emit_event(ShiftChangedEvent(), guard_room, manager_room, resident_room)
     for amenity_id in change.amenity_ids:
         amenity_room = get_record_room(AMENITY_RECORD_TYPE, amenity_id)
         emit_event(

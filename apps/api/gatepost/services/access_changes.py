@@ -36,6 +36,7 @@ class AccessChange:
     """Collects what `publish_access_change` sends after the commit."""
 
     estate_id: UUID
+    includes_guard: bool = False
     socket_ids: list[str] = field(default_factory=list)
     household_ids: set[UUID] = field(default_factory=set)
     amenity_ids: set[UUID] = field(default_factory=set)
@@ -55,6 +56,7 @@ def deactivate_user(db: Session, change: AccessChange, user: User, now: datetime
         require_other_manager(db, user)
     if user.role is Role.GUARD:
         shifts.end_guard_shift(db, user.id, now)
+        change.includes_guard = True
     if user.role is Role.WORKER:
         change.maintenance_changes += unassign_worker_requests(db, user.id, now)
     if user.household_id:

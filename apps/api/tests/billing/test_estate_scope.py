@@ -3,7 +3,7 @@ import pytest
 from tests.factories.billing import ChargeFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import ManagerFactory
-from tests.support.billing import REASON, build_batch_body, record_cash_payment
+from tests.support.billing import REASON, build_batch_body, record_cash_payment, report_transfer
 from tests.support.responses import get_error
 
 
@@ -56,9 +56,19 @@ def test_export_omits_another_estates_records(other_client, path):
     assert other_client.get(path).text.splitlines()[1:] == []
 
 
-@pytest.mark.usefixtures("charge")
-def test_summary_omits_another_estates_charges(other_client):
-    assert other_client.get("/billing/summary").json["currentMonth"]["billedCount"] == 0
+def test_summary_omits_another_estates_records(resident_client, charge, other_client):
+    report_transfer(resident_client, charge)
+
+    summary = other_client.get("/billing/summary").json
+
+    assert summary["currentMonth"]["billedCount"] == 0
+    assert (summary["needsManagerCount"], summary["unitCount"]) == (0, 0)
+
+
+def test_id_of_another_estates_batch_conflicts(charge, other_client):
+    response = other_client.post("/charge-batches", json=build_batch_body(id=charge.batch_id))
+
+    assert get_error(response) == (409, "idConflict")
 
 
 def test_id_of_another_estates_payment_conflicts(manager_client, charge, other_client):
