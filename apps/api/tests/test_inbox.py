@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from tests.factories.forum import ReplyFactory
 from tests.factories.notifications import NotificationFactory
 from tests.support.clock import NOW
 from tests.support.responses import get_item_values
@@ -54,5 +55,15 @@ def test_marking_a_source_leaves_the_others_unread(resident_client, resident):
     NotificationFactory(user=resident)
 
     resident_client.post("/notifications/read", json={"sourceId": notification.source_id})
+
+    assert get_unread_count(resident_client) == 1
+
+
+def test_marking_a_topic_marks_only_its_own_replies(resident_client, resident):
+    reply, other_reply = ReplyFactory.create_batch(2)
+    NotificationFactory(user=resident, source_id=reply.id)
+    NotificationFactory(user=resident, source_id=other_reply.id)
+
+    resident_client.post("/notifications/read", json={"sourceId": reply.topic_id})
 
     assert get_unread_count(resident_client) == 1

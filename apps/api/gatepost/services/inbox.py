@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.notifications import Notification
 from gatepost.models.outbox import OutboxMessage
+from gatepost.models.topics import Reply
 from gatepost.models.users import User
 from gatepost.schemas.base import PageQuery
 from gatepost.services.records import get_record
@@ -32,8 +33,14 @@ def mark_notification_read(db: Session, user: User, notification_id: UUID, now: 
 
 def mark_inbox_read(db: Session, user: User, source_id: UUID | None, now: datetime) -> None:
     """Mark all of the user's notifications, or only those about the record `source_id`."""
-    source_filters = [Notification.source_id == source_id] if source_id else []
+    source_filters = [build_source_filter(source_id)] if source_id else []
     set_read_time(db, now, Notification.user_id == user.id, *source_filters)
+
+
+def build_source_filter(source_id: UUID) -> ColumnElement[bool]:
+    """Match the notifications about a record, and for a topic also those about its replies."""
+    reply_ids = select(Reply.id).filter_by(topic_id=source_id)
+    return (Notification.source_id == source_id) | Notification.source_id.in_(reply_ids)
 
 
 def mark_source_read(db: Session, source_id: UUID, now: datetime) -> None:
