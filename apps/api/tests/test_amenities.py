@@ -84,6 +84,18 @@ def test_residents_list_only_the_estates_bookable_amenities(resident_client):
     assert get_item_values(resident_client.get("/amenities"), "name") == ["Pool"]
 
 
+def test_id_of_another_estates_amenity_conflicts(manager_client):
+    body = build_amenity_body(id=AmenityFactory(estate=OtherEstateFactory()).id)
+
+    assert get_error(manager_client.post("/amenities", json=body)) == (409, "idConflict")
+
+
+def test_amenity_of_another_estate_is_not_found(resident_client):
+    amenity = AmenityFactory(estate=OtherEstateFactory())
+
+    assert resident_client.get(f"/amenities/{amenity.id}").status_code == 404
+
+
 def test_amenity_of_another_estate_cannot_be_updated(manager_client):
     amenity = AmenityFactory(estate=OtherEstateFactory())
 
@@ -112,8 +124,8 @@ def test_unconfirmed_change_lists_the_affected_bookings_and_saves_nothing(
     assert manager_client.get("/amenities").json == stored_amenities
 
 
-def test_confirmed_change_cancels_the_booking_and_notifies_its_household(
-    db, manager_client, resident_client, resident, schedule_change
+def test_confirmed_change_cancels_the_booking(
+    manager_client, resident_client, resident, schedule_change
 ):
     booking = BookingFactory(resident=resident)
 
@@ -122,6 +134,15 @@ def test_confirmed_change_cancels_the_booking_and_notifies_its_household(
     )
 
     assert resident_client.get(f"/bookings/{booking.id}").json["status"] == "cancelled"
+
+
+def test_confirmed_change_notifies_the_household(db, manager_client, resident):
+    booking = BookingFactory(resident=resident)
+
+    update_amenity(
+        manager_client, booking.amenity_id, confirmedBookingIds=[booking.id], isBookable=False
+    )
+
     assert list_notification_titles(db, resident) == ["Tennis court booking cancelled"]
 
 

@@ -46,6 +46,12 @@ def test_concurrent_retries_book_once(resident_client):
     assert len(resident_client.get("/bookings").json["items"]) == 1
 
 
+def test_id_of_another_households_booking_conflicts(resident_client):
+    response = post_booking(resident_client, AmenityFactory(), id=BookingFactory().id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_concurrent_requests_respect_the_household_limit(resident_client):
     amenity = AmenityFactory(max_upcoming_bookings=2)
     starts = [SLOT_START + index * HOUR for index in range(3)]
@@ -157,11 +163,11 @@ def test_slot_list_counts_an_overlapping_booking(resident_client, rescheduled_am
     assert get_item_values(response, "status")[:2] == ["full", "available"]
 
 
-def test_booking_of_another_household_is_not_found(resident_client):
-    booking = BookingFactory()
+@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/cancel")])
+def test_booking_of_another_household_is_not_found(resident_client, method, suffix):
+    response = resident_client.open(f"/bookings/{BookingFactory().id}{suffix}", method=method)
 
-    assert resident_client.get(f"/bookings/{booking.id}").status_code == 404
-    assert resident_client.post(f"/bookings/{booking.id}/cancel").status_code == 404
+    assert response.status_code == 404
 
 
 @pytest.mark.parametrize(

@@ -67,6 +67,12 @@ def test_description_has_1_to_2000_characters(resident_client, length, expected)
     assert post_request(resident_client, description="a" * length).status_code == expected
 
 
+def test_id_of_another_households_request_conflicts(resident_client):
+    response = post_request(resident_client, id=MaintenanceRequestFactory().id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
 def test_concurrent_retries_create_one_request(db, resident_client, manager):
     fields = {"id": str(uuid4()), "photoIds": [upload_photo(resident_client)]}
 
@@ -157,6 +163,17 @@ def test_worker_sees_the_reporters_phone_until_closure(worker_client, worker, st
     )
 
     assert get_request(worker_client, request.id).json["reporterPhone"] == expected
+
+
+def test_worker_does_not_see_the_phone_of_a_removed_reporter(
+    manager_client, worker_client, worker, resident
+):
+    HouseholdMemberFactory(resident=resident)
+    request = MaintenanceRequestFactory(resident=resident, worker=worker)
+
+    manager_client.post(f"/users/{resident.id}/remove")
+
+    assert get_request(worker_client, request.id).json["reporterPhone"] is None
 
 
 def test_home_omits_closed_requests(db, resident):

@@ -7,9 +7,11 @@ from gatepost.models.units import Household
 from gatepost.models.users import UserStatus
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.invites import InviteFactory
+from tests.factories.notifications import NotificationFactory
 from tests.factories.users import HouseholdMemberFactory, SignInIdentifierFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
+from tests.support.notifications import list_notification_titles
 from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 
@@ -112,6 +114,14 @@ def test_moved_resident_sees_only_the_new_households_invites(
     assert get_item_values(resident_client.get("/invites"), "guestName") == ["New unit's guest"]
 
 
+def test_move_deletes_the_previous_households_notifications(db, manager_client, resident):
+    NotificationFactory(user=resident)
+
+    move_resident(manager_client, resident, HouseholdFactory(unit__label="C4").unit_id)
+
+    assert list_notification_titles(db, resident) == ["Your unit is now C4"]
+
+
 def test_moving_the_last_member_ends_the_household(manager_client, resident, db):
     move_resident(manager_client, resident, HouseholdFactory().unit_id)
 
@@ -124,6 +134,14 @@ def test_move_to_the_current_unit_keeps_live_invites(manager_client, resident_cl
     move_resident(manager_client, resident, resident.unit_id)
 
     assert get_item_values(resident_client.get("/invites"), "status") == ["active"]
+
+
+def test_resident_can_leave_the_same_household_twice(manager_client, resident):
+    HouseholdMemberFactory(resident=resident)
+    move_resident(manager_client, resident, HouseholdFactory().unit_id)
+    move_resident(manager_client, resident, resident.unit_id)
+
+    assert manager_client.post(f"/users/{resident.id}/remove").status_code == 200
 
 
 def test_guard_cannot_be_moved_into_a_unit(manager_client, guard, resident):

@@ -97,6 +97,7 @@ def test_turnout_follows_the_voter_type(
 ):
     poll = PollFactory(voter_type=voter_type)
     ResidentFactory()
+    ResidentFactory(estate=OtherEstateFactory())
     put_vote(create_client(HouseholdMemberFactory(resident=resident)), poll, 0)
 
     assert put_vote(resident_client, poll, 0).json["turnout"] == expected_turnout
@@ -126,7 +127,7 @@ def test_two_members_voting_at_once_count_once(create_client, resident, manager_
     assert sorted(get_vote_counts(manager_client, poll)) == [0, 1]
 
 
-def test_forum_tells_a_member_that_the_household_has_voted(
+def test_has_voted_is_true_for_another_member_of_the_household(
     create_client, resident, resident_client
 ):
     poll = PollFactory(voter_type=VoterType.HOUSEHOLD)

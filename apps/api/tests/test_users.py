@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.users import User, UserStatus
+from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import InviteFactory
 from tests.factories.users import (
     HouseholdMemberFactory,
@@ -31,11 +32,17 @@ def test_added_guard_signs_in_verified(manager_client, client, message_log):
 
 def test_repeated_create_returns_the_same_user(manager_client):
     body = build_guard_body()
-    first = manager_client.post("/users", json=body)
+    first_response = manager_client.post("/users", json=body)
 
-    second = manager_client.post("/users", json=body)
+    response = manager_client.post("/users", json=body)
 
-    assert (second.status_code, second.json) == (201, first.json)
+    assert (response.status_code, response.json) == (201, first_response.json)
+
+
+def test_id_of_another_estates_user_conflicts(manager_client):
+    body = build_guard_body() | {"id": ResidentFactory(estate=OtherEstateFactory()).id}
+
+    assert get_error(manager_client.post("/users", json=body)) == (409, "idConflict")
 
 
 def test_create_rejects_a_phone_number_that_opens_an_account(manager_client, resident):
@@ -54,6 +61,18 @@ def test_search_matches_name_or_unit(manager_client, search, expected):
     response = manager_client.get("/users", query_string={"search": search})
 
     assert get_item_values(response, "name") == expected
+
+
+def test_list_omits_another_estates_users(manager_client):
+    ResidentFactory(estate=OtherEstateFactory())
+
+    assert get_item_values(manager_client.get("/users"), "name") == ["Ngozi Eze"]
+
+
+def test_user_of_another_estate_is_not_found(manager_client):
+    user = ResidentFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get(f"/users/{user.id}").status_code == 404
 
 
 def test_suspension_applies_to_the_next_request(manager_client, resident_client, resident):
@@ -89,19 +108,23 @@ def test_reinstatement_restores_access(manager_client, create_client):
 
 
 def test_last_manager_cannot_be_suspended(manager_client, manager):
+    ManagerFactory(estate=OtherEstateFactory())
+
     assert get_error(manager_client.post(f"/users/{manager.id}/suspend")) == (409, "lastManager")
 
 
 @pytest.mark.parametrize("manager_count", [2, 3])
 def test_managers_who_suspend_each_other_leave_one_active(create_client, db, manager_count):
-    first, second, *_ = ManagerFactory.create_batch(manager_count)
+    first_manager, second_manager, *_ = ManagerFactory.create_batch(manager_count)
 
     run_concurrently(
         [
-            partial(create_client(first).post, f"/users/{second.id}/suspend"),
-            partial(create_client(second).post, f"/users/{first.id}/suspend"),
+            partial(create_client(first_manager).post, f"/users/{second_manager.id}/suspend"),
+            partial(create_client(second_manager).post, f"/users/{first_manager.id}/suspend"),
         ]
     )
 
-    statuses = db.scalars(select(User.status).where(User.id.in_([first.id, second.id])))
+    statuses = db.scalars(
+        select(User.status).where(User.id.in_([first_manager.id, second_manager.id]))
+    )
     assert sorted(statuses) == ["suspended", "verified"]

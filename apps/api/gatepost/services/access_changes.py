@@ -1,10 +1,11 @@
-"""What each feature does when a user loses access or a household ends."""
+"""Each feature's cleanup when a user loses access or a household ends."""
 
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from gatepost.core.errors import ConflictError
@@ -35,6 +36,7 @@ class AccessChange:
     """Collects what `publish_access_change` sends after the commit."""
 
     estate_id: UUID
+    includes_guard: bool = False
     socket_ids: list[str] = field(default_factory=list)
     household_ids: set[UUID] = field(default_factory=set)
     amenity_ids: set[UUID] = field(default_factory=set)
@@ -54,6 +56,7 @@ def deactivate_user(db: Session, change: AccessChange, user: User, now: datetime
         require_other_manager(db, user)
     if user.role is Role.GUARD:
         shifts.end_guard_shift(db, user.id, now)
+        change.includes_guard = True
     if user.role is Role.WORKER:
         change.maintenance_changes += unassign_worker_requests(db, user.id, now)
     if user.household_id:
@@ -69,7 +72,9 @@ def release_membership(db: Session, change: AccessChange, user: User, now: datet
     deactivate_user(db, change, user, now)
     db.execute(delete(Notification).filter_by(user_id=user.id))
     if user.household_id:
-        db.merge(FormerMember(household_id=user.household_id, user_id=user.id))
+        # A resident can leave a household, return to it and leave again.
+        former_member = insert(FormerMember).values(household_id=user.household_id, user_id=user.id)
+        db.execute(former_member.on_conflict_do_nothing())
 
 
 def end_household(db: Session, change: AccessChange, household: Household, now: datetime) -> None:

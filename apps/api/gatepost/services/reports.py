@@ -45,7 +45,7 @@ def create_report(
     if report := find_repeated_create(db, Report, request.id, Report.reporter_id == reporter.id):
         return CreatedReport(report)
     users.lock_membership(db, reporter)
-    # The lock makes each of several concurrent reports count the earlier ones.
+    # The lock serializes concurrent reports, so that `report_count` includes each of them.
     target = lock_target(db, reporter, request, DirectMessage.recipient_id == reporter.id)
     if target.author_id == reporter.id:
         message = f"targetId={target.id} is the reporter's own post"
@@ -67,11 +67,13 @@ def create_report(
 def apply_report_count(
     db: Session, target: ReportTarget, report_count: int, now: datetime
 ) -> Post | None:
-    """Tell the managers of a first report, and hide and return a post that has enough of them."""
+    """Notify the managers of a first report. Hide and return a post at `HIDING_REPORT_COUNT`."""
     managers = Audience(estate_id=target.estate_id, roles=[Role.MANAGER])
     if report_count == 1:
         notify_users(db, managers, FIRST_REPORT_DRAFT, now)
     if not isinstance(target, Post) or target.hidden or report_count < HIDING_REPORT_COUNT:
+        return None
+    if posts.is_official_post(db, target):
         return None
     target.hidden = True
     posts.withdraw_post_notifications(db, type(target), type(target).id == target.id)
