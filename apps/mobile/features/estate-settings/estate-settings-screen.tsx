@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/components/form-loader";
 import { FormScreen } from "@/components/form-screen";
 import { PHONE_FIELD } from "@/components/ui/field-presets";
 import { GroupTitle } from "@/components/ui/section-title";
 import { FormTextField } from "@/components/ui/text-field";
-import { FormLoader } from "@/features/people/form-loader";
 import type { EstateSettingsResponse } from "@/lib/api/types";
 import { createFieldErrorHandler } from "@/lib/form-errors";
 import { closeScreen } from "@/lib/navigation";

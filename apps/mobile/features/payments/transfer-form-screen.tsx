@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { FormLoader } from "@/components/form-loader";
 import { FormScreen } from "@/components/form-screen";
 import { GroupTitle } from "@/components/ui/section-title";
 import { FormTextField } from "@/components/ui/text-field";
-import { FormLoader } from "@/features/people/form-loader";
 import { PhotoField } from "@/features/photos/photo-field";
 import { usePhotoDrafts } from "@/features/photos/use-photo-drafts";
 import { useRecordId } from "@/hooks/use-record-id";

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/components/form-loader";
 import { FormScreen } from "@/components/form-screen";
 import { ProfileCard } from "@/components/profile-card";
 import { LastMemberWarning } from "@/features/units/household-debt";
@@ -10,7 +11,6 @@ import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import type { UnitResponse, UserResponse } from "@/lib/api/types";
 import { closeScreen } from "@/lib/navigation";
 
-import { FormLoader } from "./form-loader";
 import { useMoveResidentMutation, useUserQuery } from "./queries";
 
 function MoveResidentForm({ resident }: { resident: UserResponse }) {

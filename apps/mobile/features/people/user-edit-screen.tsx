@@ -3,13 +3,13 @@ import { useLocalSearchParams } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/components/form-loader";
 import { FormScreen } from "@/components/form-screen";
 import type { UserResponse } from "@/lib/api/types";
 import { createFieldErrorHandler } from "@/lib/form-errors";
 import { closeScreen } from "@/lib/navigation";
 import { formatIdentifier } from "@/lib/phone";
 
-import { FormLoader } from "./form-loader";
 import { useUpdateUserMutation, useUserQuery } from "./queries";
 import { UserFields } from "./user-fields";
 import {

@@ -36,3 +36,12 @@ test.each([
 
   expect(getGroupAnimation(groupName)).toBe(expectedAnimation);
 });
+
+test.each(["/announcements/new", "/polls/new", "/amenities/new", "/amenities/amenity-1/edit"])(
+  "redirects a resident from the manager's %s to Home",
+  async (formPath) => {
+    await renderRoute(formPath, { role: "resident" });
+
+    expect(await screen.findByText("Expecting someone?")).toBeOnTheScreen();
+  },
+);

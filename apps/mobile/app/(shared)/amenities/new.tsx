@@ -1,1 +1,4 @@
-export { NewAmenityScreen as default } from "@/features/amenities/amenity-form-screen";
+import { NewAmenityScreen } from "@/features/amenities/amenity-form-screen";
+import { restrictToRole } from "@/features/shell/restrict-to-role";
+
+export default restrictToRole("manager", NewAmenityScreen);

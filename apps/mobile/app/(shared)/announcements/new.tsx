@@ -1,2 +1,5 @@
+import { NewAnnouncementScreen } from "@/features/forum/topic-form-screens";
+import { restrictToRole } from "@/features/shell/restrict-to-role";
+
 // The topic screen replaces this one. Across groups, that would replace the manager's whole stack.
-export { NewAnnouncementScreen as default } from "@/features/forum/topic-form-screens";
+export default restrictToRole("manager", NewAnnouncementScreen);

@@ -1,2 +1,5 @@
+import { PollFormScreen } from "@/features/polls/poll-form-screen";
+import { restrictToRole } from "@/features/shell/restrict-to-role";
+
 // The topic screen replaces this one. Across groups, that would replace the manager's whole stack.
-export { PollFormScreen as default } from "@/features/polls/poll-form-screen";
+export default restrictToRole("manager", PollFormScreen);

@@ -1,2 +1,5 @@
+import { TransferFormScreen } from "@/features/payments/transfer-form-screen";
+import { restrictToRole } from "@/features/shell/restrict-to-role";
+
 // The payment screen replaces this one. Across groups, that would replace the resident's whole stack.
-export { TransferFormScreen as default } from "@/features/payments/transfer-form-screen";
+export default restrictToRole("resident", TransferFormScreen);

@@ -1,1 +1,4 @@
-export { EditAmenityScreen as default } from "@/features/amenities/amenity-form-screen";
+import { EditAmenityScreen } from "@/features/amenities/amenity-form-screen";
+import { restrictToRole } from "@/features/shell/restrict-to-role";
+
+export default restrictToRole("manager", EditAmenityScreen);

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { QueryFallback } from "@/components/query-body";
-import { Screen } from "@/components/screen";
-import { ScrollBody } from "@/components/scroll-body";
-import { StackHeader } from "@/components/stack-header";
-import { RowsSkeleton } from "@/components/ui/skeleton";
+import { QueryFallback } from "./query-body";
+import { Screen } from "./screen";
+import { ScrollBody } from "./scroll-body";
+import { StackHeader } from "./stack-header";
+import { RowsSkeleton } from "./ui/skeleton";
 
 interface FormLoaderProps<Data> {
   title: string;
