@@ -9,10 +9,11 @@ import { StoredPhoto } from "./stored-photo";
 
 interface ThumbnailsProps {
   photoIds: string[];
+  selectedId?: string;
   onSelect: (photoId: string) => void;
 }
 
-function Thumbnails({ photoIds, onSelect }: ThumbnailsProps) {
+function Thumbnails({ photoIds, selectedId, onSelect }: ThumbnailsProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -24,6 +25,9 @@ function Thumbnails({ photoIds, onSelect }: ThumbnailsProps) {
           className="h-[84px] w-[84px] overflow-hidden rounded-input bg-surface-raised"
         >
           <StoredPhoto photoId={photoId} size="thumbnail" />
+          {photoId === selectedId && (
+            <View className="flex-1 rounded-input border-[3px] border-accent" />
+          )}
         </Touchable>
       ))}
     </View>
@@ -48,7 +52,7 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
         <PhotoViewer title={title} photoId={openPhotoId} onClose={() => setOpenPhotoId(null)}>
           {photoIds.length > 1 && (
             <View className="items-center p-4">
-              <Thumbnails photoIds={photoIds} onSelect={setOpenPhotoId} />
+              <Thumbnails photoIds={photoIds} selectedId={openPhotoId} onSelect={setOpenPhotoId} />
             </View>
           )}
         </PhotoViewer>

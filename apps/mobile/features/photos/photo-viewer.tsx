@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
 
 import { StackHeader } from "@/components/stack-header";
 import { FullScreenModal } from "@/components/ui/full-screen-modal";
 
 import { StoredPhoto } from "./stored-photo";
+import { ZoomView } from "./zoom-view";
 
 interface PhotoViewerProps extends PropsWithChildren {
   title: string;
@@ -20,9 +20,9 @@ export function PhotoViewer({ title, photoId, onClose, children }: PhotoViewerPr
   return (
     <FullScreenModal label={title} onClose={onClose}>
       <StackHeader title={title} navigation="close" onNavigate={onClose} />
-      <View className="flex-1">
+      <ZoomView key={photoId}>
         <StoredPhoto photoId={photoId} size="full" />
-      </View>
+      </ZoomView>
       {children}
     </FullScreenModal>
   );

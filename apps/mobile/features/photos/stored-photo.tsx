@@ -22,6 +22,8 @@ export function StoredPhoto({ photoId, size }: { photoId: string; size: PhotoSiz
         source={source}
         recyclingKey={photoId}
         cachePolicy="memory"
+        // The viewer can enlarge a full photo beyond the size of its view.
+        allowDownscaling={size !== "full"}
         contentFit={size === "full" ? "contain" : "cover"}
         style={StyleSheet.absoluteFill}
       />
