@@ -64,6 +64,8 @@ export function MessageComposer({
             onChangeText={setText}
             multiline
             numberOfLines={text === "" ? 1 : undefined}
+            // A larger placeholder would wrap and be clipped.
+            maxFontSizeMultiplier={1.5}
             className="max-h-32"
           />
         </View>

@@ -13,7 +13,6 @@ import { MessageBubble } from "./message-bubble";
 import type { ThreadMessage } from "./thread-message";
 import { useContentBelow } from "./use-content-below";
 import { Button } from "../ui/button";
-import { IconButton } from "../ui/icon-button";
 import { RowsSkeleton } from "../ui/skeleton";
 import { Text } from "../ui/text";
 
@@ -83,7 +82,7 @@ function MessageList<Item extends ThreadItem>({
     return (
       <View className="gap-3 px-5 pb-3">
         {startsDay && (
-          <Text variant="overline" className="text-center">
+          <Text variant="overline" className="pt-1.5 text-center">
             {day}
           </Text>
         )}
@@ -125,10 +124,12 @@ function MessageList<Item extends ThreadItem>({
         }
       />
       {hasContentBelow && items.length > 0 && (
-        <View className="absolute bottom-2 right-6 rounded-full border border-border-strong">
-          <IconButton
-            icon="arrow-downward"
+        <View className="border-t border-border">
+          <Button
             label={t("thread.showLatest")}
+            icon="arrow-downward"
+            variant="link"
+            size="small"
             onPress={() => listRef.current?.scrollToEnd({ animated: true })}
           />
         </View>

@@ -21,12 +21,12 @@ export function SendButton({ isBusy, isDisabled, onPress }: SendButtonProps) {
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={onPress}
-      className={`h-[52px] w-[52px] items-center justify-center rounded-full bg-accent ${isDisabled ? "opacity-50" : ""}`}
+      className={`h-[52px] w-[52px] items-center justify-center rounded-full ${isDisabled ? "bg-surface-raised" : "bg-accent"}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors["accent-foreground"]} aria-hidden />
       ) : (
-        <Icon name="send" color="accent-foreground" />
+        <Icon name="send" color={isDisabled ? "foreground-muted" : "accent-foreground"} />
       )}
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import type { ScrollViewProps } from "react-native";
 
-/** Less than this many points below the viewport is only the last bubble's time and padding. */
-const MIN_HIDDEN_HEIGHT = 48;
+/** In points. It exceeds a short bubble, which the list scrolls into view by itself. */
+const MIN_HIDDEN_HEIGHT = 120;
 
 interface ContentBelow extends Pick<
   ScrollViewProps,

@@ -1,0 +1,35 @@
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getApiError } from "@/lib/api/errors";
+import { closeScreen } from "@/lib/navigation";
+
+import { QueryFallback } from "../query-body";
+import { ScrollBody } from "../scroll-body";
+import { EmptyState } from "../ui/empty-state";
+import { CardsSkeleton } from "../ui/skeleton";
+
+interface ThreadFallbackProps {
+  query: { error: unknown; isPaused: boolean };
+  /** Refetches the record and its messages, which fail together. */
+  onRetry: () => Promise<unknown>;
+  notFoundState: Pick<ComponentProps<typeof EmptyState>, "illustration" | "title" | "description">;
+}
+
+/** The body of a thread's screen until the record that owns the thread has loaded. */
+export function ThreadFallback({ query, onRetry, notFoundState }: ThreadFallbackProps) {
+  const { t } = useTranslation();
+  const { error, isPaused } = query;
+  return (
+    <ScrollBody>
+      {getApiError(error)?.code === "notFound" ? (
+        <EmptyState {...notFoundState} actionLabel={t("thread.goBack")} onAction={closeScreen} />
+      ) : (
+        <QueryFallback
+          query={{ error, isPaused, refetch: onRetry }}
+          skeleton={<CardsSkeleton heights={[200, 72, 72]} />}
+        />
+      )}
+    </ScrollBody>
+  );
+}
