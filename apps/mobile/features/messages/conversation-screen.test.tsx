@@ -62,7 +62,7 @@ test.each<[SendRestriction, string]>([
   await renderConversation(sendRestriction);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Message Kunle")).toBeNull();
+  expect(screen.queryByLabelText("Message Kunle")).not.toBeOnTheScreen();
 });
 
 test("keeps the draft when a restriction starts after the screen opened", async () => {

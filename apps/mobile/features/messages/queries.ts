@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import type { MessageDraft } from "@/components/thread/thread-message";
+import { INBOX_OPERATIONS } from "@/features/notifications/queries";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useRealtimeInvalidation } from "@/hooks/use-realtime";
 import { markConversationRead, sendDirectMessage } from "@/lib/api/generated";
@@ -16,10 +17,9 @@ import { invalidateOperations, type OperationName } from "@/lib/api/invalidation
 const MARK_READ_RETRY_COUNT = 2;
 
 const UNREAD_OPERATIONS: OperationName[] = [
+  ...INBOX_OPERATIONS,
   "listConversations",
   "countUnreadMessages",
-  "listNotifications",
-  "getInboxSummary",
 ];
 
 export const CONVERSATION_OPERATIONS: OperationName[] = [

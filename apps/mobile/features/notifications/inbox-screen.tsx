@@ -11,6 +11,7 @@ import { closeScreen } from "@/lib/navigation";
 
 import { NotificationRow } from "./notification-row";
 import { PushDeniedBanner } from "./push-denied-banner";
+import { usePushPermission } from "./push-queries";
 import {
   useMarkAllReadMutation,
   useMarkSeenMutation,
@@ -24,6 +25,7 @@ export function InboxScreen() {
   const estateTime = useEstateTime();
   const notificationsQuery = useNotificationsQuery();
   const unreadCount = useUnreadNotificationCount();
+  const isPushDenied = usePushPermission() === false;
   const openLink = useOpenLink();
   const markSeenMutation = useMarkSeenMutation();
   const markAllMutation = useMarkAllReadMutation();
@@ -45,7 +47,7 @@ export function InboxScreen() {
     <Screen header={<StackHeader title={t("inbox.title")} trailing={markAllButton} />}>
       <PagedList
         query={notificationsQuery}
-        header={<PushDeniedBanner />}
+        header={isPushDenied && <PushDeniedBanner />}
         getSectionTitle={(notification) => estateTime.formatDay(notification.createdAt)}
         renderItem={(notification) => (
           <NotificationRow

@@ -41,17 +41,17 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <Text variant="secondary" numberOfLines={3}>
           {notification.body}
         </Text>
+        <Text variant="caption" className="pt-0.5">
+          {estateTime.formatTime(notification.createdAt)}
+        </Text>
       </View>
-      <View className="items-end gap-2 self-start pt-1">
-        <Text variant="caption">{estateTime.formatTime(notification.createdAt)}</Text>
-        {isUnread && (
-          <View
-            role="img"
-            aria-label={t("inbox.unread")}
-            className="h-2.5 w-2.5 rounded-full bg-accent"
-          />
-        )}
-      </View>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t("inbox.unread")}
+          className="h-2.5 w-2.5 rounded-full bg-accent"
+        />
+      )}
     </Touchable>
   );
 }
