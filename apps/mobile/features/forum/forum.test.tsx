@@ -99,3 +99,65 @@ test("requires a reason before it sends a report", async () => {
 
   expect(await screen.findByText("Choose or write a reason.")).toBeOnTheScreen();
 });
+
+test("marks an announcement's notification as read when it is opened", async () => {
+  mockThread(buildTopic({ isAnnouncement: true }));
+  mockResponse("get", "/notifications/summary", { unreadCount: 1 });
+  const onRead = mockResponse("post", "/notifications/read", null);
+
+  await renderRoute("/topics/topic-1", { role: "manager" });
+
+  await waitFor(() => expect(onRead).toHaveBeenCalledWith({ sourceId: "topic-1" }));
+});
+
+test("opens the editor on the listed announcement when an older copy is cached", async () => {
+  const topic = buildTopic({ isAnnouncement: true });
+  mockThread(topic);
+  mockResponse("get", "/topics", buildPage([topic]));
+  const user = await renderRoute("/forum", { role: "manager" });
+  await user.press(await screen.findByText("Football on Sunday"));
+  await screen.findByText("Be the first to reply.");
+  await user.press(screen.getByRole("button", { name: "Back" }));
+  mockResponse("get", "/topics", buildPage([{ ...topic, title: "Football on Monday" }]));
+  receiveEvent("topic.changed", { topicId: "topic-1" });
+
+  await user.press(await screen.findByRole("button", { name: "Options for Football on Monday" }));
+  await user.press(screen.getByText("Edit announcement"));
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Football on Monday");
+});
+
+test("returns from the empty moderation queue to the forum that opened it", async () => {
+  mockResponse("get", "/moderation/queue", buildPage([]));
+  const user = await renderRoute("/forum", { role: "manager" });
+  await user.press(screen.getByRole("button", { name: "Reported posts" }));
+
+  await user.press(await screen.findByRole("button", { name: "Open the forum" }));
+
+  expect(
+    screen.queryByText("Nothing to review", { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+});
+
+test("updates a listed topic's reply count when its author is notified", async () => {
+  mockResponse("get", "/topics", buildPage([buildTopic()]));
+  await renderRoute("/community", { role: "resident" });
+  await screen.findByText("No replies");
+  mockResponse("get", "/topics", buildPage([buildTopic({ replyCount: 1 })]));
+
+  receiveEvent("notification.created", {});
+
+  expect(await screen.findByText("1 reply")).toBeOnTheScreen();
+});
+
+test("updates the list's counts on a return to the tab", async () => {
+  mockResponse("get", "/topics", buildPage([buildTopic()]));
+  const user = await renderRoute("/community", { role: "resident" });
+  await screen.findByText("No replies");
+  await user.press(screen.getByRole("tab", { name: "Services" }));
+  mockResponse("get", "/topics", buildPage([buildTopic({ replyCount: 2 })]));
+
+  await user.press(screen.getByRole("tab", { name: "Community" }));
+
+  expect(await screen.findByText("2 replies")).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ import type { CurrentUserResponse, TopicResponse } from "@/lib/api/types";
 import { getFirstName } from "@/lib/text-format";
 
 import { isTopic, type Post } from "./post";
-import { useUpdateAnnouncementMutation } from "./queries";
+import { useCacheTopic, useUpdateAnnouncementMutation } from "./queries";
 
 export type PostAction = "delete" | "remove" | "report" | "block";
 
@@ -29,16 +29,18 @@ function listPostActions(post: Post, user: CurrentUserResponse): PostAction[] {
 function AnnouncementActions({ topic, onClose }: { topic: TopicResponse; onClose: () => void }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateAnnouncementMutation(topic.id, { onSuccess: onClose });
+  const cacheTopic = useCacheTopic();
+
+  function openEditor(): void {
+    // The editor starts from the cached topic, which can be older than the one in the list.
+    cacheTopic(topic);
+    onClose();
+    router.push(`/announcements/${topic.id}/edit`);
+  }
+
   return (
     <RowGroup>
-      <MenuRow
-        icon="edit"
-        title={t("forum.editAnnouncement")}
-        onPress={() => {
-          onClose();
-          router.push(`/announcements/${topic.id}/edit`);
-        }}
-      />
+      <MenuRow icon="edit" title={t("forum.editAnnouncement")} onPress={openEditor} />
       <MenuRow
         icon="push-pin"
         title={t(topic.pinned ? "forum.unpin" : "forum.pin")}

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useRealtimeEvent, useRealtimeInvalidation, useRecordRoom } from "@/hooks/use-realtime";
+import { useRefetchOnReturn } from "@/hooks/use-refetch-on-return";
 import {
   createReply,
   createTopic,
@@ -53,10 +54,14 @@ export const POST_OPERATIONS: OperationName[] = [
 
 export function useTopicsQuery(search: string) {
   useRealtimeInvalidation("topic.changed", ["listTopics"]);
-  return usePagedQuery(listTopicsInfiniteOptions({ query: { search } }), {
+  // `reply.created` reaches only an open topic, but the topic's author also gets a notification.
+  useRealtimeInvalidation("notification.created", ["listTopics"]);
+  const query = usePagedQuery(listTopicsInfiniteOptions({ query: { search } }), {
     keepsPreviousData: true,
     meta: { persist: search === "" },
   });
+  useRefetchOnReturn(query.refetch);
+  return query;
 }
 
 export function useTopicQuery(topicId: string) {

@@ -15,6 +15,7 @@ import { TopicFrame } from "./topic-frame";
 export function TopicCard({ topic, onOpenMenu }: { topic: TopicResponse; onOpenMenu: () => void }) {
   const { t } = useTranslation();
   const cacheTopic = useCacheTopic();
+  const readColor = topic.readHouseholdCount ? "success" : "foreground-muted";
 
   function openTopic(): void {
     cacheTopic(topic);
@@ -31,8 +32,8 @@ export function TopicCard({ topic, onOpenMenu }: { topic: TopicResponse; onOpenM
         )}
         {topic.readHouseholdCount !== null && (
           <View className="mt-1.5 flex-row items-center gap-1.5">
-            <Icon name="done-all" size={18} color="success" />
-            <Text variant="label" color="success" className="flex-1">
+            <Icon name="done-all" size={18} color={readColor} />
+            <Text variant="label" color={readColor} className="flex-1">
               {t("forum.readCount", { count: topic.readHouseholdCount })}
             </Text>
           </View>

@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useMarkSourceRead } from "@/features/notifications/use-mark-source-read";
 import { PollCard } from "@/features/polls/poll-card";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { TopicResponse } from "@/lib/api/types";
@@ -39,6 +40,7 @@ export function TopicDetail({
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { mutate: recordRead } = useRecordReadMutation();
+  useMarkSourceRead(topic.id);
 
   useEffect(() => {
     if (topic.isAnnouncement && role === "resident") recordRead(topic.id);

@@ -2,17 +2,14 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isQueryRejected, QueryFallback } from "@/components/query-body";
+import { isQueryRejected } from "@/components/query-body";
 import { Screen } from "@/components/screen";
-import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
 import { MessageComposer } from "@/components/thread/message-composer";
 import { MessageThread, ThreadNotice } from "@/components/thread/message-thread";
+import { ThreadFallback } from "@/components/thread/thread-fallback";
 import type { ThreadMessage } from "@/components/thread/thread-message";
-import { EmptyState } from "@/components/ui/empty-state";
-import { CardsSkeleton } from "@/components/ui/skeleton";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { getApiError } from "@/lib/api/errors";
 import type { ReplyResponse } from "@/lib/api/types";
 import { closeScreen } from "@/lib/navigation";
 import { joinDetails } from "@/lib/text-format";
@@ -28,27 +25,6 @@ import {
 } from "./queries";
 import { TopicDetail } from "./topic-detail";
 import { MAX_BODY_LENGTH } from "./topic-form";
-
-function TopicFallback({ query }: { query: ReturnType<typeof useTopicQuery> }) {
-  const { t } = useTranslation();
-  // The replies failed along with the topic, so Retry refetches both.
-  const threadState = { error: query.error, isPaused: query.isPaused, refetch: useRefreshThread() };
-  return (
-    <ScrollBody>
-      {getApiError(query.error)?.code === "notFound" ? (
-        <EmptyState
-          illustration="chat"
-          title={t("forum.notFoundTitle")}
-          description={t("forum.notFoundDescription")}
-          actionLabel={t("forum.goBack")}
-          onAction={closeScreen}
-        />
-      ) : (
-        <QueryFallback query={threadState} skeleton={<CardsSkeleton heights={[200, 90, 90]} />} />
-      )}
-    </ScrollBody>
-  );
-}
 
 export function TopicScreen() {
   const { t } = useTranslation();
@@ -96,7 +72,15 @@ export function TopicScreen() {
           onRefresh={refreshThread}
         />
       ) : (
-        <TopicFallback query={topicQuery} />
+        <ThreadFallback
+          query={topicQuery}
+          onRetry={refreshThread}
+          notFoundState={{
+            illustration: "chat",
+            title: t("forum.notFoundTitle"),
+            description: t("forum.notFoundDescription"),
+          }}
+        />
       )}
       {menuPost && (
         <PostMenu

@@ -22,8 +22,8 @@ function ReasonList({ item }: { item: ModerationItemResponse }) {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        <Text variant="overline" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="overline">
           {t("moderation.reportCount", { count: item.reasons.length })}
         </Text>
         {item.topicId !== null && (

@@ -24,7 +24,7 @@ export function ModerationScreen() {
             title={t("moderation.emptyTitle")}
             description={t("moderation.emptyDescription")}
             actionLabel={t("moderation.openForum")}
-            onAction={() => router.push("/forum")}
+            onAction={() => router.dismissTo("/forum")}
           />
         }
       />
