@@ -11,7 +11,7 @@ import { VisitorKindTiles } from "@/components/visitor-kinds";
 import { PendingRequestCard } from "@/features/entry-requests/pending-request-card";
 import { AnnouncementCard } from "@/features/forum/announcement-card";
 import { NextInvitesCard } from "@/features/invites/next-invites-card";
-import { ActiveRequestsCard } from "@/features/maintenance/request-row";
+import { ActiveRequestsCard } from "@/features/maintenance/active-requests-card";
 import { PushDeniedBanner } from "@/features/notifications/push-denied-banner";
 import { BalanceCard } from "@/features/payments/balance-card";
 import { GreetingHeader } from "@/features/shell/tab-header";

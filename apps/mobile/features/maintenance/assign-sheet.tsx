@@ -11,7 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { GroupTitle } from "@/components/ui/section-title";
 import { SheetFrame } from "@/components/ui/sheet";
 import { RowsSkeleton } from "@/components/ui/skeleton";
-import { openWorkerForm } from "@/features/workers/worker-list-screen";
+import { openWorkerForm } from "@/features/workers/navigation";
 import type { CandidateWorkerList, CandidateWorkerResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -67,14 +67,16 @@ export function AssignSheet({ request, onClose }: ActionSheetProps) {
           {renderCandidates}
         </QueryContent>
       </ScrollBody>
-      <View className="px-5 pb-5 pt-2">
-        <Button
-          label={t("maintenance.actions.assign")}
-          isDisabled={workerId === null}
-          isBusy={mutation.isPending}
-          onPress={() => workerId && mutation.mutate({ action: "assign", workerId })}
-        />
-      </View>
+      {Boolean(candidatesQuery.data?.items.length) && (
+        <View className="px-5 pb-5 pt-2">
+          <Button
+            label={t("maintenance.actions.assign")}
+            isDisabled={workerId === null}
+            isBusy={mutation.isPending}
+            onPress={() => workerId && mutation.mutate({ action: "assign", workerId })}
+          />
+        </View>
+      )}
     </SheetFrame>
   );
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { z } from "zod";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -13,13 +14,15 @@ import { Chevron } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useEstateTime } from "@/hooks/use-estate-time";
-import type { MaintenanceRequestResponse, MaintenanceStatus } from "@/lib/api/types";
+import type { MaintenanceRequestResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
 import { AssignSheet } from "./assign-sheet";
 import { useMaintenanceCountsQuery, useMaintenanceRequestsQuery } from "./queries";
 import { formatAssignLabel, MAINTENANCE_STATUSES } from "./request-format";
 import { RequestRow } from "./request-row";
+
+const statusSchema = z.enum(MAINTENANCE_STATUSES).catch("open");
 
 interface BoardCardProps {
   request: MaintenanceRequestResponse;
@@ -62,7 +65,7 @@ function BoardCard({ request, onAssign }: BoardCardProps) {
 
 export function BoardScreen() {
   const { t } = useTranslation();
-  const { status = "open" } = useLocalSearchParams<{ status?: MaintenanceStatus }>();
+  const status = statusSchema.parse(useLocalSearchParams().status);
   const requestsQuery = useMaintenanceRequestsQuery({ status });
   const counts = useMaintenanceCountsQuery().data;
   const [requestToAssign, setRequestToAssign] = useState<MaintenanceRequestResponse | null>(null);

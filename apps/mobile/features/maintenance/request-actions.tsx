@@ -73,7 +73,10 @@ export function RequestActions({ request }: { request: MaintenanceRequestRespons
         {allowedActions.has("close") &&
           renderButton("close", { variant: isResolved ? "success" : "secondary" })}
         {allowedActions.has("assign") &&
-          renderButton("assign", { variant: "primary", label: formatAssignLabel(request) })}
+          renderButton("assign", {
+            variant: request.workerId ? "secondary" : "primary",
+            label: formatAssignLabel(request),
+          })}
         {allowedActions.has("unassign") && renderButton("unassign")}
         {(allowedActions.has("start") || allowedActions.has("resolve")) &&
           renderButton("updateStatus", { variant: "primary" })}

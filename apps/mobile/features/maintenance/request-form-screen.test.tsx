@@ -34,20 +34,22 @@ async function submitWithFailedSecondUpload(): Promise<TestUser> {
   return user;
 }
 
-test("requires a category and a description", async () => {
+test.each([
+  { field: "category", expected: "Choose the kind of fault." },
+  { field: "description", expected: "Describe the fault in a few words." },
+])("requires a $field", async ({ expected }) => {
   const user = await renderRoute("/maintenance-requests/new", { role: "resident" });
 
   await user.press(screen.getByRole("button", { name: "Send report" }));
 
-  expect(await screen.findByText("Choose the kind of fault.")).toBeOnTheScreen();
-  expect(screen.getByText("Describe the fault in a few words.")).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test("takes at most three photos", async () => {
   await renderFilledForm(["1.jpg", "2.jpg", "3.jpg", "4.jpg"]);
 
   expect(screen.getAllByRole("button", { name: /Remove photo/ })).toHaveLength(3);
-  expect(screen.queryByRole("button", { name: "Library" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Library" })).not.toBeOnTheScreen();
 });
 
 test("keeps the text and the photos when the second upload fails", async () => {

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { RowGroup } from "@/components/ui/card";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -41,7 +40,9 @@ export function RequestRow({
         <Text variant="rowTitle" numberOfLines={2}>
           {formatDescription(request)}
         </Text>
-        <Text variant="secondary">{subtitle}</Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
       </View>
       {trailing}
     </Touchable>
@@ -60,16 +61,4 @@ export function HouseholdRequestRow({ request }: { request: MaintenanceRequestRe
   }
 
   return <RequestRow request={request} subtitle={formatSubtitle()} />;
-}
-
-/** The Home card. It draws nothing without requests. */
-export function ActiveRequestsCard({ requests }: { requests: MaintenanceRequestResponse[] }) {
-  if (requests.length === 0) return null;
-  return (
-    <RowGroup>
-      {requests.map((request) => (
-        <HouseholdRequestRow key={request.id} request={request} />
-      ))}
-    </RowGroup>
-  );
 }

@@ -1,11 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { MaintenanceRequestResponse, Role } from "@/lib/api/types";
 import { buildPage } from "@/testing/factories";
 import { receiveEvent } from "@/testing/fake-socket";
 import { buildMaintenanceRequest } from "@/testing/maintenance-factories";
-import { mockApiError, mockResponse } from "@/testing/mock-server";
+import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
 
 const REQUEST_PATH = "/maintenance-requests/request-1";
@@ -54,6 +54,29 @@ test("removes the request from a worker's screen after reassignment", async () =
 
   receiveEvent("maintenanceRequest.changed", { requestId: "request-1", status: "assigned" });
 
-  expect(await screen.findByText("This is no longer available.")).toBeOnTheScreen();
-  expect(screen.queryByText("Kitchen sink leak")).toBeNull();
+  expect(await screen.findByText("This job is no longer yours")).toBeOnTheScreen();
+  expect(screen.queryByText("Kitchen sink leak")).not.toBeOnTheScreen();
+});
+
+test("marks the request's notifications as read when one arrives on its screen", async () => {
+  const onRead = mockResponse("post", "/notifications/read", null);
+  await renderRequest("worker");
+  mockResponse("get", "/notifications/summary", { unreadCount: 1 });
+
+  receiveEvent("notification.created", {});
+
+  await waitFor(() => expect(onRead).toHaveBeenCalledWith({ sourceId: "request-1" }));
+});
+
+test("one Retry loads the request and its messages", async () => {
+  mockNetworkError("get", REQUEST_PATH);
+  mockNetworkError("get", `${REQUEST_PATH}/messages`);
+  const user = await renderRoute(REQUEST_PATH, { role: "resident" });
+  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  mockResponse("get", REQUEST_PATH, buildMaintenanceRequest());
+  mockResponse("get", `${REQUEST_PATH}/messages`, buildPage([]));
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText(/^No messages yet/)).toBeOnTheScreen();
 });

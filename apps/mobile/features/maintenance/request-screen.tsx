@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { isQueryRejected, QueryFallback } from "@/components/query-body";
+import { isQueryRejected } from "@/components/query-body";
 import { Screen } from "@/components/screen";
-import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
 import { MessageComposer } from "@/components/thread/message-composer";
 import { MessageThread, ThreadNotice } from "@/components/thread/message-thread";
-import { CardsSkeleton } from "@/components/ui/skeleton";
+import { ThreadFallback } from "@/components/thread/thread-fallback";
+import { useMarkSourceRead } from "@/features/notifications/use-mark-source-read";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { MaintenanceRequestResponse } from "@/lib/api/types";
 import { getFirstName } from "@/lib/text-format";
@@ -50,6 +50,12 @@ export function RequestScreen() {
   const requestQuery = useMaintenanceRequestQuery(requestId);
   const messagesQuery = useMaintenanceMessagesQuery(requestId);
   const request = isQueryRejected(requestQuery) ? undefined : requestQuery.data;
+  const audience = currentUser.role === "worker" ? "worker" : "other";
+  useMarkSourceRead(request?.id);
+
+  function refetchRequest(): Promise<unknown> {
+    return Promise.all([requestQuery.refetch(), messagesQuery.refetch()]);
+  }
 
   return (
     <Screen
@@ -65,7 +71,7 @@ export function RequestScreen() {
         <MessageThread
           query={messagesQuery}
           buildMessage={(message) => buildThreadMessage(message, currentUser.id)}
-          onRefresh={() => Promise.all([requestQuery.refetch(), messagesQuery.refetch()])}
+          onRefresh={refetchRequest}
           emptyState={<ThreadNotice message={t("maintenance.thread.empty")} />}
           header={
             <>
@@ -76,9 +82,15 @@ export function RequestScreen() {
           }
         />
       ) : (
-        <ScrollBody>
-          <QueryFallback query={requestQuery} skeleton={<CardsSkeleton heights={[210, 72]} />} />
-        </ScrollBody>
+        <ThreadFallback
+          query={requestQuery}
+          onRetry={refetchRequest}
+          notFoundState={{
+            illustration: "tools",
+            title: t(`maintenance.notFound.${audience}.title`),
+            description: t(`maintenance.notFound.${audience}.description`),
+          }}
+        />
       )}
     </Screen>
   );

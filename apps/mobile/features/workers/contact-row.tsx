@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { Chevron } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { usePhoneCall } from "@/hooks/use-phone-call";
@@ -27,9 +26,12 @@ export function ContactRow({ name, subtitle, phone, hasVerifiedBadge, onPress }:
     <>
       <Avatar name={name} />
       <View className="flex-1">
+        <Text variant="rowTitle" numberOfLines={2}>
+          {name}
+        </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="rowTitle" className="shrink">
-            {name}
+          <Text variant="secondary" className="shrink">
+            {subtitle}
           </Text>
           {hasVerifiedBadge && (
             <View accessible role="img" aria-label={t("workers.verified")}>
@@ -37,7 +39,6 @@ export function ContactRow({ name, subtitle, phone, hasVerifiedBadge, onPress }:
             </View>
           )}
         </View>
-        <Text variant="secondary">{subtitle}</Text>
       </View>
     </>
   );
@@ -47,7 +48,6 @@ export function ContactRow({ name, subtitle, phone, hasVerifiedBadge, onPress }:
       {onPress ? (
         <Touchable containerStyle={{ flex: 1 }} className={CONTENT_CLASSES} onPress={onPress}>
           {content}
-          <Chevron />
         </Touchable>
       ) : (
         <View className={`flex-1 ${CONTENT_CLASSES}`}>{content}</View>

@@ -13,11 +13,8 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import type { Trade } from "@/lib/api/types";
 
 import { ContactRow } from "./contact-row";
+import { openWorkerForm } from "./navigation";
 import { useWorkersQuery } from "./queries";
-
-export function openWorkerForm(): void {
-  router.push("/users/new?role=worker");
-}
 
 export function WorkerListScreen() {
   const { t } = useTranslation();
