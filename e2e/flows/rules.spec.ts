@@ -3,8 +3,7 @@ import type { Page } from "@playwright/test";
 import { fillField, findText, pressButton } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
-async function addSection(page: Page, number: number, title: string): Promise<void> {
-  await pressButton(page, "Add a section");
+async function fillSection(page: Page, number: number, title: string): Promise<void> {
   await fillField(page, `Heading of section ${number}`, title);
   await fillField(page, `Text of section ${number}`, `The rule about ${title}.`);
 }
@@ -16,8 +15,9 @@ test("a resident reads the sections in the order that the manager chose", async 
   const residentApp = await openApp(await estate.addResident(), "/rules");
   const managerApp = await openApp(estate.manager, "/rules");
   await pressButton(managerApp, "Write the rules");
-  await addSection(managerApp, 1, "Visitors");
-  await addSection(managerApp, 2, "Parking");
+  await fillSection(managerApp, 1, "Visitors");
+  await pressButton(managerApp, "Add a section");
+  await fillSection(managerApp, 2, "Parking");
 
   await pressButton(managerApp, "Move section 2 up");
   await pressButton(managerApp, "Publish rules");
@@ -33,9 +33,9 @@ test("the second of two managers is told, and neither loses text", async ({ esta
   const secondManager = await estate.addUser({ role: "manager", name: "Bisi Alade" });
   const firstApp = await openApp(estate.manager, "/rules");
   const secondApp = await openApp(secondManager, "/rules/edit");
-  await addSection(secondApp, 1, "Parking");
+  await fillSection(secondApp, 1, "Parking");
   await pressButton(firstApp, "Edit rules");
-  await addSection(firstApp, 1, "Visitors");
+  await fillSection(firstApp, 1, "Visitors");
   await pressButton(firstApp, "Publish rules");
 
   await expect(findText(secondApp, /^Another manager has just changed/)).toBeVisible();

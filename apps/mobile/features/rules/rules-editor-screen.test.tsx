@@ -43,11 +43,19 @@ test("publishing a blank section from the preview shows the field's error", asyn
   expect(await screen.findByText("Write the rule, or remove this section.")).toBeOnTheScreen();
 });
 
+test("opens on a blank section when the estate has no rules", async () => {
+  mockResponse("get", "/rules", { sections: [], updatedAt: null });
+
+  await renderRoute("/rules/edit", { role: "manager" });
+
+  expect(await screen.findByLabelText("Heading of section 1")).toHaveDisplayValue("");
+});
+
 test("a resident has no edit button", async () => {
   mockResponse("get", "/rules", RULES);
 
   await renderRoute("/rules", { role: "resident" });
   await screen.findByText("Last updated 9 Jan");
 
-  expect(screen.queryByRole("button", { name: "Edit rules" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Edit rules" })).not.toBeOnTheScreen();
 });

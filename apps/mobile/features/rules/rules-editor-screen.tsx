@@ -18,7 +18,7 @@ import { closeScreen } from "@/lib/navigation";
 import { mergeSections } from "./merge-sections";
 import { usePublishRulesMutation, useRulesQuery } from "./queries";
 import { RuleSectionCards } from "./rule-section-cards";
-import { rulesSchema } from "./rules-form";
+import { buildBlankSection, rulesSchema } from "./rules-form";
 import { SectionListEditor } from "./section-list-editor";
 
 const VIEWS = ["edit", "preview"] as const;
@@ -29,9 +29,12 @@ function RulesEditor({ publishedRules }: { publishedRules: RulesResponse }) {
   const [view, setView] = useState<(typeof VIEWS)[number]>("edit");
   const [baseRules, setBaseRules] = useState(publishedRules);
   const [hasMerged, setHasMerged] = useState(false);
+  const [initialSections] = useState(() =>
+    baseRules.sections.length > 0 ? baseRules.sections : [buildBlankSection()],
+  );
   const form = useForm({
     resolver: zodResolver(rulesSchema),
-    defaultValues: { sections: baseRules.sections },
+    defaultValues: { sections: initialSections },
   });
   const sections = useFieldArray({ control: form.control, name: "sections" });
   const publishMutation = usePublishRulesMutation({ onSuccess: closeScreen });

@@ -1,5 +1,7 @@
+import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 
+import type { RuleSectionDraft } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 import { buildRequiredText } from "@/lib/validation";
 
@@ -18,3 +20,7 @@ export const rulesSchema = z.object({
 });
 
 export type RulesFormValues = z.infer<typeof rulesSchema>;
+
+export function buildBlankSection(): RuleSectionDraft {
+  return { id: randomUUID(), title: "", body: "" };
+}

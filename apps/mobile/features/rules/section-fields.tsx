@@ -61,6 +61,7 @@ export function SectionFields({
         name={`sections.${index}.title`}
         label={t("rules.sectionTitle")}
         aria-label={t("rules.numberedTitle", { number })}
+        placeholder={t("rules.titlePlaceholder")}
       />
       <FormTextField
         control={control}

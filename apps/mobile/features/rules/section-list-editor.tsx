@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import type { Control, UseFieldArrayReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
 
-import { MAX_SECTION_COUNT, type RulesFormValues } from "./rules-form";
+import { buildBlankSection, MAX_SECTION_COUNT, type RulesFormValues } from "./rules-form";
 import { SectionFields } from "./section-fields";
 
 interface SectionListEditorProps {
@@ -19,7 +18,7 @@ export function SectionListEditor({ control, sections }: SectionListEditorProps)
   const sectionCount = sections.fields.length;
 
   function addSection(): void {
-    sections.append({ id: randomUUID(), title: "", body: "" });
+    sections.append(buildBlankSection());
   }
 
   if (sectionCount === 0) {
