@@ -15,6 +15,7 @@ export function useHomeQuery() {
   useRealtimeInvalidation("maintenanceRequest.changed", ["getHome"]);
   useRealtimeInvalidation("emergencyAlert.changed", ["getHome"]);
   useRealtimeInvalidation("parcel.changed", ["getHome"]);
+  useRealtimeInvalidation("shift.changed", ["getHome"]);
   // An announcement arrives as a notification. `topic.changed` would also fire for every post.
   useRealtimeInvalidation("notification.created", ["getHome"]);
   return query;

@@ -1,10 +1,13 @@
 import { type Href, router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { IllustrationName } from "@/lib/illustrations";
+
+/** Above this scale, a one-word title does not fit in a half-width tile. */
+const MAX_HALF_WIDTH_FONT_SCALE = 1.2;
 
 const LAYOUTS = {
   full: { flexBasis: "100%", className: "flex-row items-center" },
@@ -26,7 +29,8 @@ export function ServiceTile({
   href,
   width = "half",
 }: ServiceTileProps) {
-  const { flexBasis, className } = LAYOUTS[width];
+  const { fontScale } = useWindowDimensions();
+  const { flexBasis, className } = LAYOUTS[fontScale > MAX_HALF_WIDTH_FONT_SCALE ? "full" : width];
   return (
     <Touchable
       onPress={() => router.push(href)}
