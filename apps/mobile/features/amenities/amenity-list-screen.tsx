@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -7,17 +8,16 @@ import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Illustration } from "@/components/ui/illustration";
-import { ListRow, MenuRow } from "@/components/ui/list-row";
+import { MenuRow } from "@/components/ui/list-row";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useEstateTime } from "@/hooks/use-estate-time";
 
 import { AmenityCard } from "./amenity-card";
-import { BookingStatusPill } from "./booking-status";
-import { useAmenitiesQuery, useBookingsQuery, useCacheBooking } from "./queries";
+import { HouseholdBookingList } from "./household-booking-list";
+import { useAmenitiesQuery } from "./queries";
 
 const SECTIONS = ["book", "upcoming", "past"] as const;
+const sectionSchema = z.enum(SECTIONS).catch("book");
 
 function AmenityList() {
   const { t } = useTranslation();
@@ -57,42 +57,10 @@ function AmenityList() {
   );
 }
 
-function HouseholdBookingList({ isPast }: { isPast: boolean }) {
-  const { t } = useTranslation();
-  const estateTime = useEstateTime();
-  const cacheBooking = useCacheBooking();
-  return (
-    <PagedList
-      query={useBookingsQuery(isPast)}
-      renderItem={(booking) => (
-        <ListRow
-          leading={<Illustration name={booking.amenityIllustration} />}
-          title={booking.amenityName}
-          subtitle={estateTime.formatWindow(booking.startsAt, booking.endsAt)}
-          trailing={<BookingStatusPill booking={booking} />}
-          onPress={() => {
-            cacheBooking(booking);
-            router.push(`/bookings/${booking.id}`);
-          }}
-        />
-      )}
-      emptyState={
-        <EmptyState
-          illustration="calendar"
-          title={t(isPast ? "bookings.emptyPastTitle" : "bookings.emptyUpcomingTitle")}
-          description={t("bookings.emptyDescription")}
-          actionLabel={t("bookings.bookSlot")}
-          onAction={() => router.setParams({ section: "book" })}
-        />
-      }
-    />
-  );
-}
-
 export function AmenityListScreen() {
   const { t } = useTranslation();
   const isManager = useCurrentUser().role === "manager";
-  const { section = "book" } = useLocalSearchParams<{ section?: (typeof SECTIONS)[number] }>();
+  const section = sectionSchema.parse(useLocalSearchParams().section);
   return (
     <Screen
       header={<StackHeader title={t("amenities.title")} />}

@@ -20,7 +20,7 @@ export function AmenityLoader({ children }: { children: (amenity: AmenityRespons
   return (
     <Screen header={<StackHeader title={t("amenities.title")} />}>
       <ScrollBody>
-        <QueryFallback query={amenityQuery} skeleton={<CardsSkeleton heights={[96, 72, 260]} />} />
+        <QueryFallback query={amenityQuery} skeleton={<CardsSkeleton heights={[72, 72, 260]} />} />
       </ScrollBody>
     </Screen>
   );

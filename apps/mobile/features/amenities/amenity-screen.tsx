@@ -19,12 +19,7 @@ import { useEstateTime } from "@/hooks/use-estate-time";
 import type { AmenityResponse, CreateBookingRequest, SlotResponse } from "@/lib/api/types";
 
 import { AmenityLoader } from "./amenity-loader";
-import {
-  useCacheBooking,
-  useCreateBookingMutation,
-  useSlotsQuery,
-  useSlotUpdates,
-} from "./queries";
+import { useCacheBooking, useCreateBookingMutation, useSlotsQuery } from "./queries";
 import { formatLongDate, formatSlotDuration, formatSlotTimes, listBookableDays } from "./schedule";
 import { DayStrip, SlotGrid } from "./slot-pickers";
 
@@ -53,7 +48,6 @@ function BookingForm({ amenity }: { amenity: AmenityResponse }) {
   );
   const [draft, setDraft] = useState<CreateBookingRequest | null>(null);
   const slotsQuery = useSlotsQuery(amenity.id, date);
-  useSlotUpdates(amenity.id);
   const createMutation = useCreateBookingMutation({
     onSuccess: (booking) => {
       cacheBooking(booking);

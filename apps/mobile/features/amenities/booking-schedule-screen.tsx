@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
+import { Button } from "@/components/ui/button";
 import { FilterChips } from "@/components/ui/chip-group";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -34,9 +35,11 @@ function ScheduleRow({ booking, onCancel }: { booking: BookingResponse; onCancel
       subtitle={joinDetails(booking.unitLabel, booking.amenityName)}
       trailing={
         isCancellable ? (
-          <IconButton
-            icon="event-busy"
-            label={t("bookings.cancelNamed", { name: booking.residentName })}
+          <Button
+            label={t("bookings.cancelShort")}
+            variant="secondary"
+            size="small"
+            accessibilityLabel={t("bookings.cancelNamed", { name: booking.residentName })}
             onPress={onCancel}
           />
         ) : (
@@ -55,9 +58,10 @@ export function BookingScheduleScreen() {
   const [amenityId, setAmenityId] = useState("");
   const [bookingToCancel, setBookingToCancel] = useState<BookingResponse | null>(null);
   const bookingsQuery = useScheduledBookingsQuery(date, amenityId || undefined);
+  const amenities = flattenPages(useAmenitiesQuery().data);
   const amenityOptions = [
     { value: "", label: t("bookings.allAmenities") },
-    ...flattenPages(useAmenitiesQuery().data).map(({ id, name }) => ({ value: id, label: name })),
+    ...amenities.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
   function shiftDate(dayCount: number): void {
@@ -89,12 +93,14 @@ export function BookingScheduleScreen() {
               onPress={() => shiftDate(1)}
             />
           </View>
-          <FilterChips
-            label={t("amenities.title")}
-            options={amenityOptions}
-            value={amenityId}
-            onChange={setAmenityId}
-          />
+          {amenities.length > 1 && (
+            <FilterChips
+              label={t("amenities.title")}
+              options={amenityOptions}
+              value={amenityId}
+              onChange={setAmenityId}
+            />
+          )}
         </>
       }
     >

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useMarkSourceRead } from "@/features/notifications/use-mark-source-read";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useEstateTime } from "@/hooks/use-estate-time";
@@ -95,6 +96,7 @@ export function BookingScreen() {
   const { t } = useTranslation();
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const bookingQuery = useBookingQuery(bookingId);
+  useMarkSourceRead(bookingQuery.data?.id);
   return (
     <Screen
       header={<StackHeader title={t("bookings.ticketTitle")} />}

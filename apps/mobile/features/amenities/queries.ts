@@ -41,13 +41,9 @@ export function useAmenityQuery(amenityId: string) {
   return useQuery(getAmenityOptions({ path: { amenity_id: amenityId } }));
 }
 
-/** Keeps the slots of each day up to date while the amenity's screen is open. */
-export function useSlotUpdates(amenityId: string): void {
+export function useSlotsQuery(amenityId: string, date: string) {
   useRecordRoom("amenity", amenityId, ["listSlots"]);
   useBookingInvalidation("listSlots");
-}
-
-export function useSlotsQuery(amenityId: string, date: string) {
   return useQuery({
     ...listSlotsOptions({ path: { amenity_id: amenityId }, query: { date } }),
     meta: { persist: false },
