@@ -1,4 +1,4 @@
-import type { BookingPage } from "@/lib/api/types";
+import type { BookingPage, BookingResponse } from "@/lib/api/types";
 
 import { findText, pressButton, selectOption } from "../support/actions";
 import { getTomorrow, submitClosedDate } from "../support/amenities";
@@ -12,12 +12,15 @@ import {
 const getResident = selectSeedUser("ada");
 const getManager = selectSeedUser("ngozi");
 
-async function findNextBooking() {
-  return (await (await getResident()).api.get<BookingPage>("/bookings")).items[0];
+async function findNextBooking(): Promise<BookingResponse> {
+  const { api } = await getResident();
+  const [booking] = (await api.get<BookingPage>("/bookings")).items;
+  if (!booking) throw new Error("the seed has no upcoming booking for key=ada");
+  return booking;
 }
 
 async function getAmenityPath(): Promise<string> {
-  return `/amenities/${(await findNextBooking())?.amenityId}`;
+  return `/amenities/${(await findNextBooking()).amenityId}`;
 }
 
 captureScreen({ name: "resident/amenities", getUser: getResident, path: "/amenities" });
@@ -37,7 +40,7 @@ captureScreen({
 captureScreen({
   name: "resident/booking",
   getUser: getResident,
-  path: async () => `/bookings/${(await findNextBooking())?.id}`,
+  path: async () => `/bookings/${(await findNextBooking()).id}`,
   states: DETAIL_STATES,
 });
 captureScreen({ name: "guard/bookings", getUser: selectSeedUser("musa"), path: "/bookings" });
@@ -54,6 +57,12 @@ captureScreen({
   getUser: getManager,
   path: "/amenities/new",
   states: STATIC_STATES,
+});
+captureScreen({
+  name: "manager/amenity-editor",
+  getUser: getManager,
+  path: async () => `${await getAmenityPath()}/edit`,
+  states: DETAIL_STATES,
 });
 captureScreen({
   name: "manager/amenity-hours",

@@ -77,10 +77,12 @@ captureScreen({
   interact: selectPostAction("Remove from the forum"),
 });
 captureScreen({ ...managerScreen, name: "manager/announcement", path: selectTopicPath("tank") });
+captureScreen({ ...managerScreen, name: "manager/announcement-form", path: "/announcements/new" });
 captureScreen({
   ...managerScreen,
-  name: "manager/announcement-form",
+  name: "manager/announcement-editor",
   path: selectTopicPath("tank", "/announcements/:id/edit"),
+  states: DETAIL_STATES,
 });
 captureScreen({ ...managerScreen, name: "manager/poll", path: pollPath });
 captureScreen({

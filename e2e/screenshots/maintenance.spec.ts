@@ -12,7 +12,9 @@ import {
 function selectRequestPath(status: MaintenanceStatus): (account: Account) => Promise<string> {
   return async ({ api }) => {
     const page = await api.get<MaintenanceRequestPage>(`/maintenance-requests?status=${status}`);
-    return `/maintenance-requests/${page.items[0]?.id}`;
+    const [request] = page.items;
+    if (!request) throw new Error(`the seed has no maintenance request with status=${status}`);
+    return `/maintenance-requests/${request.id}`;
   };
 }
 
