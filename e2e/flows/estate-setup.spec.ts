@@ -28,7 +28,6 @@ async function addGuard(page: Page): Promise<void> {
 
 async function publishRules(page: Page): Promise<void> {
   await pressButton(page, /^Publish the rules/);
-  await pressButton(page, "Add a section");
   await fillField(page, "Heading of section 1", "Visitors");
   await fillField(page, "Text of section 1", "Every visitor needs a pass.");
   await pressButton(page, "Publish rules");
