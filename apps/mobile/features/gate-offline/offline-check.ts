@@ -3,6 +3,7 @@ import type {
   GateCheckResponse,
   GateCheckResult,
   InviteStatus,
+  InviteSummary,
 } from "@/lib/api/types";
 import { getInviteStatus } from "@/lib/invite-status";
 import { isClockSetBack } from "@/stores/device-store";
@@ -54,4 +55,15 @@ export function checkCachedInvite(
     insideSince: openEntry?.inAt ?? null,
     isOffline: true,
   };
+}
+
+/** Rechecks an invite that was valid. It can be absent from `cache` if the server checked it. */
+export function recheckInvite(
+  cache: GateCache | null,
+  invite: InviteSummary,
+  now: number,
+): GateCheckResult {
+  const cachedInvites = [...(cache?.invitesByCode.values() ?? [])];
+  const { status } = cachedInvites.find(({ id }) => id === invite.id) ?? invite;
+  return RESULTS_BY_STATUS[getInviteStatus({ ...invite, status }, now)];
 }

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildInvite } from "@/testing/factories";
+import { receiveEvent } from "@/testing/fake-socket";
 import {
   mockUnansweredPost,
   mockUnreachableServer,
@@ -11,6 +12,8 @@ import {
 import { buildEntry, buildSnapshot } from "@/testing/gate-factories";
 import { mockApiError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
+
+import { readQueue } from "./queue-storage";
 
 const VALID_CHECK = { result: "valid", invite: buildInvite(), insideSince: null };
 
@@ -105,6 +108,45 @@ test("an invite that was used online just before an outage is already used", asy
   await typePasscode(user);
 
   expect(await screen.findByText("Already used")).toBeOnTheScreen();
+});
+
+test("Record entry rejects an invite that expired after its offline check", async () => {
+  const user = await renderOfflineGate();
+  await typePasscode(user);
+  const recordButton = await screen.findByLabelText("Record entry");
+  jest.setSystemTime(Date.parse("2027-01-09T17:06:00Z"));
+
+  await user.press(recordButton);
+
+  expect(await screen.findByText("Expired")).toBeOnTheScreen();
+  expect(await readQueue("estate-1")).toEqual([]);
+});
+
+test("Record entry rejects an invite whose cancellation was cached after the check", async () => {
+  const user = await renderOfflineGate();
+  await typePasscode(user);
+  const recordButton = await screen.findByLabelText("Record entry");
+  const invites = [buildInvite({ status: "cancelled" })];
+  mockResponse(
+    "get",
+    "/gate/cache",
+    buildSnapshot({ invites, generatedAt: "2027-01-09T13:06:00Z" }),
+  );
+  receiveEvent("invite.changed", {});
+  await screen.findByText("Today, 14:06");
+
+  await user.press(recordButton);
+
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
+});
+
+test("Record entry queues an uncached invite that the server found valid", async () => {
+  const user = await renderOfflineGate({ invites: [] });
+  mockResponse("post", "/gate/checks", VALID_CHECK);
+
+  await admitGuest(user);
+
+  expect(await readQueue("estate-1")).toMatchObject([{ body: { inviteId: "invite-1" } }]);
 });
 
 test("five uncached codes lock the keypad", async () => {

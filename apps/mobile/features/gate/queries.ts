@@ -4,13 +4,22 @@ import { useTranslation } from "react-i18next";
 import { ENTRY_OPERATIONS } from "@/features/entries/queries";
 import { findInviteUse, recordInviteUse } from "@/features/gate-offline/invite-uses";
 import { loadGateCache } from "@/features/gate-offline/local-queries";
-import { checkCachedInvite, type GateCheck } from "@/features/gate-offline/offline-check";
+import {
+  checkCachedInvite,
+  type GateCheck,
+  recheckInvite,
+} from "@/features/gate-offline/offline-check";
 import { enqueueItem, sendGateRequest } from "@/features/gate-offline/queries";
 import { readQueue } from "@/features/gate-offline/queue-storage";
 import { type MutationHandlers, useApiMutation } from "@/hooks/use-api-mutation";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { checkInvite, recordEntry } from "@/lib/api/generated";
-import type { GateCheckRequest, InviteSummary, RecordEntryRequest } from "@/lib/api/types";
+import type {
+  GateCheckRequest,
+  GateCheckResult,
+  InviteSummary,
+  RecordEntryRequest,
+} from "@/lib/api/types";
 import { getServerInstant, getServerTime } from "@/stores/device-store";
 
 import { playCheckFeedback } from "./check-result";
@@ -43,7 +52,11 @@ export function useCheckInviteMutation(handlers: MutationHandlers<GateCheck>) {
   });
 }
 
-export function useRecordEntryMutation(invite: InviteSummary, handlers: MutationHandlers<null>) {
+/** The result is "valid" once the entry is stored. Any other is the phone's own rejection. */
+export function useRecordEntryMutation(
+  invite: InviteSummary,
+  handlers: MutationHandlers<GateCheckResult>,
+) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const guard = useCurrentUser();
@@ -61,19 +74,22 @@ export function useRecordEntryMutation(invite: InviteSummary, handlers: Mutation
   }
 
   return useApiMutation({
-    sendRequest: async (body: RecordEntryRequest) => {
+    sendRequest: async (body: RecordEntryRequest): Promise<{ data: GateCheckResult }> => {
       const inAt = getServerInstant();
+      // This precedes the request, because the entry itself makes the cached invite used.
+      const localResult = recheckInvite(await loadGateCache(queryClient), invite, Date.parse(inAt));
       const storedEntry = await sendGateRequest((signal) => recordEntry({ body, signal }));
+      if (!storedEntry && localResult !== "valid") return { data: localResult };
       // The server may have stored a request that timed out. The shared id makes them one entry.
       if (!storedEntry) await enqueueEntry(body, inAt);
       await recordInviteUse(invite, inAt).catch((error: unknown) => {
         // Once the server has the entry, it rejects a second use itself.
         if (!storedEntry) throw error;
       });
-      return { data: null };
+      return { data: "valid" };
     },
     failureMessage: t("gate.recordFailed"),
-    successMessage: t("gate.recorded"),
+    playFeedback: (result) => playCheckFeedback({ result }),
     invalidates: ENTRY_OPERATIONS,
     ...handlers,
   });

@@ -14,6 +14,7 @@ import type { ErrorCode, GateCheckResult, InviteSummary } from "@/lib/api/types"
 import { findNextWindow } from "@/lib/invite-status";
 import { closeScreen } from "@/lib/navigation";
 import { getServerTime } from "@/stores/device-store";
+import { presentToast } from "@/stores/toast-store";
 
 import { type CheckResult, useCheckResultStore } from "./check-result";
 import { GuestCard } from "./guest-card";
@@ -28,13 +29,12 @@ const RESULTS_BY_ERROR_CODE: Partial<Record<ErrorCode, GateCheckResult>> = {
   inviteNotYetValid: "notYetValid",
 };
 
-export function ValidResult({
-  checkResult,
-  invite,
-}: {
+interface ValidResultProps {
   checkResult: CheckResult;
   invite: InviteSummary;
-}) {
+}
+
+export function ValidResult({ checkResult, invite }: ValidResultProps) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const entryId = useRecordId();
@@ -44,12 +44,20 @@ export function ValidResult({
     () => findNextWindow(invite, getServerTime())?.end ?? invite.validTo,
   );
 
+  function showRejection(result: GateCheckResult): void {
+    useCheckResultStore.setState({ checkResult: { ...checkResult, result } });
+  }
+
   const recordMutation = useRecordEntryMutation(invite, {
-    onSuccess: closeScreen,
+    onSuccess: (result) => {
+      if (result !== "valid") return showRejection(result);
+      presentToast({ tone: "success", message: t("gate.recorded") });
+      closeScreen();
+    },
     handleError: (error) => {
       const errorCode = getApiError(error)?.code;
       const result = errorCode && RESULTS_BY_ERROR_CODE[errorCode];
-      if (result) useCheckResultStore.setState({ checkResult: { ...checkResult, result } });
+      if (result) showRejection(result);
       return result !== undefined;
     },
   });
