@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { Illustration } from "@/components/ui/illustration";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -15,10 +15,6 @@ import { joinDetails } from "@/lib/text-format";
 import { useCacheStaff, useHouseholdStaffListQuery } from "./queries";
 import { formatHours, formatWeekdays, OCCUPATION_ILLUSTRATIONS } from "./staff-format";
 import { StaffStatusPill } from "./staff-status-pill";
-
-function openStaffForm(): void {
-  router.push("/household-staff/new");
-}
 
 function StaffRow({ staff }: { staff: HouseholdStaffResponse }) {
   const { t } = useTranslation();
@@ -47,17 +43,12 @@ export function StaffListScreen() {
   const staffQuery = useHouseholdStaffListQuery();
   return (
     <Screen
-      header={
-        <StackHeader
-          title={t("householdStaff.title")}
-          trailing={
-            <IconButton
-              icon="add"
-              variant="accent"
-              label={t("householdStaff.add")}
-              onPress={openStaffForm}
-            />
-          }
+      header={<StackHeader title={t("householdStaff.title")} />}
+      footer={
+        <Button
+          label={t("householdStaff.formTitle")}
+          icon="add"
+          onPress={() => router.push("/household-staff/new")}
         />
       }
     >
@@ -69,8 +60,6 @@ export function StaffListScreen() {
             illustration="broom"
             title={t("householdStaff.emptyTitle")}
             description={t("householdStaff.emptyDescription")}
-            actionLabel={t("householdStaff.formTitle")}
-            onAction={openStaffForm}
           />
         }
       />
