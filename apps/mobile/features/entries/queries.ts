@@ -29,7 +29,10 @@ export const ENTRY_OPERATIONS: OperationName[] = ["listEntries", "listOnPremises
 
 export function useEntriesQuery(query: ListEntriesData["query"]) {
   useRealtimeInvalidation("entry.changed", ENTRY_OPERATIONS);
-  return usePagedQuery(listEntriesInfiniteOptions({ query }), { keepsPreviousData: true });
+  return usePagedQuery(listEntriesInfiniteOptions({ query }), {
+    keepsPreviousData: true,
+    meta: { persist: !query?.plate },
+  });
 }
 
 export function useFlaggedEntriesQuery({ reviewed }: { reviewed: boolean }) {
@@ -42,6 +45,7 @@ export function useOnPremisesList(search: string): ListSource<EntrySummary> {
   useRealtimeInvalidation("entry.changed", ENTRY_OPERATIONS);
   const serverQuery = usePagedQuery(listOnPremisesInfiniteOptions({ query: { search } }), {
     keepsPreviousData: true,
+    meta: { persist: search === "" },
   });
   const syncQuery = useGateSyncQuery();
   const isServerAvailable = useIsGateOnline() && !serverQuery.isError;
