@@ -14,29 +14,29 @@ import { isPending } from "./request-state";
 // The previous outcome stays readable, and a repeated press cannot reach the next Approve button.
 const NEXT_PROMPT_DELAY_MS = 1500;
 
-function getAlertKey(request: EntryRequestResponse): string {
+function getPromptKey(request: EntryRequestResponse): string {
   return `${request.id}:${request.remindedAt}`;
 }
 
 /** Opens a pending request's prompt over the current screen, and once more at its reminder. */
 function PromptLauncher({ requests }: { requests: EntryRequestResponse[] }) {
   const pathname = usePathname();
-  const shownAlertKeys = useRef(new Set<string>());
+  const shownPromptKeys = useRef(new Set<string>());
 
   useEffect(() => {
     const pendingRequests = requests.filter((request) => isPending(request, getServerTime()));
     const openRequest = pendingRequests.find(({ id }) => getPromptPath(id) === pathname);
     // A second prompt waits, so that a press meant for one visitor cannot admit another.
     if (openRequest) {
-      shownAlertKeys.current.add(getAlertKey(openRequest));
+      shownPromptKeys.current.add(getPromptKey(openRequest));
       return;
     }
     const nextRequest = pendingRequests.find(
-      (request) => !shownAlertKeys.current.has(getAlertKey(request)),
+      (request) => !shownPromptKeys.current.has(getPromptKey(request)),
     );
     if (!nextRequest) return;
     const openPrompt = () => {
-      shownAlertKeys.current.add(getAlertKey(nextRequest));
+      shownPromptKeys.current.add(getPromptKey(nextRequest));
       Keyboard.dismiss();
       Vibration.vibrate();
       router.navigate(getPromptPath(nextRequest.id));
@@ -49,7 +49,7 @@ function PromptLauncher({ requests }: { requests: EntryRequestResponse[] }) {
   return null;
 }
 
-/** Brings a request to a resident, and its outcome to the guard, on any screen. */
+/** Shows a request to a resident, and its outcome to the guard, on any screen. */
 export function EntryRequestMonitor() {
   const user = useCurrentUser();
   const requests = useRecentRequests();

@@ -16,7 +16,7 @@ interface OutcomeEffectsProps {
   outcome: Outcome;
 }
 
-/** Does what happens once on the guard's phone when a request gets its outcome. */
+/** Runs the one-time effects of `outcome` on the guard's phone. */
 export function OutcomeEffects({ request, outcome }: OutcomeEffectsProps) {
   const { t } = useTranslation();
   const markSeenMutation = useMarkSeenMutation();

@@ -67,7 +67,7 @@ export function RequestFormScreen() {
       </FormProvider>
       {(!isOnline || createMutation.isError) && (
         <Button
-          label={t("entryRequests.recordManually")}
+          label={t("manualEntries.open")}
           icon="edit"
           variant="secondary"
           onPress={openManualEntryForm}

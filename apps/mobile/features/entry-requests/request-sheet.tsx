@@ -61,11 +61,7 @@ export function RequestSheet({ request, now, onClose }: RequestSheetProps) {
         />
       )}
       {isUnanswered(request, now) && (
-        <Button
-          label={t("entryRequests.recordManually")}
-          variant="secondary"
-          onPress={openManualEntryForm}
-        />
+        <Button label={t("manualEntries.open")} variant="secondary" onPress={openManualEntryForm} />
       )}
     </Sheet>
   );

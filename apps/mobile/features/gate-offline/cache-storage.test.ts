@@ -71,7 +71,7 @@ test("sign-out erases the cache and keeps the queue", async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(["gateQueue:estate-1:entry:entry-1"]);
 });
 
-test("erases the cache to make room for a queue item", async () => {
+test("erases the cache when storage is too full for a queue item", async () => {
   await writeStoredCache(buildSource(1));
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("SQLITE_FULL"));
 

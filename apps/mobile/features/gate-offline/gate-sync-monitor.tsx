@@ -9,7 +9,7 @@ import { requestGateSync, useGateSyncQuery, useIsGateOnline } from "./queries";
 const SYNC_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 10_000;
 
-/** Keeps the cache current and the queue moving while a guard is signed in. */
+/** Refreshes the cache and uploads the queue while a guard is signed in. */
 export function GateSyncMonitor() {
   const queryClient = useQueryClient();
   useGateSyncQuery(useIsGateOnline() ? SYNC_INTERVAL_MS : RETRY_INTERVAL_MS);

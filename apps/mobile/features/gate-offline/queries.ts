@@ -29,7 +29,7 @@ const GATE_REQUEST_TIMEOUT_MS = 2000;
 const DOWNLOAD_TIMEOUT_MS = 45_000;
 const UPLOAD_BATCH_SIZE = 50;
 
-/** Returns null when the server gives no verdict in time, so that the phone must act alone. */
+/** Returns null when the caller must fall back to the cache or the queue. */
 export async function sendGateRequest<Result>(
   sendRequest: (signal: AbortSignal) => Promise<{ data: Result }>,
 ): Promise<Result | null> {
@@ -39,7 +39,7 @@ export async function sendGateRequest<Result>(
   try {
     return (await sendRequest(controller.signal)).data;
   } catch (error) {
-    // A write that meets an expired session is queued for the next sign-in.
+    // A write with an expired session is queued for the next sign-in.
     if (isTransientError(error) || getApiError(error)?.code === "unauthenticated") return null;
     throw error;
   } finally {
@@ -114,7 +114,7 @@ export function useGateSyncQuery(refetchInterval?: number) {
   return useQuery({
     queryKey: getGateCacheQueryKey(),
     queryFn: async ({ client, signal }) => {
-      // A failing upload must not let the cache age.
+      // A failed upload must not prevent the refresh.
       const [upload] = await Promise.allSettled([uploadQueue(client, estateId, signal)]);
       const refresh = await refreshCache(client, signal);
       if (upload.status === "rejected") throw upload.reason;

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { buildVisitorParams } from "@/features/entry-requests/navigation";
 
 import { reloadQueue, useGateCache, useQueueQuery } from "./local-queries";
 import { deleteQueueItem, type QueueItem } from "./queue-storage";
@@ -15,11 +16,11 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
   const queryClient = useQueryClient();
   const cache = useGateCache();
   const { data: queue = [] } = useQueueQuery();
-  const { id, visitorKind, visitorName, unitLabel, plate } = item.entry;
+  const { id, unitLabel } = item.entry;
 
   function openManualEntryForm(): void {
     const unitId = cache?.units.find(({ label }) => label === unitLabel)?.id ?? "";
-    const visitor = { visitorKind, visitorName, unitId, unitLabel, plate: plate ?? "" };
+    const visitor = buildVisitorParams({ ...item.entry, unitId });
     router.push({ pathname: "/manual-entries/new", params: { ...visitor, replacedEntryId: id } });
   }
 

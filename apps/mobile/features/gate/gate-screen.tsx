@@ -96,7 +96,7 @@ export function GateScreen() {
           onScan={openScanner}
         />
         <Text variant="rowTitle" role="heading">
-          {t("gate.newWalkIn")}
+          {t("entryRequests.new")}
         </Text>
         <VisitorKindTiles
           onSelect={(visitorKind) =>

@@ -14,14 +14,20 @@ const DIGIT_ROWS = [
 ];
 const COMPACT_SCREEN_HEIGHT = 760;
 
-interface KeyProps extends PropsWithChildren {
+interface KeypadButtonProps extends PropsWithChildren {
   label: string;
   className?: string;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-function KeypadButton({ label, className = "", isDisabled = false, onPress, children }: KeyProps) {
+function KeypadButton({
+  label,
+  className = "",
+  isDisabled = false,
+  onPress,
+  children,
+}: KeypadButtonProps) {
   const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
   return (
     <Touchable

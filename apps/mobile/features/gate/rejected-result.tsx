@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
+import { buildVisitorParams } from "@/features/entry-requests/navigation";
 import { LastSyncRow } from "@/features/gate-offline/last-sync-row";
 import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useNow } from "@/hooks/use-now";
-import type { InviteSummary } from "@/lib/api/types";
 import { findNextWindow } from "@/lib/invite-status";
 import { closeScreen } from "@/lib/navigation";
 
@@ -15,17 +15,6 @@ import type { CheckResult } from "./check-result";
 import { GuestCard } from "./guest-card";
 import { ResultLayout } from "./result-layout";
 import { getVisitorFormPath } from "./visitor-form-path";
-
-function buildFormPrefill(invite: InviteSummary | null): Record<string, string> {
-  if (!invite) return {};
-  return {
-    visitorKind: invite.visitorKind,
-    visitorName: invite.guestName,
-    unitId: invite.unitId,
-    unitLabel: invite.unitLabel,
-    plate: invite.plate ?? "",
-  };
-}
 
 export function RejectedResult({ checkResult }: { checkResult: CheckResult }) {
   const { t } = useTranslation();
@@ -55,7 +44,9 @@ export function RejectedResult({ checkResult }: { checkResult: CheckResult }) {
             onPress={() =>
               router.replace({
                 pathname: getVisitorFormPath(isOnline),
-                params: buildFormPrefill(invite),
+                params: invite
+                  ? buildVisitorParams({ ...invite, visitorName: invite.guestName })
+                  : {},
               })
             }
           />

@@ -11,7 +11,7 @@ import { getServerInstant } from "@/stores/device-store";
 import { formatReason, type ManualEntryValues } from "./manual-entry-form";
 
 /**
- * A manual entry needs no verdict from the server, so it always goes through the queue. It
+ * A manual entry needs no validation by the server, so it always goes through the queue. It
  * replaces the rejected item `replacedEntryId` under the same id and time, so its exit syncs too.
  */
 export function useManualEntryMutation(

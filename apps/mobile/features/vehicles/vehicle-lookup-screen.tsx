@@ -59,7 +59,7 @@ function LookupResult({ plate }: { plate: string }) {
           illustration="search"
           title={t("vehicles.notListedTitle", { plate })}
           description={t("vehicles.notListedDescription")}
-          actionLabel={isGuard ? t("vehicles.createEntryRequest") : undefined}
+          actionLabel={isGuard ? t("entryRequests.new") : undefined}
           // A push from this route group would stack a second copy of the guard's tabs.
           onAction={() => router.dismissTo({ pathname: "/entry-requests/new", params: { plate } })}
         />
