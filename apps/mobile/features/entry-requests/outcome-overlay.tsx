@@ -1,11 +1,13 @@
-import { router, usePathname } from "expo-router";
-import { useEffect, useState } from "react";
+import { router, usePathname, useSegments } from "expo-router";
+import { type PropsWithChildren, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useNow } from "@/hooks/use-now";
 import type { EntryRequestResponse } from "@/lib/api/types";
+import { useToastStore } from "@/stores/toast-store";
 
 import { GuardOutcomeCard } from "./guard-outcome-card";
 import { OutcomeEffects } from "./outcome-effects";
@@ -17,14 +19,32 @@ import {
   hasNewOutcome,
 } from "./request-state";
 
-// The card covers the screen's header. Afterwards, the badge of the Requests tab counts it.
+// The card covers part of the screen. Afterwards, the badge of the Requests tab counts it.
 export const OUTCOME_CARD_DURATION_MS = 15_000;
+const TAB_BAR_HEIGHT = 65;
+
+/** Positions the card above the tab bar, or at the top while the bottom edge is in use. */
+function OverlayFrame({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  const segments: string[] = useSegments();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasErrorToast = useToastStore((state) => state.toast?.tone === "danger");
+  const isAboveTabBar = segments.includes("(tabs)") && !isKeyboardVisible && !hasErrorToast;
+  return (
+    // The background separates the card from a check result of the same color.
+    <View
+      className="absolute inset-x-0 bg-background px-5 py-3"
+      style={isAboveTabBar ? { bottom: insets.bottom + TAB_BAR_HEIGHT } : { top: insets.top }}
+    >
+      {children}
+    </View>
+  );
+}
 
 /** Shows the latest outcome of the guard's own `requests` over whichever screen is open. */
 export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] }) {
   const { t } = useTranslation();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
-  const insets = useSafeAreaInsets();
   const isOnRequestsTab = usePathname() === "/requests";
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
   useAnswerEvents();
@@ -59,11 +79,7 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
         />
       ))}
       {latestRequest && (
-        // The backing separates the card from a check result of the same color.
-        <View
-          className="absolute inset-x-0 rounded-sheet bg-background p-3"
-          style={{ top: insets.top }}
-        >
+        <OverlayFrame>
           <GuardOutcomeCard
             request={latestRequest}
             now={now}
@@ -75,7 +91,7 @@ export function OutcomeOverlay({ requests }: { requests: EntryRequestResponse[] 
             onPress={() => router.dismissTo("/requests")}
             onDismiss={() => setDismissedKeys([...dismissedKeys, getKey(latestRequest)])}
           />
-        </View>
+        </OverlayFrame>
       )}
     </>
   );
