@@ -36,11 +36,12 @@ export function useIsOnDuty(): boolean {
   return Boolean(useCurrentShiftQuery().data);
 }
 
+/** The counts are not cached, because outdated ones would read as current while offline. */
 export function useHandoverQuery() {
   useRealtimeInvalidation("entry.changed", ["getHandover"]);
   useRealtimeInvalidation("parcel.changed", ["getHandover"]);
   useRealtimeInvalidation("emergencyAlert.changed", ["getHandover"]);
-  return useQuery(getHandoverOptions());
+  return useQuery({ ...getHandoverOptions(), gcTime: 0, meta: { persist: false } });
 }
 
 function useCacheCurrentShift(): (shift: ShiftResponse) => void {

@@ -38,6 +38,21 @@ test("shows the sync status when the server's counts cannot be loaded", async ()
   expect(await screen.findByText("All entries synced")).toBeOnTheScreen();
 });
 
+test("does not show the counts of an earlier visit while the server is unreachable", async () => {
+  mockCurrentShift("2027-01-09T14:00:00Z");
+  mockResponse("get", "/shifts/handover", { visitorCount: 2, parcelCount: 0, alertCount: 0 });
+  const user = await renderRoute("/shift", { role: "guard" });
+  await screen.findByText("2 visitors inside");
+  await user.press(screen.getByRole("button", { name: "Back" }));
+  await user.press(await screen.findByText("More"));
+  mockNetworkError("get", "/shifts/handover");
+
+  await user.press(await screen.findByText("My shift"));
+  await screen.findByText("All entries synced");
+
+  expect(screen.queryByText("2 visitors inside")).not.toBeOnTheScreen();
+});
+
 test("keeps the call button when no guard is on duty", async () => {
   mockResponse("get", "/shifts/active", buildPage([]));
 
