@@ -149,6 +149,16 @@ test("Record entry queues an uncached invite that the server found valid", async
   expect(await readQueue("estate-1")).toMatchObject([{ body: { inviteId: "invite-1" } }]);
 });
 
+test("a result does not show the previous visitor's confirmation", async () => {
+  const user = await renderOfflineGate();
+  await admitGuest(user);
+
+  await typePasscode(user, "999999");
+  await screen.findByText("Can't check this");
+
+  expect(screen.queryByText("Entry recorded")).not.toBeOnTheScreen();
+});
+
 test("five uncached codes lock the keypad", async () => {
   const user = await renderOfflineGate();
 

@@ -5,7 +5,7 @@ import type { GateCheckResponse } from "@/lib/api/types";
 import { useDeviceStore } from "@/stores/device-store";
 import { createFakeDeviceServices } from "@/testing/device-services";
 import { buildInvite } from "@/testing/factories";
-import { typePasscode } from "@/testing/gate";
+import { renderCachedGate, typePasscode } from "@/testing/gate";
 import { mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
 
@@ -114,4 +114,13 @@ test("rejects a foreign QR code without a request", async () => {
 
   expect(await screen.findByText("Not a gate pass")).toBeOnTheScreen();
   expect(onRequest).not.toHaveBeenCalled();
+});
+
+test("the unit picker explains that the estate has no units", async () => {
+  const user = await renderCachedGate({ units: [] });
+  await user.press(screen.getByRole("button", { name: "Guest" }));
+
+  await user.press(await screen.findByLabelText("Unit: Choose a unit"));
+
+  expect(await screen.findByText("No units yet")).toBeOnTheScreen();
 });

@@ -8,6 +8,8 @@ import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { GateStatusLine } from "@/features/gate-offline/gate-status-line";
+import { useIsGateOnline } from "@/features/gate-offline/queries";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { playFailureFeedback } from "@/lib/haptics";
 import { closeScreen } from "@/lib/navigation";
@@ -22,6 +24,7 @@ export function ScannerScreen() {
   const { t } = useTranslation();
   const { ScannerView } = useDeviceServices().qrScanner;
   const isFocused = useIsFocused();
+  const isOnline = useIsGateOnline();
   const [isTorchOn, setIsTorchOn] = useState(false);
   // The camera reports a code on every frame, sooner than state can update.
   const isPaused = useRef(false);
@@ -65,6 +68,7 @@ export function ScannerScreen() {
           }
         />
       }
+      banner={isOnline ? null : <GateStatusLine />}
       footer={
         <Button
           label={t("gate.typePasscode")}

@@ -14,10 +14,8 @@ import { useSearchText } from "@/hooks/use-search-text";
 import { buildLocalList } from "@/lib/api/paging";
 import type { CachedUnit } from "@/lib/api/types";
 
-export type SelectedUnit = CachedUnit;
-
 interface UnitSheetProps {
-  onSelect: (unit: SelectedUnit) => void;
+  onSelect: (unit: CachedUnit) => void;
   onClose: () => void;
 }
 
@@ -26,6 +24,7 @@ function UnitSheet({ onSelect, onClose }: UnitSheetProps) {
   const search = useSearchText();
   const syncQuery = useGateSyncQuery();
   const units = useGateCache()?.units;
+  const hasUnits = Boolean(units?.length);
   const matchingUnits = units && filterBySearch(units, search.text, (unit) => [unit.label]);
   return (
     <SearchSheet
@@ -45,9 +44,9 @@ function UnitSheet({ onSelect, onClose }: UnitSheetProps) {
         )}
         emptyState={
           <EmptyState
-            illustration="search"
-            title={t("units.noMatchTitle")}
-            description={t("common.noMatchesDescription")}
+            illustration={hasUnits ? "search" : "estate"}
+            title={t(hasUnits ? "units.noMatchTitle" : "units.emptyTitle")}
+            description={t(hasUnits ? "common.noMatchesDescription" : "gate.noUnitsDescription")}
           />
         }
       />
@@ -56,8 +55,8 @@ function UnitSheet({ onSelect, onClose }: UnitSheetProps) {
 }
 
 interface UnitFieldProps {
-  value: SelectedUnit | null;
-  onChange: (unit: SelectedUnit) => void;
+  value: CachedUnit | null;
+  onChange: (unit: CachedUnit) => void;
   error?: string;
 }
 

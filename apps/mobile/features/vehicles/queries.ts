@@ -10,7 +10,7 @@ import {
 import type { OperationName } from "@/lib/api/invalidation";
 import type { CreateVehicleRequest, VehicleResponse } from "@/lib/api/types";
 
-const VEHICLE_OPERATIONS: OperationName[] = ["listVehicles", "getHome"];
+const VEHICLE_OPERATIONS: OperationName[] = ["listVehicles", "getServiceCounts"];
 
 export function useVehiclesQuery() {
   return usePagedQuery(listVehiclesInfiniteOptions());
