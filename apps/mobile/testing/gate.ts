@@ -67,6 +67,16 @@ export function mockUnansweredPost(path: string): jest.Mock {
   return onRequest;
 }
 
+export function buildQueuedExit(entryId: string, outAt = NOW): QueueItem {
+  return {
+    kind: "exit",
+    estateId: "estate-1",
+    queuedAt: Date.parse(NOW),
+    body: { entryId, outAt },
+    entry: buildEntry({ id: entryId }),
+  };
+}
+
 export function buildQueueItem(id: string, estateId = "estate-1"): QueueItem {
   return {
     kind: "entry",

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import type { CachedInvite } from "@/lib/api/types";
-import { recordClockReading, synchronizeClock } from "@/stores/device-store";
+import { recordClockReading, synchronizeClock, useDeviceStore } from "@/stores/device-store";
 import { buildInvite, NOW } from "@/testing/factories";
 import { buildEntry, buildSnapshot } from "@/testing/gate-factories";
 
@@ -49,6 +49,14 @@ test.each([
   expect(checkPasscode(buildCache(buildInvite(), generatedAt)).result).toBe(expected);
 });
 
+test("finds an invite by its QR token", () => {
+  const request = { qrToken: "a".repeat(21) };
+
+  const check = checkCachedInvite(buildCache(buildInvite()), [], request, Date.parse(NOW));
+
+  expect(check.result).toBe("valid");
+});
+
 test("cannot check without a cache", () => {
   expect(checkPasscode(null).result).toBe("cacheOutdated");
 });
@@ -67,6 +75,17 @@ test("cannot check after the clock was set back to a time after its last reading
   const check = checkPasscode(buildCache(buildInvite()), "2027-01-09T14:00:00Z");
 
   expect(check.result).toBe("clockChanged");
+});
+
+test("cannot check after a reboot with the clock behind its last reading", () => {
+  useDeviceStore.setState({
+    latestClockReading: Date.parse("2027-01-09T18:00:00Z"),
+    latestUptimeMs: 30 * 24 * 60 * 60 * 1000,
+  });
+
+  recordClockReading();
+
+  expect(checkPasscode(buildCache(buildInvite())).result).toBe("clockChanged");
 });
 
 test("trusts the clock again once the server has confirmed it", () => {

@@ -159,6 +159,26 @@ test("a result does not show the previous visitor's confirmation", async () => {
   expect(screen.queryByText("Entry recorded")).not.toBeOnTheScreen();
 });
 
+test("a multi-entry invite stays valid after an offline entry", async () => {
+  const user = await renderOfflineGate({ invites: [buildInvite({ type: "multi" })] });
+  await admitGuest(user);
+
+  await typePasscode(user);
+
+  expect(await screen.findByText("Valid pass")).toBeOnTheScreen();
+});
+
+test("an entry that the server rejects is not queued", async () => {
+  const user = await renderOfflineGate();
+  mockApiError("post", "/entries", 409, "inviteAlreadyUsed");
+  await typePasscode(user);
+
+  await user.press(await screen.findByLabelText("Record entry"));
+
+  expect(await screen.findByText("Already used")).toBeOnTheScreen();
+  expect(await readQueue("estate-1")).toEqual([]);
+});
+
 test("five uncached codes lock the keypad", async () => {
   const user = await renderOfflineGate();
 

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { NOW } from "@/testing/factories";
 import {
+  buildQueuedExit,
   buildQueueItem,
   mockSync,
   mockUnansweredPost,
@@ -97,13 +98,7 @@ test("a rejected entry is recorded again as a manual one, with its id and time",
 });
 
 test("the guard can remove a rejected exit whose entry no longer exists", async () => {
-  await writeQueueItem({
-    kind: "exit",
-    estateId: "estate-1",
-    queuedAt: Date.parse(NOW),
-    body: { entryId: "entry-1", outAt: NOW },
-    entry: buildEntry(),
-  });
+  await writeQueueItem(buildQueuedExit("entry-1"));
   const results = [{ kind: "exit", id: "entry-1", status: "rejected" }];
   mockResponse("post", "/gate/sync", { results });
   const user = await renderRoute("/gate-queue", { role: "guard" });
@@ -130,6 +125,25 @@ test("uploads a queue that is longer than one batch", async () => {
   await renderRoute("/gate", { role: "guard" });
 
   await waitFor(async () => expect(await readQueue("estate-1")).toHaveLength(0));
+});
+
+test("orders an entry before an exit that has an earlier time", async () => {
+  await writeQueueItem(buildQueuedExit("1", "2027-01-09T13:04:58Z"));
+  await writeQueueItem(buildQueueItem("1"));
+
+  expect(await readQueue("estate-1")).toMatchObject([{ kind: "entry" }, { kind: "exit" }]);
+});
+
+test("queues an exit whose entry is still queued, without a request", async () => {
+  await writeQueueItem(buildQueueItem("1"));
+  mockResponse("post", "/gate/sync", { results: [] });
+  const onExit = mockResponse("post", "/entries/1/exit", buildEntry());
+  const user = await renderRoute("/on-premises", { role: "guard" });
+
+  await user.press(await screen.findByLabelText("Record exit for Visitor 1"));
+  await screen.findByText("Exit recorded");
+
+  expect(onExit).not.toHaveBeenCalled();
 });
 
 test("does not send another estate's items", async () => {
