@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import type { EmergencyAlertResponse } from "@/lib/api/types";
+import { getFirstName } from "@/lib/text-format";
 
 import { ALERT_STATUS_TONES, AlertStatusPill } from "./alert-row";
 import { EMERGENCY_ILLUSTRATIONS } from "./emergency-kinds";
@@ -37,7 +38,9 @@ function SummaryCard({
 
 export function ResidentAlertSummary({ alert }: SummaryProps) {
   const { t } = useTranslation();
-  const title = t(`emergencyAlerts.progress.${alert.status}.title`, { name: alert.responderName });
+  const title = t(`emergencyAlerts.progress.${alert.status}.title`, {
+    name: getFirstName(alert.responderName ?? ""),
+  });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

@@ -45,7 +45,7 @@ export function SendAlertScreen() {
     sendMutation.mutate({ id: alertId, kind });
   }
 
-  if (sendMutation.data) return <AlertDetailScreen alertId={sendMutation.data.id} />;
+  if (sendMutation.isSuccess) return <AlertDetailScreen alertId={sendMutation.data.id} />;
   return (
     <Screen
       header={<StackHeader title={t("emergencyAlerts.alertTitle")} navigation="close" />}
@@ -93,7 +93,7 @@ export function SendAlertScreen() {
             color={sendMutation.isError ? "danger" : "foreground"}
             className="pt-4"
           >
-            {t(sendMutation.isPending ? "emergencyAlerts.sending" : "emergencyAlerts.notSent")}
+            {t(`emergencyAlerts.sendStatuses.${sendMutation.status}`)}
           </Text>
           <Text className="px-4 text-center">{hint}</Text>
         </View>
