@@ -68,7 +68,7 @@ captureScreen({
   name: "guard/request-form",
   getUser: selectSeedUser("musa"),
   path: "/entry-requests/new?visitorKind=delivery&visitorName=Sani Bello&plate=KJA 482 XY",
-  states: STATIC_STATES,
+  states: [...STATIC_STATES, "offline"],
 });
 captureScreen({
   name: "guard/requests-pending",

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { InvitePage, InviteStatus } from "@/lib/api/types";
 
 import { findText, pressButton } from "../support/actions";
-import { typePasscode } from "../support/gate";
+import { scanQrCode, typePasscode } from "../support/gate";
 import { captureScreen, selectSeedUser, STATIC_STATES } from "../support/screenshots";
 
 const gate = { getUser: selectSeedUser("musa"), path: "/gate", states: STATIC_STATES };
@@ -31,7 +31,20 @@ captureScreen({
   ...gate,
   interact: (page) => checkSeedInvite(page, "upcoming"),
 });
-captureScreen({ name: "guard/scanner", ...gate, path: "/scanner" });
+captureScreen({
+  name: "guard/result-foreign",
+  ...gate,
+  interact: async (page) => {
+    await scanQrCode(page, "https://example.com/menu");
+    await findText(page, "Not a gate pass").waitFor();
+  },
+});
+captureScreen({
+  name: "guard/scanner",
+  ...gate,
+  path: "/scanner",
+  states: [...STATIC_STATES, "offline"],
+});
 captureScreen({
   name: "guard/camera-denied",
   ...gate,

@@ -7,6 +7,7 @@ import { useThemeColors } from "@/hooks/use-theme";
 import type { IllustrationName } from "@/lib/illustrations";
 
 import { CopyableCode } from "./copyable-code";
+import { NameText } from "./name-text";
 import { AccentGradient } from "./ui/accent-gradient";
 import { Illustration } from "./ui/illustration";
 import { QrCode } from "./ui/qr-code";
@@ -55,15 +56,29 @@ export function Ticket({ caption, title, illustration, details, ref, children }:
           <Text variant="label" color="accent-foreground">
             {caption}
           </Text>
-          <Text variant="title" color="accent-foreground">
-            {title}
-          </Text>
+          <NameText name={title} variant="title" color="accent-foreground" />
         </View>
         <Illustration name={illustration} size={56} />
       </AccentGradient>
       <View className="items-center px-5 pt-5">{children}</View>
       <Perforation />
       <View className="gap-2.5 px-5 pb-5 pt-2">{details}</View>
+    </View>
+  );
+}
+
+/** Replaces `GateCredentials` on a ticket that does not open the gate. */
+export function TicketNotice({
+  illustration,
+  message,
+}: {
+  illustration: IllustrationName;
+  message: string;
+}) {
+  return (
+    <View className="items-center gap-2 py-6">
+      <Illustration name={illustration} size={72} />
+      <Text className="text-center">{message}</Text>
     </View>
   );
 }

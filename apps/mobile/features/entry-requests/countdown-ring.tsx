@@ -10,6 +10,7 @@ import { getOutcome, getRemainingMs, getTimeoutMs, isPending } from "./request-s
 
 const DIMENSIONS = {
   small: { diameter: 56, strokeWidth: 3 },
+  medium: { diameter: 120, strokeWidth: 5 },
   large: { diameter: 188, strokeWidth: 6 },
 };
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NameText } from "@/components/name-text";
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
@@ -10,6 +11,7 @@ import { Illustration } from "@/components/ui/illustration";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsCompactScreen } from "@/features/gate/use-is-compact-screen";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
 import { StoredPhoto } from "@/features/photos/stored-photo";
 import { useCurrentUser } from "@/hooks/use-current-user";
@@ -26,8 +28,6 @@ import { OutcomeCard } from "./outcome-card";
 import { useRequestQuery } from "./queries";
 import { RequestDetails } from "./request-details";
 import { COUNTDOWN_INTERVAL_MS, getOutcome, getRemainingMs, isPending } from "./request-state";
-
-const MAX_DISPLAY_NAME_LENGTH = 24;
 
 interface PromptProps {
   request: EntryRequestResponse;
@@ -61,31 +61,29 @@ function VisitorPhoto({ photoId }: { photoId: string }) {
 function PromptBody({ request, now }: PromptProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isCompact = useIsCompactScreen();
   const outcome = getOutcome(request, now);
   const name = request.answeredBy === user.id ? t("entryRequests.you") : request.answeredByName;
   return (
     <>
-      <View className="items-center gap-1 py-3">
-        <CountdownRing request={request} now={now} size="large">
+      <View className="items-center py-1">
+        <CountdownRing request={request} now={now} size={isCompact ? "medium" : "large"}>
           {request.photoId ? (
             <VisitorPhoto photoId={request.photoId} />
           ) : (
-            <Illustration name={request.visitorKind} size={96} />
+            <Illustration name={request.visitorKind} size={isCompact ? 64 : 96} />
           )}
         </CountdownRing>
+      </View>
+      <View className="items-center gap-1 pb-2">
         {outcome === "pending" && (
-          <Text variant="rowTitle" color="accent-text" role="timer" className="mt-3 text-center">
+          <Text variant="rowTitle" color="accent-text" role="timer" className="text-center">
             {t("entryRequests.timeLeftToAnswer", {
               time: formatCountdown(getRemainingMs(request, now)),
             })}
           </Text>
         )}
-        <Text
-          variant={request.visitorName.length > MAX_DISPLAY_NAME_LENGTH ? "heading" : "display"}
-          className="mt-1 max-w-full text-center"
-        >
-          {request.visitorName}
-        </Text>
+        <NameText name={request.visitorName} variant="display" className="max-w-full text-center" />
         <Text className="text-center">
           {t(outcome === "pending" ? "entryRequests.wantsToVisit" : "entryRequests.askedToVisit", {
             unit: request.unitLabel,

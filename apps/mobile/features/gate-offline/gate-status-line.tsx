@@ -86,6 +86,7 @@ export function GateStatusLine({ isChecking = false }: { isChecking?: boolean })
       <Text
         variant="secondary"
         color={tone === "success" ? "foreground-muted" : tone}
+        maxFontSizeMultiplier={1.4}
         className="shrink"
       >
         {message}

@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { PagedList } from "@/components/paged-list";
 import { Screen } from "@/components/screen";
@@ -7,7 +8,6 @@ import { StackHeader } from "@/components/stack-header";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { DetailRow } from "@/components/ui/detail-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Illustration } from "@/components/ui/illustration";
 import { ListRow } from "@/components/ui/list-row";
@@ -29,20 +29,25 @@ function QueueRow({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const time = useEstateTime().formatRecentTime(getItemTime(item));
   return (
-    <ListRow
-      leading={<Illustration name={item.entry.visitorKind} />}
-      title={item.entry.visitorName}
-      subtitle={joinDetails(item.entry.unitLabel, t(`gateSync.itemTimes.${item.kind}`, { time }))}
-      trailing={
-        item.isRejected ? (
-          <StatusPill label={t("gateSync.rejected")} tone="danger" />
-        ) : (
-          <StatusPill label={t("gateSync.waiting")} tone="warning" />
-        )
-      }
-    >
-      {item.isRejected && <RejectedItemActions item={item} />}
-    </ListRow>
+    <>
+      <ListRow
+        leading={<Illustration name={item.entry.visitorKind} />}
+        title={item.entry.visitorName}
+        subtitle={joinDetails(item.entry.unitLabel, t(`gateSync.itemTimes.${item.kind}`, { time }))}
+        trailing={
+          item.isRejected ? (
+            <StatusPill label={t("gateSync.rejected")} tone="danger" />
+          ) : (
+            <StatusPill label={t("gateSync.waiting")} tone="warning" />
+          )
+        }
+      />
+      {item.isRejected && (
+        <View className="gap-3 px-4 pb-4">
+          <RejectedItemActions item={item} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -77,7 +82,6 @@ export function QueueScreen() {
           <Card>
             <Banner {...status} />
             <LastSyncRow />
-            <DetailRow label={t("gateSync.queueLength")} value={String(rows?.length ?? 0)} />
             <Text variant="secondary">{t("gateSync.explanation")}</Text>
           </Card>
         }

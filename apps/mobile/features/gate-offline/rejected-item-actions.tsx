@@ -1,7 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -33,7 +32,7 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
   if (item.kind === "exit" && isEntryQueued)
     return <Text variant="secondary">{t("gateSync.awaitingEntry")}</Text>;
   return (
-    <View className="items-start gap-2">
+    <>
       <Text variant="secondary" color="danger">
         {t(`gateSync.rejectedHints.${item.kind}`)}
       </Text>
@@ -43,6 +42,6 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
         size="small"
         onPress={item.kind === "entry" ? openManualEntryForm : removeExit}
       />
-    </View>
+    </>
   );
 }

@@ -81,14 +81,15 @@ export function GateScreen() {
             onAction={openSettings}
           />
         )}
-        {lockRemainingMs > 0 && (
+        {lockRemainingMs > 0 ? (
           <Banner
             tone="danger"
             icon="lock"
             message={t("gate.keypadLocked", { countdown: formatCountdown(lockRemainingMs) })}
           />
+        ) : (
+          <CodeBoxes code={code} />
         )}
-        <CodeBoxes code={code} />
         <Keypad
           isDisabled={lockRemainingMs > 0 || checkMutation.isPending}
           onDigit={appendDigit}

@@ -2,10 +2,10 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NameText } from "@/components/name-text";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { Illustration } from "@/components/ui/illustration";
-import { Text } from "@/components/ui/text";
 import type { InviteSummary } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -14,9 +14,7 @@ export function GuestCard({ invite, children }: PropsWithChildren<{ invite: Invi
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Text variant="title" className="flex-1">
-          {invite.guestName}
-        </Text>
+        <NameText name={invite.guestName} variant="title" className="flex-1" />
         <Illustration name={invite.visitorKind} size={44} />
       </View>
       <DetailRow

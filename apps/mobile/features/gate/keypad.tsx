@@ -1,18 +1,19 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { playKeyFeedback } from "@/lib/haptics";
 
+import { useIsCompactScreen } from "./use-is-compact-screen";
+
 const DIGIT_ROWS = [
   ["1", "2", "3"],
   ["4", "5", "6"],
   ["7", "8", "9"],
 ];
-const COMPACT_SCREEN_HEIGHT = 760;
 
 interface KeypadButtonProps extends PropsWithChildren {
   label: string;
@@ -28,7 +29,7 @@ function KeypadButton({
   onPress,
   children,
 }: KeypadButtonProps) {
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const isCompact = useIsCompactScreen();
   return (
     <Touchable
       aria-label={label}
@@ -54,6 +55,7 @@ interface KeypadProps {
 
 export function Keypad({ isDisabled, onDigit, onDelete, onScan }: KeypadProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
 
   function renderDigit(digit: string) {
     return (
@@ -70,7 +72,7 @@ export function Keypad({ isDisabled, onDigit, onDelete, onScan }: KeypadProps) {
   }
 
   return (
-    <View className="items-center gap-3 py-1">
+    <View className={`items-center ${isCompact ? "gap-2" : "gap-3 py-1"}`}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} className="flex-row gap-7">
           {digits.map(renderDigit)}

@@ -9,6 +9,8 @@ import { ScrollBody } from "@/components/scroll-body";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
+import { useIsCompactScreen } from "./use-is-compact-screen";
+
 const ON_FILL = { textColor: "fill-foreground", circleClassName: "bg-fill-foreground" } as const;
 
 const APPEARANCES = {
@@ -40,10 +42,11 @@ interface ResultLayoutProps extends PropsWithChildren {
   footer: ReactNode;
 }
 
-/** The full-screen frame of a gate result, readable at arm's length. */
+/** The full-screen frame of a gate result. */
 export function ResultLayout({ outcome, title, description, footer, children }: ResultLayoutProps) {
   const { backgroundClassName, circleClassName, icon, color, textColor } = APPEARANCES[outcome];
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactScreen();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
@@ -54,13 +57,13 @@ export function ResultLayout({ outcome, title, description, footer, children }: 
     <Screen backgroundClassName={backgroundClassName} banner={null} footer={footer}>
       {isFocused && outcome !== "unchecked" && <StatusBar style="light" />}
       <ScrollBody>
-        <View className="grow justify-center gap-6 pt-4">
+        <View className={`grow justify-center pt-4 ${isCompact ? "gap-3" : "gap-6"}`}>
           {!isKeyboardVisible && (
             <View className="items-center gap-1">
               <View
-                className={`mb-4 h-28 w-28 items-center justify-center rounded-full ${circleClassName}`}
+                className={`items-center justify-center rounded-full ${isCompact ? "h-16 w-16" : "mb-4 h-28 w-28"} ${circleClassName}`}
               >
-                <Icon name={icon} size={76} color={color} />
+                <Icon name={icon} size={isCompact ? 44 : 76} color={color} />
               </View>
               <Text variant="display" color={textColor} role="heading" className="text-center">
                 {title}

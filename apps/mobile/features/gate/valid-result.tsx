@@ -82,6 +82,13 @@ export function ValidResult({ checkResult, invite }: ValidResultProps) {
         </>
       }
     >
+      {insideSince !== null && (
+        <Banner
+          tone="warning"
+          icon="warning-amber"
+          message={t("gate.insideSince", { time: estateTime.formatRecentTime(insideSince) })}
+        />
+      )}
       <GuestCard invite={invite}>
         <DetailRow label={t("gate.validUntil")} value={estateTime.formatDateTime(validUntil)} />
         <DetailRow
@@ -91,13 +98,6 @@ export function ValidResult({ checkResult, invite }: ValidResultProps) {
           )}
         />
         {isOffline && <LastSyncRow />}
-        {insideSince !== null && (
-          <Banner
-            tone="warning"
-            icon="warning-amber"
-            message={t("gate.insideSince", { time: estateTime.formatRecentTime(insideSince) })}
-          />
-        )}
         <TextField
           {...PLATE_FIELD}
           label={t("fields.plate")}

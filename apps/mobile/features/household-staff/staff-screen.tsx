@@ -1,18 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
 import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import type { View } from "react-native";
 
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
-import { GateCredentials, Ticket } from "@/components/ticket";
+import { GateCredentials, Ticket, TicketNotice } from "@/components/ticket";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { DetailRow } from "@/components/ui/detail-row";
-import { Illustration } from "@/components/ui/illustration";
 import { CardsSkeleton } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { ShareTicketButton } from "@/features/invites/share-ticket-button";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
@@ -48,12 +46,10 @@ function StaffTicket({ staff, ticketRef }: StaffTicketProps) {
     >
       {code !== null && qrToken !== null && <GateCredentials qrToken={qrToken} code={code} />}
       {status !== "approved" && (
-        <View className="items-center gap-2 py-6">
-          <Illustration name={status === "pending" ? "hourglass" : "ticket"} size={72} />
-          <Text className="text-center">
-            {t(`householdStaff.explanations.${status}`, { reason: staff.rejectionReason })}
-          </Text>
-        </View>
+        <TicketNotice
+          illustration={status === "pending" ? "hourglass" : "ticket"}
+          message={t(`householdStaff.explanations.${status}`, { reason: staff.rejectionReason })}
+        />
       )}
     </Ticket>
   );

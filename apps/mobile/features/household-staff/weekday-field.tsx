@@ -30,7 +30,11 @@ export function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
               }
               className={`min-h-11 min-w-11 items-center justify-center rounded-full px-1 ${isSelected ? "bg-accent" : "bg-surface-raised"}`}
             >
-              <Text variant="label" color={isSelected ? "accent-foreground" : "foreground"}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.2}
+                color={isSelected ? "accent-foreground" : "foreground"}
+              >
                 {t(`householdStaff.weekdays.${day}`)}
               </Text>
             </Touchable>

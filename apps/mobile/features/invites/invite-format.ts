@@ -1,4 +1,4 @@
-import type { InviteSummary } from "@/lib/api/types";
+import type { InviteStatus, InviteSummary } from "@/lib/api/types";
 import type { EstateTime } from "@/lib/estate-time";
 import { i18n } from "@/lib/i18n";
 
@@ -16,4 +16,18 @@ export function formatAbsoluteWindow(
       ? estateTime.formatTime(validTo)
       : estateTime.formatPattern(validTo, DATE_TIME_PATTERN),
   });
+}
+
+/** A window over several days does not fit a row, which then shows only one end of it. */
+export function formatRowTime(
+  { validFrom, validTo, lastUsedAt }: InviteSummary,
+  status: InviteStatus,
+  estateTime: EstateTime,
+): string {
+  if (status === "used" && lastUsedAt) return estateTime.formatDateTime(lastUsedAt);
+  if (estateTime.toIsoDate(validFrom) === estateTime.toIsoDate(validTo))
+    return estateTime.formatWindow(validFrom, validTo);
+  return status === "active" || status === "expired"
+    ? i18n.t("invites.until", { time: estateTime.formatDateTime(validTo) })
+    : i18n.t("invites.from", { time: estateTime.formatDateTime(validFrom) });
 }

@@ -7,6 +7,7 @@ import { useNow } from "@/hooks/use-now";
 import type { InviteResponse } from "@/lib/api/types";
 import { getInviteStatus } from "@/lib/invite-status";
 
+import { formatRowTime } from "./invite-format";
 import { InviteStatusPill } from "./invite-status-pill";
 import { useCacheInvite } from "./queries";
 
@@ -18,11 +19,7 @@ export function InviteRow({ invite }: { invite: InviteResponse }) {
     <ListRow
       leading={<Illustration name={invite.visitorKind} />}
       title={invite.guestName}
-      subtitle={
-        status === "used" && invite.lastUsedAt
-          ? estateTime.formatDateTime(invite.lastUsedAt)
-          : estateTime.formatWindow(invite.validFrom, invite.validTo)
-      }
+      subtitle={formatRowTime(invite, status, estateTime)}
       trailing={<InviteStatusPill status={status} />}
       onPress={() => {
         cacheInvite(invite);

@@ -1,11 +1,9 @@
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import type { View } from "react-native";
 
-import { GateCredentials, Ticket } from "@/components/ticket";
+import { GateCredentials, Ticket, TicketNotice } from "@/components/ticket";
 import { DetailRow } from "@/components/ui/detail-row";
-import { Illustration } from "@/components/ui/illustration";
-import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { InviteResponse, InviteStatus } from "@/lib/api/types";
@@ -55,10 +53,7 @@ export function InviteTicket({ invite, status, ref }: InviteTicketProps) {
       {isLiveStatus(status) ? (
         <GateCredentials qrToken={invite.qrToken} code={invite.code} />
       ) : (
-        <View className="items-center gap-2 py-6">
-          <Illustration name="ticket" size={72} />
-          <Text className="text-center">{t("invites.ended")}</Text>
-        </View>
+        <TicketNotice illustration="ticket" message={t("invites.ended")} />
       )}
     </Ticket>
   );
