@@ -39,12 +39,7 @@ captureScreen({
     await findText(page, "Not a gate pass").waitFor();
   },
 });
-captureScreen({
-  name: "guard/scanner",
-  ...gate,
-  path: "/scanner",
-  states: [...STATIC_STATES, "offline"],
-});
+captureScreen({ name: "guard/scanner", ...gate, path: "/scanner" });
 captureScreen({
   name: "guard/camera-denied",
   ...gate,

@@ -22,6 +22,15 @@ async function checkSeedInviteOffline(page: Page): Promise<void> {
 }
 
 captureScreen({ name: "guard/offline-keypad", ...gate, interact: disconnectGate });
+captureScreen({
+  name: "guard/offline-scanner",
+  ...gate,
+  interact: async (page) => {
+    await disconnectGate(page);
+    await pressButton(page, "Scan a pass");
+    await findText(page, "Type the passcode").waitFor();
+  },
+});
 captureScreen({ name: "guard/offline-valid", ...gate, interact: checkSeedInviteOffline });
 captureScreen({
   name: "guard/offline-unchecked",
