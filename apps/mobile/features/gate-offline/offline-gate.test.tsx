@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildInvite } from "@/testing/factories";
+import { receiveEvent } from "@/testing/fake-socket";
 import {
   mockUnansweredPost,
   mockUnreachableServer,
@@ -11,6 +12,8 @@ import {
 import { buildEntry, buildSnapshot } from "@/testing/gate-factories";
 import { mockApiError, mockResponse } from "@/testing/mock-server";
 import { renderRoute, type TestUser } from "@/testing/render-route";
+
+import { readQueue } from "./queue-storage";
 
 const VALID_CHECK = { result: "valid", invite: buildInvite(), insideSince: null };
 
@@ -105,6 +108,75 @@ test("an invite that was used online just before an outage is already used", asy
   await typePasscode(user);
 
   expect(await screen.findByText("Already used")).toBeOnTheScreen();
+});
+
+test("Record entry rejects an invite that expired after its offline check", async () => {
+  const user = await renderOfflineGate();
+  await typePasscode(user);
+  const recordButton = await screen.findByLabelText("Record entry");
+  jest.setSystemTime(Date.parse("2027-01-09T17:06:00Z"));
+
+  await user.press(recordButton);
+
+  expect(await screen.findByText("Expired")).toBeOnTheScreen();
+  expect(await readQueue("estate-1")).toEqual([]);
+});
+
+test("Record entry rejects an invite whose cancellation was cached after the check", async () => {
+  const user = await renderOfflineGate();
+  await typePasscode(user);
+  const recordButton = await screen.findByLabelText("Record entry");
+  const invites = [buildInvite({ status: "cancelled" })];
+  mockResponse(
+    "get",
+    "/gate/cache",
+    buildSnapshot({ invites, generatedAt: "2027-01-09T13:06:00Z" }),
+  );
+  receiveEvent("invite.changed", {});
+  await screen.findByText("Today, 14:06");
+
+  await user.press(recordButton);
+
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
+});
+
+test("Record entry queues an uncached invite that the server found valid", async () => {
+  const user = await renderOfflineGate({ invites: [] });
+  mockResponse("post", "/gate/checks", VALID_CHECK);
+
+  await admitGuest(user);
+
+  expect(await readQueue("estate-1")).toMatchObject([{ body: { inviteId: "invite-1" } }]);
+});
+
+test("a result does not show the previous visitor's confirmation", async () => {
+  const user = await renderOfflineGate();
+  await admitGuest(user);
+
+  await typePasscode(user, "999999");
+  await screen.findByText("Can't check this");
+
+  expect(screen.queryByText("Entry recorded")).not.toBeOnTheScreen();
+});
+
+test("a multi-entry invite stays valid after an offline entry", async () => {
+  const user = await renderOfflineGate({ invites: [buildInvite({ type: "multi" })] });
+  await admitGuest(user);
+
+  await typePasscode(user);
+
+  expect(await screen.findByText("Valid pass")).toBeOnTheScreen();
+});
+
+test("an entry that the server rejects is not queued", async () => {
+  const user = await renderOfflineGate();
+  mockApiError("post", "/entries", 409, "inviteAlreadyUsed");
+  await typePasscode(user);
+
+  await user.press(await screen.findByLabelText("Record entry"));
+
+  expect(await screen.findByText("Already used")).toBeOnTheScreen();
+  expect(await readQueue("estate-1")).toEqual([]);
 });
 
 test("five uncached codes lock the keypad", async () => {

@@ -1,10 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { buildVisitorParams } from "@/features/entry-requests/navigation";
 
 import { reloadQueue, useGateCache, useQueueQuery } from "./local-queries";
 import { deleteQueueItem, type QueueItem } from "./queue-storage";
@@ -15,11 +15,11 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
   const queryClient = useQueryClient();
   const cache = useGateCache();
   const { data: queue = [] } = useQueueQuery();
-  const { id, visitorKind, visitorName, unitLabel, plate } = item.entry;
+  const { id, unitLabel } = item.entry;
 
   function openManualEntryForm(): void {
     const unitId = cache?.units.find(({ label }) => label === unitLabel)?.id ?? "";
-    const visitor = { visitorKind, visitorName, unitId, unitLabel, plate: plate ?? "" };
+    const visitor = buildVisitorParams({ ...item.entry, unitId });
     router.push({ pathname: "/manual-entries/new", params: { ...visitor, replacedEntryId: id } });
   }
 
@@ -32,7 +32,7 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
   if (item.kind === "exit" && isEntryQueued)
     return <Text variant="secondary">{t("gateSync.awaitingEntry")}</Text>;
   return (
-    <View className="items-start gap-2">
+    <>
       <Text variant="secondary" color="danger">
         {t(`gateSync.rejectedHints.${item.kind}`)}
       </Text>
@@ -42,6 +42,6 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
         size="small"
         onPress={item.kind === "entry" ? openManualEntryForm : removeExit}
       />
-    </View>
+    </>
   );
 }

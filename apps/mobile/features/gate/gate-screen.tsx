@@ -81,14 +81,15 @@ export function GateScreen() {
             onAction={openSettings}
           />
         )}
-        {lockRemainingMs > 0 && (
+        {lockRemainingMs > 0 ? (
           <Banner
             tone="danger"
             icon="lock"
             message={t("gate.keypadLocked", { countdown: formatCountdown(lockRemainingMs) })}
           />
+        ) : (
+          <CodeBoxes code={code} />
         )}
-        <CodeBoxes code={code} />
         <Keypad
           isDisabled={lockRemainingMs > 0 || checkMutation.isPending}
           onDigit={appendDigit}
@@ -96,7 +97,7 @@ export function GateScreen() {
           onScan={openScanner}
         />
         <Text variant="rowTitle" role="heading">
-          {t("gate.newWalkIn")}
+          {t("entryRequests.new")}
         </Text>
         <VisitorKindTiles
           onSelect={(visitorKind) =>
