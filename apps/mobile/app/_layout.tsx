@@ -6,7 +6,7 @@ import { SessionMonitor } from "@/features/auth/session-monitor";
 import { StaffAlertOverlay } from "@/features/emergency-alerts/staff-alert-overlay";
 import { EntryRequestMonitor } from "@/features/entry-requests/entry-request-monitor";
 import { NotificationMonitor } from "@/features/notifications/notification-monitor";
-import { PushRegistration } from "@/features/notifications/push-registration";
+import { PushTokenSync } from "@/features/notifications/push-token-sync";
 import { CurrentUserProvider } from "@/providers/current-user-provider";
 import { getRouteAnimation } from "@/providers/signed-in-stack";
 import { selectAccessScope, useSessionStore } from "@/stores/session-store";
@@ -56,7 +56,7 @@ export default function RootLayout() {
         </Stack.Protected>
       </Stack>
       {isSignedIn && <SessionMonitor />}
-      {user && <PushRegistration />}
+      {user && <PushTokenSync />}
       {isVerified && (
         <CurrentUserProvider>
           <NotificationMonitor />

@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
 import { formatApiError, getApiError, isTransientError } from "@/lib/api/errors";
 import { invalidateOperations, type OperationName } from "@/lib/api/invalidation";
 import { playFailureFeedback, playSuccessFeedback } from "@/lib/haptics";
-import { dismissToast, presentToast, type Toast } from "@/stores/toast-store";
+import { hideToast, presentToast, type Toast } from "@/stores/toast-store";
 
 /** What a screen passes to a feature's mutation hook. */
 export interface MutationHandlers<Result> {
@@ -33,11 +33,11 @@ export function useApiMutation<Result, Input = void>(
   const retryToast = useRef<Toast | null>(null);
 
   // Retry must not resend a form that the user has left.
-  useEffect(() => () => dismissToast(retryToast.current), []);
+  useEffect(() => () => hideToast(retryToast.current), []);
 
   const mutation: ApiMutation<Result, Input> = useMutation({
     mutationFn: async (input: Input) => (await options.sendRequest(input)).data,
-    onMutate: () => dismissToast(retryToast.current),
+    onMutate: () => hideToast(retryToast.current),
     onSuccess: async (result) => {
       playFeedback(result);
       void invalidateOperations(queryClient, invalidates);

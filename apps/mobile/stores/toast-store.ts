@@ -20,11 +20,11 @@ export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [
 /** Replaces the current toast. */
 export function presentToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  setTimeout(() => dismissToast(toast), DURATIONS_MS[toast.tone]);
+  setTimeout(() => hideToast(toast), DURATIONS_MS[toast.tone]);
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-export function dismissToast(toast: Toast | null): void {
+export function hideToast(toast: Toast | null): void {
   if (useToastStore.getState().toast === toast) useToastStore.setState({ toast: null });
 }
 

@@ -16,7 +16,7 @@ import type { PublicProfileResponse } from "@/lib/api/types";
 
 import { useDirectoryQuery } from "./queries";
 
-function ResidentRow({ resident }: { resident: PublicProfileResponse }) {
+function DirectoryRow({ resident }: { resident: PublicProfileResponse }) {
   const { t } = useTranslation();
   const isCurrentUser = useCurrentUser().id === resident.id;
   return (
@@ -63,7 +63,7 @@ export function Directory() {
       <PagedList
         query={useDirectoryQuery(search.term)}
         header={!directoryVisible && <HiddenProfileBanner />}
-        renderItem={(resident) => <ResidentRow resident={resident} />}
+        renderItem={(resident) => <DirectoryRow resident={resident} />}
         emptyState={
           search.term ? (
             <NoMatchesState onClear={() => search.setText("")} />

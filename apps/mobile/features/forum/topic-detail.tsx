@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useMarkSourceRead } from "@/features/notifications/use-mark-source-read";
-import { PollCard } from "@/features/polls/poll-card";
+import { PollPanel } from "@/features/polls/poll-panel";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { TopicResponse } from "@/lib/api/types";
 
@@ -65,7 +65,7 @@ export function TopicDetail({
           {topic.body !== "" && <Text selectable>{topic.body}</Text>}
         </View>
       </TopicFrame>
-      {topic.pollClosesAt !== null && <PollCard topicId={topic.id} />}
+      {topic.pollClosesAt !== null && <PollPanel topicId={topic.id} />}
       {topic.readHouseholdCount !== null && <ReadCountCard topicId={topic.id} />}
     </>
   );

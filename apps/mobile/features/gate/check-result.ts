@@ -4,7 +4,7 @@ import { create } from "zustand";
 import type { GateCheck } from "@/features/gate-offline/offline-check";
 import type { RecordEntryRequest } from "@/lib/api/types";
 import { playFailureFeedback, playSuccessFeedback } from "@/lib/haptics";
-import { dismissToast, useToastStore } from "@/stores/toast-store";
+import { hideToast, useToastStore } from "@/stores/toast-store";
 
 export interface CheckResult extends Omit<GateCheck, "result"> {
   result: GateCheck["result"] | "foreignQrCode";
@@ -18,7 +18,7 @@ export const useCheckResultStore = create<{ checkResult: CheckResult | null }>((
 
 export function openCheckResult(checkResult: CheckResult): void {
   // The previous visitor's "Entry recorded" must not appear on this visitor's result.
-  dismissToast(useToastStore.getState().toast);
+  hideToast(useToastStore.getState().toast);
   useCheckResultStore.setState({ checkResult });
   router.push("/check-result");
 }

@@ -16,7 +16,7 @@ function PendingStaffCard({ staff }: { staff: HouseholdStaffSummary }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const approveMutation = useApproveStaffMutation(staff);
-  const rejectMutation = useRejectStaffMutation(staff, {});
+  const rejectMutation = useRejectStaffMutation(staff);
   return (
     <ApprovalCard
       leading={<Illustration name={OCCUPATION_ILLUSTRATIONS[staff.occupation]} size={44} />}

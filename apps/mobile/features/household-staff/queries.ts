@@ -83,10 +83,7 @@ export function useApproveStaffMutation({ id, name }: HouseholdStaffSummary) {
   });
 }
 
-export function useRejectStaffMutation(
-  { id, name }: HouseholdStaffSummary,
-  handlers: MutationHandlers<HouseholdStaffSummary>,
-) {
+export function useRejectStaffMutation({ id, name }: HouseholdStaffSummary) {
   const { t } = useTranslation();
   return useApiMutation({
     sendRequest: (reason: string) =>
@@ -94,6 +91,5 @@ export function useRejectStaffMutation(
     failureMessage: t("householdStaff.reviewFailed"),
     successMessage: t("householdStaff.rejected", { name }),
     invalidates: STAFF_OPERATIONS,
-    ...handlers,
   });
 }

@@ -12,10 +12,10 @@ import {
 import type { OperationName } from "@/lib/api/invalidation";
 import type { CreateInviteRequest, InviteResponse } from "@/lib/api/types";
 
-export const INVITE_OPERATIONS: OperationName[] = ["listInvites", "getInvite", "getHome"];
+const INVITE_OPERATIONS: OperationName[] = ["listInvites", "getInvite", "getHome"];
 
 /** Refetches invites when one changes, or when an entry uses one. */
-export function useInviteInvalidation(): void {
+function useInviteInvalidation(): void {
   useRealtimeInvalidation("invite.changed", INVITE_OPERATIONS);
   useRealtimeInvalidation("entry.changed", INVITE_OPERATIONS);
 }

@@ -25,7 +25,7 @@ export function usePushPermission(): boolean | undefined {
   }).data;
 }
 
-export function usePushRegistration(): void {
+export function usePushTokenSync(): void {
   const { pushService } = useDeviceServices();
   useQuery({
     queryKey: ["pushRegistration"],

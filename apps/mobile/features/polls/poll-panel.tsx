@@ -99,7 +99,7 @@ function PollContent({ poll }: { poll: PollResponse }) {
   );
 }
 
-export function PollCard({ topicId }: { topicId: string }) {
+export function PollPanel({ topicId }: { topicId: string }) {
   return (
     <QueryContent query={usePollQuery(topicId)} skeleton={<CardsSkeleton heights={[280]} />}>
       {(poll) => <PollContent poll={poll} />}

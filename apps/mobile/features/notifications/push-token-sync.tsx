@@ -3,12 +3,12 @@ import { useEffect } from "react";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { useSessionStore } from "@/stores/session-store";
 
-import { usePushRegistration } from "./push-queries";
+import { usePushTokenSync } from "./push-queries";
 
 /** Registers this phone for the user's pushes until they sign out. */
-export function PushRegistration() {
+export function PushTokenSync() {
   const { pushService, crashReporter } = useDeviceServices();
-  usePushRegistration();
+  usePushTokenSync();
 
   // A sign-out without a connection leaves the token on the server, so the phone revokes it too.
   useEffect(
