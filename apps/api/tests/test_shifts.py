@@ -71,6 +71,12 @@ def test_ended_shift_is_not_current(guard_client, guard):
     assert guard_client.get("/shifts/current").json == {"shift": None}
 
 
+def test_end_returns_its_time(guard_client, guard):
+    shift = ShiftFactory(guard=guard, created_at=NOW - timedelta(hours=1))
+
+    assert guard_client.post(f"/shifts/{shift.id}/end").json["endedAt"] == "2027-01-09T13:05:00Z"
+
+
 def test_repeated_end_keeps_the_first_time(guard_client, guard, clock):
     shift = ShiftFactory(guard=guard, ended_at=NOW)
     clock.shift(timedelta(hours=1))
@@ -78,6 +84,15 @@ def test_repeated_end_keeps_the_first_time(guard_client, guard, clock):
     response = guard_client.post(f"/shifts/{shift.id}/end")
 
     assert response.json["endedAt"] == "2027-01-09T13:05:00Z"
+
+
+def test_repeated_end_keeps_the_next_shift(guard_client, guard):
+    ended_shift = ShiftFactory(guard=guard, ended_at=NOW)
+    ShiftFactory(guard=guard)
+
+    guard_client.post(f"/shifts/{ended_shift.id}/end")
+
+    assert list_guards_on_duty(guard_client) == ["Musa Ibrahim"]
 
 
 def test_shift_of_another_guard_cannot_be_ended(guard_client):
@@ -152,3 +167,11 @@ def test_retention_keeps_the_shifts_of_another_estate(db, estate):
     delete_past_shifts(db, estate.id, NOW)
 
     assert db.scalars(select(Shift.id)).all() == [other_shift.id]
+
+
+def test_retention_keeps_a_shift_after_the_cutoff(db, estate):
+    shift = ShiftFactory()
+
+    delete_past_shifts(db, estate.id, NOW - timedelta(seconds=1))
+
+    assert db.scalars(select(Shift.id)).all() == [shift.id]

@@ -46,9 +46,9 @@ def start_shift(db: Session, guard: User, shift_id: UUID, now: datetime) -> Shif
 
 
 def end_shift(db: Session, guard: User, shift_id: UUID, now: datetime) -> Shift:
-    is_own = Shift.guard_id == guard.id
-    end_open_shifts(db, is_own & (Shift.id == shift_id), now)
-    return get_record(db, Shift, shift_id, is_own)
+    shift = get_record(db, Shift, shift_id, Shift.guard_id == guard.id)
+    end_open_shifts(db, Shift.id == shift.id, now)
+    return shift
 
 
 def end_guard_shift(db: Session, guard_id: UUID, now: datetime) -> None:
