@@ -1,14 +1,17 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import select
 
+from gatepost.models.emergency_alerts import AlertStatus
 from gatepost.models.outbox import OutboxMessage
 from gatepost.tasks.emergency_alerts import repeat_emergency_alerts
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.users import AuthSessionFactory
 from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
 from tests.support.emergency_alerts import post_alert_action, send_alert
 from tests.support.notifications import list_notification_titles
 
@@ -58,6 +61,15 @@ def test_repeats_leave_one_inbox_item(run_schedule, resident_client, guard, db):
     run_schedule()
 
     assert list_notification_titles(db, guard) == ["Fire at B12"]
+
+
+def test_alert_is_not_repeated_during_its_acknowledgement(db, run_task, guard):
+    alert = EmergencyAlertFactory(created_at=NOW - timedelta(minutes=1))
+    alert.status = AlertStatus.ACKNOWLEDGED
+
+    run_during_transaction(db, partial(run_task, repeat_emergency_alerts))
+
+    assert list_notification_titles(db, guard) == []
 
 
 def test_sending_an_old_alert_again_restarts_its_repeats(

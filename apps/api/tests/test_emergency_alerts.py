@@ -79,6 +79,27 @@ def test_alert_of_another_kind_is_not_merged(resident_client, resident):
     assert send_alert(resident_client, kind="medical").json["kind"] == "medical"
 
 
+def test_alert_of_another_household_member_is_not_merged(resident_client, resident):
+    EmergencyAlertFactory(resident=HouseholdMemberFactory(resident=resident))
+
+    assert send_alert(resident_client).json["senderName"] == "Ada Okafor"
+
+
+def test_alert_from_the_senders_previous_unit_is_not_merged(resident_client, resident):
+    EmergencyAlertFactory(sender_id=resident.id)
+
+    assert send_alert(resident_client).json["unitLabel"] == "B12"
+
+
+def test_alert_that_is_being_cancelled_is_not_merged(db, resident_client, resident):
+    alert = EmergencyAlertFactory(resident=resident)
+    alert.status, alert.closed_at = AlertStatus.CANCELLED, NOW
+
+    response = run_during_transaction(db, partial(send_alert, resident_client))
+
+    assert response.json["id"] != str(alert.id)
+
+
 def test_concurrent_alerts_of_one_kind_become_one(create_client, resident):
     responses = run_concurrently([partial(send_alert, create_client(resident)) for _ in range(3)])
 
@@ -151,6 +172,12 @@ def test_another_household_member_cannot_cancel(create_client, resident):
     assert response.status_code == 404
 
 
+def test_sender_cannot_cancel_the_alert_of_a_previous_unit(resident_client, resident):
+    alert = EmergencyAlertFactory(sender_id=resident.id)
+
+    assert post_alert_action(resident_client, alert, "cancel").status_code == 404
+
+
 def test_resolution_stores_the_note_and_its_author(manager_client):
     body = post_alert_action(
         manager_client, EmergencyAlertFactory(acknowledged=True), "resolve"
@@ -195,6 +222,10 @@ def test_alert_of_another_estate_is_not_found(guard_client, action):
     assert post_alert_action(guard_client, alert, action).status_code == 404
 
 
+def test_alert_of_another_household_is_not_found(resident_client):
+    assert resident_client.get(f"/emergency-alerts/{EmergencyAlertFactory().id}").status_code == 404
+
+
 def test_history_omits_other_households(resident_client, resident):
     own_alert = EmergencyAlertFactory(resident=resident)
     EmergencyAlertFactory()
@@ -229,6 +260,14 @@ def test_account_deletion_erases_the_phone_and_the_note(resident_client, guard_c
     assert (body["senderPhone"], body["resolutionNote"]) == (None, None)
 
 
+def test_account_deletion_erases_the_notes_that_the_user_wrote(guard_client, manager_client, guard):
+    alert = EmergencyAlertFactory(resolved=True, resolver_id=guard.id)
+
+    guard_client.delete("/me")
+
+    assert manager_client.get(f"/emergency-alerts/{alert.id}").json["resolutionNote"] is None
+
+
 def test_account_deletion_keeps_the_notes_about_other_users(resident_client, guard_client):
     alert = EmergencyAlertFactory(resolved=True)
 
@@ -244,3 +283,12 @@ def test_retention_keeps_the_alerts_of_another_estate(db, estate):
     delete_closed_alerts(db, estate.id, NOW)
 
     assert db.scalars(select(EmergencyAlert.id)).all() == [other_alert.id]
+
+
+@pytest.mark.parametrize("is_resolved", [False, True])
+def test_retention_keeps_an_alert_that_was_open_at_the_cutoff(db, estate, is_resolved):
+    alert = EmergencyAlertFactory(created_at=NOW - timedelta(days=1), resolved=is_resolved)
+
+    delete_closed_alerts(db, estate.id, NOW - timedelta(seconds=1))
+
+    assert db.scalars(select(EmergencyAlert.id)).all() == [alert.id]

@@ -7,7 +7,7 @@ from gatepost.models.invites import InviteType
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import EntryFactory, InviteFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.invites import build_entry_body
 from tests.support.responses import get_error, sort_status_codes
 
@@ -68,6 +68,15 @@ def test_id_of_another_invites_entry_is_rejected(guard_client):
     assert get_error(response) == (409, "idConflict")
 
 
+def test_id_of_another_estates_entry_is_rejected(guard_client):
+    invite = InviteFactory(estate=OtherEstateFactory())
+    entry = EntryFactory(estate=OtherEstateFactory(), invite_id=invite.id)
+
+    response = guard_client.post("/entries", json=build_entry_body(invite, id=entry.id))
+
+    assert get_error(response) == (409, "idConflict")
+
+
 @pytest.mark.parametrize(
     ("plate", "expected"), [(None, "LND 123 AB"), ("kja 1", "KJA 1"), ("", None)]
 )
@@ -89,6 +98,16 @@ def test_repeated_exit_keeps_the_first_time(guard_client, clock):
     clock.shift(60)
 
     assert guard_client.post(f"/entries/{entry.id}/exit").json["outAt"] == "2027-01-09T13:05:00Z"
+
+
+def test_exit_during_another_exit_keeps_the_first_time(db, guard_client, clock):
+    entry = EntryFactory()
+    entry.out_at = NOW
+    clock.shift(60)
+
+    response = run_during_transaction(db, partial(guard_client.post, f"/entries/{entry.id}/exit"))
+
+    assert response.json["outAt"] == "2027-01-09T13:05:00Z"
 
 
 def test_exit_time_is_not_before_the_entry_time(guard_client):

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.factories.estates import OtherEstateFactory
+from tests.factories.estates import OtherEstateFactory, UnitFactory
 from tests.factories.invites import EntryFactory
 from tests.support.clock import NOW
 from tests.support.responses import get_error, get_item_values
@@ -89,3 +89,12 @@ def test_on_premises_search_matches_name_unit_or_plate(guard_client, resident, s
     response = guard_client.get("/entries/on-premises", query_string={"search": search})
 
     assert get_item_values(response, "visitorName") == ["Bísí Alade"]
+
+
+def test_on_premises_search_matches_a_label_that_another_estate_shares(guard_client, resident):
+    UnitFactory(label="B12", estate=OtherEstateFactory())
+    EntryFactory(resident=resident)
+
+    response = guard_client.get("/entries/on-premises?search=b12")
+
+    assert get_item_values(response, "unitLabel") == ["B12"]

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from gatepost.models.notifications import Notification
 from tests.factories.invites import InviteFactory
-from tests.factories.users import HouseholdMemberFactory
+from tests.factories.users import HouseholdMemberFactory, ResidentFactory
 from tests.support.gate_sync import build_manual_entry, build_queued_entry, sync_items
 from tests.support.invites import build_entry_body
 from tests.support.notifications import list_notification_titles
@@ -52,6 +52,12 @@ def test_household_is_notified_of_a_manual_entry(db, guard_client, guard, reside
     sync_items(guard_client, build_manual_entry(resident, guard))
 
     assert list_notification_titles(db, member) == ["The gate let in Sani Bello"]
+
+
+def test_another_household_is_not_notified_of_a_manual_entry(db, guard_client, guard, resident):
+    sync_items(guard_client, build_manual_entry(ResidentFactory(), guard))
+
+    assert list_notification_titles(db, resident) == []
 
 
 def test_manager_is_notified_of_a_duplicate_entry(db, guard_client, guard, manager):

@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
+from gatepost.models.entry_requests import EntryRequestStatus
 from gatepost.models.invites import VisitorKind
 from gatepost.models.outbox import OutboxMessage
 from gatepost.runtime.rooms import get_household_room, get_user_room
@@ -14,7 +15,7 @@ from tests.factories.entry_requests import EntryRequestFactory
 from tests.factories.invites import EntryFactory
 from tests.factories.users import HouseholdMemberFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.entry_requests import post_answer, post_entry_request
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values, sort_status_codes
@@ -117,6 +118,12 @@ def test_answer_is_pushed_to_the_guard(resident_client, request_id, guard, run_t
     assert (push.title, push.body) == ("Approved", "Sani Bello · B12")
 
 
+def test_another_guard_is_not_notified_of_the_answer(db, resident_client, resident, guard):
+    post_answer(resident_client, EntryRequestFactory(resident=resident).id, "approved")
+
+    assert list_notification_titles(db, guard) == []
+
+
 def test_answer_refreshes_the_guards_inbox(resident_client, request_id, guard, emitted_events):
     post_answer(resident_client, request_id, "approved")
 
@@ -201,6 +208,23 @@ def test_ending_a_household_cancels_only_its_pending_requests(db, guard_client, 
 
     statuses = get_item_values(guard_client.get("/entry-requests"), "status")
     assert statuses == ["cancelled", "pending", "timedOut"]
+
+
+def test_ending_a_household_does_not_cancel_an_answered_request(db, resident):
+    EntryRequestFactory(resident=resident, declined=True)
+
+    assert cancel_household_requests(db, resident.household_id, NOW) == []
+
+
+def test_move_out_keeps_a_timeout_that_is_being_stored(db, manager_client):
+    entry_request = EntryRequestFactory()
+    entry_request.outcome, entry_request.resolved_at = EntryRequestStatus.TIMED_OUT, NOW
+
+    run_during_transaction(
+        db, partial(manager_client.post, f"/units/{entry_request.unit_id}/move-out")
+    )
+
+    assert get_status(manager_client, entry_request.id) == "timedOut"
 
 
 @pytest.mark.parametrize(

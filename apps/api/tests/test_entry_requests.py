@@ -1,14 +1,17 @@
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from gatepost.models.users import UserStatus
-from gatepost.services.entry_requests import list_pending_requests
+from gatepost.services.entry_requests import list_pending_requests, replace_photo
+from gatepost.services.memberships import move_out_household
 from tests.factories.entry_requests import EntryRequestFactory
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.users import GuardFactory, HouseholdMemberFactory, ResidentFactory
 from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
 from tests.support.entry_requests import post_entry_request
 from tests.support.notifications import list_notification_titles
 from tests.support.photos import upload_photo
@@ -42,6 +45,12 @@ def test_new_request_notifies_every_household_member(guard_client, resident, db)
     assert list_notification_titles(db, member) == ["Sani Bello is at the gate"]
 
 
+def test_new_request_does_not_notify_another_household(guard_client, resident, db):
+    post_entry_request(guard_client, ResidentFactory().unit_id)
+
+    assert list_notification_titles(db, resident) == []
+
+
 def test_repeated_create_notifies_once(guard_client, resident, db):
     request_id = str(uuid4())
     post_entry_request(guard_client, resident.unit_id, id=request_id)
@@ -64,6 +73,13 @@ def test_request_for_vacant_unit_is_rejected(guard_client):
     response = post_entry_request(guard_client, HouseholdFactory().unit_id)
 
     assert get_error(response) == (409, "unitHasNoResidents")
+
+
+def test_request_during_a_move_out_is_rejected(db, guard_client, manager, resident):
+    send_request = partial(post_entry_request, guard_client, resident.unit_id)
+    move_out_household(db, manager, resident.unit_id, NOW)
+
+    assert get_error(run_during_transaction(db, send_request)) == (409, "unitHasNoResidents")
 
 
 def test_request_for_unit_with_only_suspended_residents_is_rejected(guard_client):
@@ -119,6 +135,12 @@ def test_recent_list_covers_fifteen_minutes(guard_client):
     assert get_item_values(response, "status") == ["timedOut", "pending"]
 
 
+def test_recent_list_omits_another_households_requests(resident_client):
+    EntryRequestFactory()
+
+    assert resident_client.get("/entry-requests/recent").json["items"] == []
+
+
 def test_pending_list_omits_answered_requests(db, resident):
     pending_request = EntryRequestFactory(resident=resident)
     EntryRequestFactory(resident=resident, declined=True)
@@ -147,6 +169,28 @@ def test_second_photo_replaces_the_first(guard_client, guard, resident_client, r
     put_photo(guard_client, entry_request)
 
     assert resident_client.get(first_url).status_code == 404
+
+
+def test_second_photo_replaces_one_that_is_being_set(
+    db, guard_client, guard, resident_client, resident
+):
+    entry_request = EntryRequestFactory(guard=guard, resident=resident)
+    first_photo_id = upload_photo(guard_client)
+    replace_photo(db, guard, entry_request.id, first_photo_id, NOW)
+
+    run_during_transaction(db, partial(put_photo, guard_client, entry_request))
+
+    assert resident_client.get(f"/photos/{first_photo_id}").status_code == 404
+
+
+def test_photo_does_not_replace_that_of_another_request(
+    guard_client, guard, resident_client, resident
+):
+    response = put_photo(guard_client, EntryRequestFactory(guard=guard, resident=resident))
+
+    put_photo(guard_client, EntryRequestFactory(guard=guard))
+
+    assert resident_client.get(response.json["photoUrl"]).status_code == 200
 
 
 def test_another_household_cannot_read_the_photo(guard_client, guard, resident_client):

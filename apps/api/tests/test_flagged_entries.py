@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -8,6 +9,7 @@ from tests.factories.estates import OtherEstateFactory
 from tests.factories.invites import EntryFactory, InviteFactory
 from tests.factories.users import GuardFactory
 from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
 from tests.support.gate_sync import build_manual_entry, build_queued_entry, sync_items
 from tests.support.invites import build_entry_body
 from tests.support.responses import get_item_values
@@ -27,6 +29,20 @@ def test_duplicate_entry_has_both_times_and_both_guards(guard_client, manager_cl
         "2027-01-09T13:05:00Z",
         "Musa Ibrahim",
     )
+
+
+def test_duplicate_entry_names_the_guard_of_the_use_that_counted(
+    guard_client, manager_client, guard
+):
+    invite = InviteFactory(used=True)
+    EntryFactory(in_at=invite.last_used_at)
+    EntryFactory(invite_id=invite.id, in_at=invite.last_used_at - timedelta(minutes=1))
+    EntryFactory(invite_id=invite.id, in_at=invite.last_used_at, guard__name="Peter Audu")
+
+    sync_items(guard_client, build_queued_entry(invite, guard))
+
+    response = manager_client.get("/entries?flagged=true")
+    assert get_item_values(response, "conflictGuardName") == ["Peter Audu"]
 
 
 def test_manual_entry_is_flagged_with_its_reason(guard_client, manager_client, guard, resident):
@@ -59,6 +75,18 @@ def test_repeated_review_keeps_the_first_time(manager_client, clock):
     clock.shift(timedelta(hours=1))
 
     response = manager_client.post(f"/entries/{entry.id}/review")
+
+    assert response.json["reviewedAt"] == "2027-01-09T13:05:00Z"
+
+
+def test_review_during_another_review_keeps_the_first_time(db, manager_client, clock):
+    entry = EntryFactory(flag_reason=FlagReason.MANUAL)
+    entry.reviewed_at = NOW
+    clock.shift(timedelta(hours=1))
+
+    response = run_during_transaction(
+        db, partial(manager_client.post, f"/entries/{entry.id}/review")
+    )
 
     assert response.json["reviewedAt"] == "2027-01-09T13:05:00Z"
 

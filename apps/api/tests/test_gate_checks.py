@@ -72,6 +72,12 @@ def test_inside_since_is_set_while_the_last_entry_has_no_exit(guard_client, out_
     assert check_code(guard_client, invite.code).json["insideSince"] == expected
 
 
+def test_inside_since_ignores_the_entry_of_another_invite(guard_client):
+    EntryFactory(invite_id=InviteFactory().id)
+
+    assert check_code(guard_client, InviteFactory().code).json["insideSince"] is None
+
+
 def test_fifth_unknown_passcode_reports_the_lock(guard_client):
     responses = check_repeatedly(guard_client, UNKNOWN_CODE, 5)
 

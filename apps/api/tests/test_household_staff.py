@@ -37,6 +37,12 @@ def test_repeated_registration_notifies_the_manager_once(db, resident_client, ma
     assert list_notification_titles(db, manager) == ["Household staff to approve"]
 
 
+def test_registration_does_not_notify_residents(db, resident_client, resident):
+    register_staff(resident_client)
+
+    assert list_notification_titles(db, resident) == []
+
+
 def test_registration_cannot_reuse_the_id_of_a_guest_invite(resident_client, resident):
     response = register_staff(resident_client, id=InviteFactory(resident=resident).id)
 
@@ -105,6 +111,12 @@ def test_review_notifies_the_household(db, manager_client, resident, action, exp
     manager_client.post(f"/household-staff/{staff.id}/{action}", json={"reason": "No ID"})
 
     assert list_notification_titles(db, resident) == [expected]
+
+
+def test_review_does_not_notify_another_household(db, manager_client, resident):
+    manager_client.post(f"/household-staff/{HouseholdStaffFactory(is_approved=False).id}/approve")
+
+    assert list_notification_titles(db, resident) == []
 
 
 @pytest.mark.parametrize(
@@ -187,6 +199,17 @@ def test_repeated_revocation_keeps_the_first_time(db, resident_client, resident,
 
     db.refresh(staff)
     assert staff.cancelled_at == NOW
+
+
+def test_revocation_during_a_rejection_reports_the_rejection(db, resident_client, resident):
+    staff = HouseholdStaffFactory(resident=resident, is_approved=False)
+    staff.cancelled_at, staff.rejection_reason = NOW, "No ID"
+
+    response = run_during_transaction(
+        db, partial(resident_client.post, f"/household-staff/{staff.id}/revoke")
+    )
+
+    assert response.json["status"] == "rejected"
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/revoke")])

@@ -1,10 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
+from gatepost.models.users import UserStatus
 from gatepost.services.credentials import detach_identifier
+from gatepost.services.records import acquire_advisory_lock
 from tests.factories.users import SignInIdentifierFactory
 from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction, wait_until_blocked
 from tests.support.disconnections import record_disconnections
 from tests.support.responses import get_error
 from tests.support.sign_in import build_wrong_code, create_session, verify_code
@@ -55,13 +60,21 @@ def test_new_phone_number_replaces_the_contact_number(resident_client, prepare_c
     assert resident_client.post("/me/identifiers", json=prepare_change()).json["phone"] == NEW_PHONE
 
 
-def test_new_phone_number_opens_the_account(resident_client, prepare_change, client, message_log):
+def test_new_email_keeps_the_contact_number(resident_client, prepare_change, current_phone):
+    response = resident_client.post("/me/identifiers", json=prepare_change(NEW_EMAIL))
+
+    assert response.json["phone"] == current_phone
+
+
+def test_new_phone_number_signs_in_to_the_account(
+    resident_client, prepare_change, client, message_log
+):
     resident_client.post("/me/identifiers", json=prepare_change())
 
     assert create_session(client, message_log, NEW_PHONE).json["user"]["name"] == "Ada Okafor"
 
 
-def test_replaced_phone_number_opens_no_account(
+def test_replaced_phone_number_signs_in_without_a_user(
     resident_client, prepare_change, client, message_log, current_phone
 ):
     resident_client.post("/me/identifiers", json=prepare_change())
@@ -77,6 +90,12 @@ def test_change_signs_out_only_the_other_devices(
     resident_client.post("/me/identifiers", json=prepare_change())
 
     assert [client.get("/me").status_code for client in clients] == [200, 401]
+
+
+def test_change_keeps_the_sessions_of_other_users(resident_client, guard_client, prepare_change):
+    resident_client.post("/me/identifiers", json=prepare_change())
+
+    assert guard_client.get("/me").status_code == 200
 
 
 def test_change_closes_the_sockets_of_other_devices(
@@ -156,6 +175,29 @@ def test_repeated_change_succeeds(resident_client, prepare_change):
     resident_client.post("/me/identifiers", json=body)
 
     assert resident_client.post("/me/identifiers", json=body).status_code == 200
+
+
+def test_change_during_a_suspension_is_rejected(db, resident_client, resident, prepare_change):
+    send_request = partial(resident_client.post, "/me/identifiers", json=prepare_change())
+    resident.status = UserStatus.SUSPENDED
+
+    assert get_error(run_during_transaction(db, send_request)) == (409, "userStatusConflict")
+
+
+def test_change_does_not_deadlock_with_a_sign_in(
+    db, resident_client, prepare_change, current_phone
+):
+    body = prepare_change()
+    # A sign-in locks its identifier, and then its IP address.
+    acquire_advisory_lock(db, current_phone)
+
+    with ThreadPoolExecutor(1) as executor:
+        change = executor.submit(resident_client.post, "/me/identifiers", json=body)
+        wait_until_blocked(db, change)
+        acquire_advisory_lock(db, "127.0.0.1")
+        db.commit()
+
+    assert change.result().status_code == 200
 
 
 def test_identifier_of_another_account_is_refused_after_its_code(

@@ -1,8 +1,10 @@
 import re
+from functools import partial
 
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.estates import EstateFactory
 from tests.factories.users import ResidentFactory
+from tests.support.concurrency import run_concurrently
 from tests.support.invites import build_invite_body
 from tests.support.responses import get_error
 
@@ -44,6 +46,19 @@ def test_invite_past_fifty_sms_a_day_is_created_without_one(resident_client):
 
     statuses = [response.json["smsStatus"] for response in responses]
     assert statuses == ["queued"] * 50 + ["limitReached"]
+
+
+def test_concurrent_invites_do_not_exceed_the_sms_limit(resident_client):
+    requests = [
+        partial(resident_client.post, "/invites", json=build_invite_body(guestPhone=GUEST_PHONE))
+        for _ in range(57)
+    ]
+    for send_request in requests[:49]:
+        send_request()
+
+    responses = run_concurrently(requests[49:])
+
+    assert [response.json["smsStatus"] for response in responses].count("queued") == 1
 
 
 def test_sms_limit_does_not_apply_to_another_household(resident_client, create_client):

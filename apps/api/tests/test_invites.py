@@ -37,6 +37,18 @@ def test_create_skips_the_passcode_of_an_expired_invite(resident_client, monkeyp
     assert resident_client.post("/invites", json=build_invite_body()).json["code"] == "222222"
 
 
+@pytest.mark.parametrize(
+    "invite_fields", [{"code_released_at": NOW}, {"estate__name": "Cedar Court"}]
+)
+def test_create_reuses_a_passcode_that_the_estate_does_not_hold(
+    resident_client, monkeypatch, invite_fields
+):
+    InviteFactory(code="111111", expired=True, **invite_fields)
+    monkeypatch.setattr("secrets.randbelow", Mock(side_effect=[111111, 222222]))
+
+    assert resident_client.post("/invites", json=build_invite_body()).json["code"] == "111111"
+
+
 def test_create_skips_a_passcode_that_is_being_reserved(db, resident_client, monkeypatch):
     monkeypatch.setattr("secrets.randbelow", Mock(side_effect=[111111, 111111, 222222]))
     other_invite = InviteFactory()
@@ -66,6 +78,16 @@ def test_passcode_is_released_thirty_days_after_the_window(guard_client, run_tas
     run_task(release_passcodes)
 
     assert guard_client.post("/gate/checks", json={"code": invite.code}).json["result"] == expected
+
+
+def test_repeated_release_keeps_the_first_time(db, run_task, clock):
+    invite = InviteFactory(valid_from=NOW - timedelta(days=31), code_released_at=NOW)
+    clock.shift(timedelta(days=1))
+
+    run_task(release_passcodes)
+
+    db.refresh(invite)
+    assert invite.code_released_at == NOW
 
 
 def test_concurrent_repeats_create_one_invite(resident_client):

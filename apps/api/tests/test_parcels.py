@@ -6,12 +6,13 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.parcels import Parcel
+from gatepost.services.memberships import move_out_household
 from gatepost.services.parcels import delete_released_parcels
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.parcels import ParcelFactory
 from tests.factories.users import GuardFactory, HouseholdMemberFactory, ResidentFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.notifications import list_notification_titles
 from tests.support.photos import upload_photo
 from tests.support.responses import get_error, get_item_values, sort_status_codes
@@ -31,6 +32,12 @@ def test_parcel_notifies_each_household_member(guard_client, resident, db):
     record_parcel(guard_client, resident.unit_id)
 
     assert list_notification_titles(db, member) == ["A parcel is waiting at the gate"]
+
+
+def test_parcel_notifies_no_user_outside_its_household(guard_client, guard, resident, db):
+    record_parcel(guard_client, ResidentFactory().unit_id)
+
+    assert [list_notification_titles(db, user) for user in (guard, resident)] == [[], []]
 
 
 def test_repeated_id_notifies_once(guard_client, resident, db):
@@ -53,6 +60,13 @@ def test_parcel_for_a_vacant_unit_is_rejected(guard_client):
     response = record_parcel(guard_client, HouseholdFactory().unit_id)
 
     assert get_error(response) == (409, "parcelUnitVacant")
+
+
+def test_parcel_during_a_move_out_is_rejected(db, guard_client, manager, resident):
+    send_request = partial(record_parcel, guard_client, resident.unit_id)
+    move_out_household(db, manager, resident.unit_id, NOW)
+
+    assert get_error(run_during_transaction(db, send_request)) == (409, "parcelUnitVacant")
 
 
 def test_parcel_for_a_unit_of_another_estate_is_rejected(guard_client):
@@ -179,6 +193,12 @@ def test_list_starts_with_held_parcels(guard_client):
     assert get_item_values(guard_client.get("/parcels"), "status") == ["held", "collected"]
 
 
+def test_list_omits_the_parcels_of_another_household(resident_client):
+    ParcelFactory()
+
+    assert resident_client.get("/parcels").json["items"] == []
+
+
 def test_search_matches_the_unit_label(guard_client, resident):
     ParcelFactory(resident=resident)
     ParcelFactory()
@@ -222,3 +242,19 @@ def test_retention_keeps_the_parcels_of_another_estate(db, estate):
     delete_released_parcels(db, estate.id, NOW)
 
     assert db.scalars(select(Parcel.id)).all() == [other_parcel.id]
+
+
+@pytest.mark.parametrize("is_collected", [False, True])
+def test_retention_keeps_a_parcel_that_was_held_at_the_cutoff(db, estate, is_collected):
+    parcel = ParcelFactory(created_at=NOW - timedelta(days=1), collected=is_collected)
+
+    delete_released_parcels(db, estate.id, NOW - timedelta(seconds=1))
+
+    assert db.scalars(select(Parcel.id)).all() == [parcel.id]
+
+
+def test_retention_keeps_the_photo_of_a_held_parcel(db, estate, resident_client, photo_path):
+    delete_released_parcels(db, estate.id, NOW)
+    db.commit()
+
+    assert resident_client.get(photo_path).status_code == 200

@@ -1,8 +1,22 @@
-import pytest
+from functools import partial
 
+import pytest
+from sqlalchemy import select
+
+from gatepost.models.auth import AuthSession
 from gatepost.models.users import UserStatus
+from gatepost.schemas.auth import RegisterRequest
+from gatepost.services.registration import register_user
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.users import ApplicantFactory, ResidentFactory, SignInIdentifierFactory
+from tests.factories.users import (
+    ApplicantFactory,
+    AuthSessionFactory,
+    ResidentFactory,
+    SignInIdentifierFactory,
+)
+from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
+from tests.support.notifications import list_notification_titles
 from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 from tests.support.sign_in import create_session
@@ -24,12 +38,33 @@ def test_registration_puts_a_pending_user_in_the_queue(new_client, manager_clien
     assert get_item_values(manager_client.get("/users?status=pending"), "name") == ["Bola Adebayo"]
 
 
+@pytest.mark.parametrize(
+    ("role", "expected"),
+    [("manager", ["Bola Adebayo asked to join"]), ("resident", []), ("guard", [])],
+)
+def test_registration_notifies_only_managers(request, db, new_client, body, role, expected):
+    user = request.getfixturevalue(role)
+
+    new_client.post("/auth/register", json=body)
+
+    assert list_notification_titles(db, user) == expected
+
+
 def test_repeated_registration_returns_the_same_user(new_client, body):
     first = new_client.post("/auth/register", json=body)
 
     second = new_client.post("/auth/register", json=body)
 
     assert (second.status_code, second.json) == (201, first.json)
+
+
+def test_concurrent_repeat_returns_the_same_user(db, new_client, body):
+    session_id = db.scalars(select(AuthSession.id)).one()
+    user = register_user(db, session_id, RegisterRequest.model_validate(body), NOW)
+
+    response = run_during_transaction(db, partial(new_client.post, "/auth/register", json=body))
+
+    assert response.json["id"] == str(user.id)
 
 
 @pytest.mark.parametrize("role", ["manager", "guard"])
@@ -65,7 +100,7 @@ def test_profile_update_ignores_role_and_unit_id(resident_client):
     assert (user["name"], user["role"], user["unitLabel"]) == ("Ada O.", "resident", "B12")
 
 
-def test_typed_phone_number_does_not_open_the_account(new_client, client, message_log, body):
+def test_typed_phone_number_does_not_sign_in_to_the_account(new_client, client, message_log, body):
     new_client.post("/auth/register", json=body)
 
     response = create_session(client, message_log, body["phone"])
@@ -88,14 +123,73 @@ def test_identifier_that_was_registered_after_sign_in_requires_a_new_code(new_cl
     assert get_error(new_client.post("/auth/register", json=body)) == (401, "unauthenticated")
 
 
-def test_registration_in_another_estate_signs_out_the_other_devices(create_client):
+def test_identifier_that_another_session_is_registering_requires_a_new_code(db, new_client, body):
+    other_session = AuthSessionFactory(identifier="bola@example.com")
+    register_user(db, other_session.id, RegisterRequest.model_validate(body), NOW)
+
+    response = run_during_transaction(db, partial(new_client.post, "/auth/register", json=body))
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
+@pytest.fixture
+def rejected_user():
     user = ApplicantFactory(status=UserStatus.REJECTED)
     SignInIdentifierFactory(value="bola@example.com", user_id=user.id)
-    clients = [create_client(user, identifier="bola@example.com"), create_client(user)]
+    return user
 
-    clients[0].post("/auth/register", json=build_registration_body(OtherEstateFactory()))
+
+@pytest.fixture
+def rejected_client(create_client, rejected_user):
+    return create_client(rejected_user, identifier="bola@example.com")
+
+
+def register_in_another_estate(client):
+    return client.post("/auth/register", json=build_registration_body(OtherEstateFactory()))
+
+
+def test_registration_in_another_estate_signs_out_the_other_devices(
+    create_client, rejected_client, rejected_user
+):
+    clients = [rejected_client, create_client(rejected_user)]
+
+    register_in_another_estate(rejected_client)
 
     assert [client.get("/me").status_code for client in clients] == [200, 401]
+
+
+def test_registration_in_another_estate_does_not_change_another_user(
+    rejected_client, resident_client, resident
+):
+    SignInIdentifierFactory(value="ada@example.com", user_id=resident.id)
+    expected = resident_client.get("/me").json
+
+    register_in_another_estate(rejected_client)
+
+    assert resident_client.get("/me").json == expected
+
+
+def test_registration_in_another_estate_becomes_the_successor_of_former_accounts(
+    db, rejected_client, rejected_user
+):
+    former_user = ApplicantFactory(status=UserStatus.REMOVED, successor_id=rejected_user.id)
+
+    response = register_in_another_estate(rejected_client)
+
+    db.refresh(former_user)
+    assert str(former_user.successor_id) == response.json["id"]
+
+
+def test_user_cannot_apply_again_during_the_accounts_deletion(
+    db, rejected_client, rejected_user, body
+):
+    rejected_user.status = UserStatus.DELETED
+
+    response = run_during_transaction(
+        db, partial(rejected_client.post, "/auth/register", json=body)
+    )
+
+    assert get_error(response) == (409, "alreadyRegistered")
 
 
 def test_rejected_user_can_apply_again(create_client, body):

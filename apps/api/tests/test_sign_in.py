@@ -24,7 +24,7 @@ EMAIL = "ada@example.com"
         (EMAIL, "  Ada@Example.COM "),
     ],
 )
-def test_each_spelling_of_an_identifier_opens_its_account(
+def test_each_spelling_of_an_identifier_signs_in_to_its_account(
     client, message_log, resident, stored, typed
 ):
     SignInIdentifierFactory(value=stored, user_id=resident.id)
@@ -38,6 +38,12 @@ def test_unknown_identifier_signs_in_without_a_user(client, message_log):
     response = create_session(client, message_log, EMAIL)
 
     assert response.json["user"] is None
+
+
+def test_identifier_does_not_sign_in_to_another_users_account(client, message_log, resident):
+    SignInIdentifierFactory(value="bola@example.com", user_id=resident.id)
+
+    assert create_session(client, message_log, EMAIL).json["user"] is None
 
 
 def test_code_request_does_not_reveal_whether_the_account_exists(client, resident):
@@ -65,6 +71,14 @@ def test_code_is_single_use(client, message_log):
     response = verify_code(client, EMAIL, code)
 
     assert get_error(response) == (401, "signInCodeExpired")
+
+
+def test_sign_in_keeps_the_code_of_another_identifier(client, message_log):
+    code = request_code(client, message_log, EMAIL)
+
+    create_session(client, message_log, "bola@example.com")
+
+    assert verify_code(client, EMAIL, code).status_code == 200
 
 
 def test_wrong_code_is_rejected_with_a_reason(client, message_log):
@@ -135,6 +149,14 @@ def test_sign_out_revokes_the_token(resident_client):
     resident_client.post("/auth/sign-out")
 
     assert get_error(resident_client.get("/me")) == (401, "unauthenticated")
+
+
+def test_sign_out_keeps_the_users_other_session(resident_client, create_client, resident):
+    other_client = create_client(resident)
+
+    resident_client.post("/auth/sign-out")
+
+    assert other_client.get("/me").status_code == 200
 
 
 def test_session_expires_after_thirty_days(client, message_log, clock):

@@ -3,10 +3,11 @@ from functools import partial
 
 import pytest
 
-from gatepost.services.sign_in_codes import IP_REQUEST_LIMIT
+from gatepost.services.records import acquire_advisory_lock
+from gatepost.services.sign_in_codes import IP_FAILURE_LIMIT, IP_REQUEST_LIMIT, issue_code
 from gatepost.tasks.auth import delete_expired_credentials
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.responses import get_error, sort_status_codes
 from tests.support.sign_in import build_wrong_code, create_session, request_code, verify_code
 
@@ -56,6 +57,15 @@ def test_sign_in_restarts_the_wrong_code_count(client, message_log):
     assert verify_code(client, EMAIL, code).status_code == 200
 
 
+def test_sign_in_keeps_the_wrong_code_count_of_another_identifier(client, message_log):
+    submit_wrong_codes(client, message_log, EMAIL, 4)
+    create_session(client, message_log, "bola@example.com")
+
+    code = submit_wrong_codes(client, message_log, EMAIL, 1)
+
+    assert get_error(verify_code(client, EMAIL, code)) == (429, "signInLocked")
+
+
 def test_beat_task_keeps_an_unexpired_lock(client, message_log, run_task):
     code = submit_wrong_codes(client, message_log, EMAIL, 5)
 
@@ -98,6 +108,17 @@ def test_hundredth_wrong_code_locks_the_ip_address(
     assert verify_code(client, EMAIL, code).status_code == expected
 
 
+def test_ip_address_limit_counts_concurrent_wrong_codes(db, client, message_log):
+    code = request_code(client, message_log, EMAIL)
+    acquire_advisory_lock(db, "127.0.0.1")
+    for _ in range(100):
+        IP_FAILURE_LIMIT.record_event(db, "127.0.0.1", NOW)
+
+    response = run_during_transaction(db, partial(verify_code, client, EMAIL, code))
+
+    assert get_error(response) == (429, "signInLocked")
+
+
 @pytest.mark.usefixtures("estate")
 def test_sixth_code_request_in_any_spelling_is_rate_limited(client):
     spellings = ["0803 555 0142", "+234 0803 555 0142", "2348035550142"] * 2
@@ -106,6 +127,17 @@ def test_sixth_code_request_in_any_spelling_is_rate_limited(client):
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
     assert responses[-1].headers["Retry-After"] == "3600"
+
+
+def test_request_limit_counts_concurrent_code_requests(db, client):
+    for _ in range(5):
+        issue_code(db, "secret-key", EMAIL, "127.0.0.1", NOW)
+
+    response = run_during_transaction(
+        db, partial(client.post, "/auth/request-code", json={"identifier": EMAIL})
+    )
+
+    assert get_error(response) == (429, "rateLimited")
 
 
 @pytest.mark.parametrize(("request_count", "expected"), [(999, 204), (1000, 429)])

@@ -1,9 +1,10 @@
 import pytest
 
 from gatepost.models.users import UserStatus
-from gatepost.services.auth_sessions import find_revoked_socket_ids
+from gatepost.services.auth_sessions import attach_socket, find_revoked_socket_ids, list_socket_ids
 from tests.factories.users import AuthSessionFactory, ResidentFactory
 from tests.support.clock import NOW
+from tests.support.concurrency import run_during_transaction
 
 
 @pytest.mark.parametrize(
@@ -25,3 +26,21 @@ def test_socket_that_no_session_names_is_revoked(db, resident):
     AuthSessionFactory(user=resident, socket_id="socket-2")
 
     assert find_revoked_socket_ids(db, ["socket-1", "socket-2"], NOW) == {"socket-1"}
+
+
+def test_socket_replaces_one_that_is_being_attached(db, runtime, resident):
+    session_id = AuthSessionFactory(user=resident).id
+    attach_socket(db, session_id, "socket-1")
+
+    def attach_second_socket():
+        with runtime.session_factory.begin() as other_db:
+            return attach_socket(other_db, session_id, "socket-2")
+
+    assert run_during_transaction(db, attach_second_socket) == "socket-1"
+
+
+def test_users_socket_ids_omit_those_of_other_users(db, resident, guard):
+    AuthSessionFactory(user=resident, socket_id="socket-1")
+    AuthSessionFactory(user=guard, socket_id="socket-2")
+
+    assert list_socket_ids(db, [resident.id]) == ["socket-1"]

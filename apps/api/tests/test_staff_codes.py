@@ -54,7 +54,7 @@ def test_code_is_only_for_the_estates_verified_staff(manager_client, create_user
     assert manager_client.post(f"/users/{create_user().id}/staff-code").status_code == expected
 
 
-def test_concurrent_uses_of_a_code_open_one_session(app, code):
+def test_concurrent_uses_of_a_code_create_one_session(app, code):
     attempts = [partial(verify_staff_code, app.test_client(), code) for _ in range(2)]
 
     assert sort_status_codes(run_concurrently(attempts)) == [200, 401]
@@ -75,7 +75,7 @@ def test_five_failures_invalidate_the_code(client, code, failure_count, expected
     assert verify_staff_code(client, code).status_code == expected
 
 
-def test_code_does_not_open_another_identifiers_account(client, code, resident):
+def test_code_does_not_sign_in_to_another_identifiers_account(client, code, resident):
     SignInIdentifierFactory(value="ada@example.com", user_id=resident.id)
 
     response = verify_staff_code(client, code, "ada@example.com")
@@ -94,6 +94,20 @@ def test_revocation_invalidates_the_code(client, manager_client, guard, code, ac
     assert get_error(verify_staff_code(client, code)) == (401, "staffCodeInvalid")
 
 
+def test_revocation_keeps_the_code_of_another_user(client, manager_client, worker, code):
+    manager_client.post(f"/users/{worker.id}/sign-out")
+
+    assert verify_staff_code(client, code).status_code == 200
+
+
+def test_detach_of_any_identifier_invalidates_the_code(client, manager_client, guard, code):
+    email = SignInIdentifierFactory(value="musa@example.com", user_id=guard.id).value
+
+    manager_client.post(f"/users/{guard.id}/detach-identifier", json={"identifier": email})
+
+    assert get_error(verify_staff_code(client, code)) == (401, "staffCodeInvalid")
+
+
 def test_sign_out_on_all_devices_invalidates_the_code(client, guard_client, code):
     guard_client.post("/auth/sign-out-all")
 
@@ -104,7 +118,7 @@ def test_sign_out_on_all_devices_invalidates_the_code(client, guard_client, code
     "create_user",
     [ResidentFactory, ManagerFactory, partial(GuardFactory, estate__name="Cedar Court")],
 )
-def test_code_does_not_open_the_numbers_next_account(
+def test_code_does_not_sign_in_to_the_numbers_next_account(
     client, manager_client, guard, code, create_user
 ):
     manager_client.post(f"/users/{guard.id}/detach-identifier", json={"identifier": GUARD_PHONE})

@@ -6,7 +6,7 @@ import pytest
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.users import HouseholdMemberFactory
 from tests.factories.vehicles import VehicleFactory
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.responses import get_error, get_item_values, sort_status_codes
 
 
@@ -90,6 +90,17 @@ def test_deleted_vehicle_is_not_found_at_the_gate(resident_client, guard_client,
     resident_client.delete(f"/vehicles/{vehicle.id}")
 
     assert look_up_units(guard_client, vehicle.plate) == []
+
+
+def test_vehicle_is_not_found_during_its_deletion(db, resident_client, resident):
+    vehicle = VehicleFactory(resident=resident)
+    db.delete(vehicle)
+
+    response = run_during_transaction(
+        db, partial(resident_client.delete, f"/vehicles/{vehicle.id}")
+    )
+
+    assert response.status_code == 404
 
 
 def test_vehicle_of_another_household_cannot_be_deleted(resident_client):

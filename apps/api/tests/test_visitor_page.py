@@ -42,3 +42,11 @@ def test_unknown_token_gives_a_page_with_404(client):
     response = client.get("/p/unknown")
 
     assert (response.status_code, response.mimetype) == (404, "text/html")
+
+
+def test_page_shows_the_invite_of_its_token(client):
+    invites = [InviteFactory(guest_name="Chidi Eze"), InviteFactory(guest_name="Bisi Alade")]
+
+    pages = [client.get(f"/p/{invite.qr_token}").text for invite in invites]
+
+    assert ["Bisi Alade" in html for html in pages] == [False, True]

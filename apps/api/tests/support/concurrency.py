@@ -22,12 +22,17 @@ def run_concurrently(functions):
         return list(executor.map(call_after_barrier, functions))
 
 
+def wait_until_blocked(db, future):
+    """Return once `future` waits for a lock that `db` holds, or is done."""
+    while not future.done() and not db.scalar(IS_BLOCKING):
+        wait([future], timeout=POLL_INTERVAL_SECONDS)
+
+
 def run_during_transaction(db, function):
     """Return the result of `function`. Commit `db` once `function` waits for its lock, or ends."""
     db.flush()
     with ThreadPoolExecutor(1) as executor:
         future = executor.submit(function)
-        while not future.done() and not db.scalar(IS_BLOCKING):
-            wait([future], timeout=POLL_INTERVAL_SECONDS)
+        wait_until_blocked(db, future)
         db.commit()
         return future.result()
