@@ -150,6 +150,13 @@ def test_response_notifies_the_sender(guard_client, resident, db, action, expect
     assert list_notification_titles(db, resident) == [expected]
 
 
+@pytest.mark.parametrize("action", ["acknowledge", "resolve"])
+def test_response_does_not_notify_another_household(guard_client, resident, db, action):
+    post_alert_action(guard_client, EmergencyAlertFactory(), action)
+
+    assert list_notification_titles(db, resident) == []
+
+
 def test_sender_cancels_the_alert(resident_client, resident):
     response = post_alert_action(
         resident_client, EmergencyAlertFactory(resident=resident), "cancel"

@@ -199,6 +199,12 @@ def test_another_household_cannot_read_the_photo(guard_client, guard, resident_c
     assert resident_client.get(response.json["photoUrl"]).status_code == 404
 
 
+def test_guard_cannot_set_the_photo_after_a_day(guard_client, guard):
+    entry_request = EntryRequestFactory(guard=guard, created_at=NOW - timedelta(days=1))
+
+    assert put_photo(guard_client, entry_request).status_code == 404
+
+
 def test_another_guard_cannot_set_the_photo(guard_client):
     assert put_photo(guard_client, EntryRequestFactory(guard=GuardFactory())).status_code == 404
 

@@ -162,6 +162,14 @@ def test_five_wrong_codes_lock_the_parcel_for_15_minutes(
     assert release_parcel(guard_client, parcel).status_code == expected
 
 
+def test_wrong_codes_do_not_lock_another_parcel(guard_client):
+    other_parcel = ParcelFactory()
+    for _ in range(5):
+        release_parcel(guard_client, other_parcel, "111111")
+
+    assert release_parcel(guard_client, ParcelFactory()).status_code == 200
+
+
 def test_parcel_of_another_estate_cannot_be_released(guard_client):
     parcel = ParcelFactory(estate=OtherEstateFactory())
 

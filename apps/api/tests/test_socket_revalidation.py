@@ -1,7 +1,11 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from gatepost.models.users import UserStatus
 from gatepost.services.auth_sessions import attach_socket, find_revoked_socket_ids, list_socket_ids
+from gatepost.sockets import revalidation
 from tests.factories.users import AuthSessionFactory, ResidentFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_during_transaction
@@ -44,3 +48,14 @@ def test_users_socket_ids_omit_those_of_other_users(db, resident, guard):
     AuthSessionFactory(user=guard, socket_id="socket-2")
 
     assert list_socket_ids(db, [resident.id]) == ["socket-1"]
+
+
+def test_revalidation_continues_after_a_database_outage(app, monkeypatch):
+    disconnect_revoked_sockets = Mock(side_effect=[PoolTimeoutError, None, SystemExit])
+    monkeypatch.setattr(revalidation, "disconnect_revoked_sockets", disconnect_revoked_sockets)
+    monkeypatch.setattr(revalidation, "REVALIDATION_INTERVAL_SECONDS", 0)
+
+    with pytest.raises(SystemExit):
+        revalidation.run_revalidation_loop(app)
+
+    assert disconnect_revoked_sockets.call_count == 3

@@ -1,7 +1,7 @@
 """Periodic checks of this process's sockets against the database.
 
 A revocation disconnects a socket on another process through Redis. That message is lost while
-Redis is unavailable.
+Redis is unavailable, and python-socketio ignores it while the socket's connect handler runs.
 """
 
 import time
