@@ -97,7 +97,7 @@ def test_suspended_member_gets_no_notification(notify_resident, db, resident):
 
 def test_withdrawn_notification_is_not_delivered(notify_resident, run_task, message_log, db):
     notify_resident()
-    withdraw_notifications(db, DRAFT.source_id)
+    withdraw_notifications(db, DRAFT.category, [DRAFT.source_id])
     db.commit()
 
     run_task(deliver_outbox)

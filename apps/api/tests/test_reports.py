@@ -17,9 +17,8 @@ from tests.factories.forum import (
 )
 from tests.factories.users import ResidentFactory
 from tests.support.clock import NOW
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.forum import build_target_body, post_reply, post_report, report_as_new_residents
-from tests.support.locks import commit_during_request
 from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, get_item_values, sort_status_codes
 
@@ -80,7 +79,7 @@ def test_third_report_counts_an_uncommitted_second_one(db, create_client, reside
     second_report = CreateReportRequest(id=uuid4(), reason="Spam", **build_target_body(reply))
     create_report(db, resident, second_report, NOW)
 
-    commit_during_request(db, partial(post_report, third_client, reply))
+    run_during_transaction(db, partial(post_report, third_client, reply))
 
     assert get_reply_count(manager_client, reply) == 0
 

@@ -43,7 +43,8 @@ class Notification(NotificationContent, Record):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The user whom the text names or quotes, so that account deletion can find it.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
-    # The record that the text is about, so that removing the record can withdraw it.
+    # The record that the text is about. Clients choose ids, so records of two types can share
+    # one: a statement that changes other users' rows must also match `category`.
     source_id: Mapped[UUID | None] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
 

@@ -103,7 +103,9 @@ def mark_messages_read(db: Session, reader: User, peer_id: UUID, now: datetime) 
         recipient_id=reader.id, author_id=peer_id, read_at=None
     )
     message_ids = db.scalars(unread_messages.values(read_at=now).returning(DirectMessage.id)).all()
-    unread_items = update(Notification).filter_by(user_id=reader.id, read_at=None)
+    unread_items = update(Notification).filter_by(
+        user_id=reader.id, category=NotificationCategory.MESSAGES, read_at=None
+    )
     db.execute(unread_items.where(Notification.source_id.in_(message_ids)).values(read_at=now))
 
 

@@ -7,12 +7,19 @@ from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from gatepost.core.pagination import Page, fetch_page
-from gatepost.models.notifications import Notification
+from gatepost.models.notifications import Notification, NotificationCategory
 from gatepost.models.outbox import OutboxMessage
 from gatepost.models.topics import Reply
 from gatepost.models.users import User
 from gatepost.schemas.base import PageQuery
 from gatepost.services.records import get_record
+
+# The categories whose notifications ask for an action at the gate, which can become obsolete.
+ACTIONABLE_CATEGORIES = (
+    NotificationCategory.ENTRY_REQUESTS,
+    NotificationCategory.PARCELS,
+    NotificationCategory.EMERGENCY,
+)
 
 
 def list_notifications(db: Session, user: User, query: PageQuery) -> Page[Notification]:
@@ -44,16 +51,19 @@ def build_source_filter(source_id: UUID) -> ColumnElement[bool]:
 
 
 def mark_source_read(db: Session, source_id: UUID, now: datetime) -> None:
-    """Mark every recipient's notifications about a record that needs no more attention."""
-    set_read_time(db, now, Notification.source_id == source_id)
+    """Mark every recipient's notifications about an entry request, a parcel or an alert."""
+    is_actionable = Notification.category.in_(ACTIONABLE_CATEGORIES)
+    set_read_time(db, now, is_actionable, Notification.source_id == source_id)
 
 
-def supersede_notifications(db: Session, source_id: UUID, now: datetime) -> None:
-    """Clear every recipient's notifications about a record, before a reminder replaces them."""
+def supersede_notifications(db: Session, alert_id: UUID, now: datetime) -> None:
+    """Clear every recipient's notifications about an alert, before a reminder replaces them."""
+    is_emergency = Notification.category == NotificationCategory.EMERGENCY
+    is_about_alert = is_emergency & (Notification.source_id == alert_id)
     # Deleting an undelivered one would wait for a slow PushSender, so it is only marked as read.
     is_undelivered = exists().where(OutboxMessage.notification_id == Notification.id)
-    db.execute(delete(Notification).where(Notification.source_id == source_id, ~is_undelivered))
-    mark_source_read(db, source_id, now)
+    db.execute(delete(Notification).where(is_about_alert, ~is_undelivered))
+    set_read_time(db, now, is_about_alert)
 
 
 def set_read_time(db: Session, now: datetime, *filters: ColumnElement[bool]) -> None:

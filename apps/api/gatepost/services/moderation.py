@@ -9,6 +9,7 @@ from gatepost.core.errors import ConflictError
 from gatepost.core.pagination import fetch_page
 from gatepost.models.audit_events import AuditAction
 from gatepost.models.direct_messages import DirectMessage
+from gatepost.models.notifications import NotificationCategory
 from gatepost.models.reports import Report, ReportTarget, ReportTargetType
 from gatepost.models.topics import Post, Reply, Topic
 from gatepost.models.users import User
@@ -97,7 +98,7 @@ def remove_content(
     if isinstance(target, DirectMessage):
         resolve_reports(db, request)
         target.removed_at = now
-        withdraw_notifications(db, target.id)
+        withdraw_notifications(db, NotificationCategory.MESSAGES, [target.id])
     else:
         posts.delete_posts(db, type(target), type(target).id == target.id)
         explanation = "An estate manager took it out of the forum. See the estate's rules."

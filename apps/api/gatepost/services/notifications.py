@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, text
+from sqlalchemy import Select, delete, text
 from sqlalchemy.orm import Session
 
 from gatepost.models.notifications import (
@@ -101,7 +101,10 @@ def notify_audiences(
         db.execute(INSERT_NOTIFICATIONS, parameter_sets)
 
 
-def withdraw_notifications(db: Session, source_id: UUID) -> None:
-    """Delete the inbox items and the undelivered messages about one record."""
-    db.execute(delete(PendingBroadcast).where(PendingBroadcast.source_id == source_id))
-    db.execute(delete(Notification).where(Notification.source_id == source_id))
+def withdraw_notifications(
+    db: Session, category: NotificationCategory, source_ids: Sequence[UUID] | Select[UUID]
+) -> None:
+    """Delete the inbox items and the undelivered messages of `category` about `source_ids`."""
+    # The broadcast goes first: its row lock waits for a fan-out that is in progress.
+    for table in (PendingBroadcast, Notification):
+        db.execute(delete(table).where(table.category == category, table.source_id.in_(source_ids)))

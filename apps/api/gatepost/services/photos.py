@@ -70,6 +70,12 @@ def detach_photos(db: Session, owner_ids: Select[UUID]) -> None:
     )
 
 
+def detach_user_photos(db: Session, uploader_id: UUID, owner_type: str) -> None:
+    """Like `detach_photos`, for the photos that a user attached to records of `owner_type`."""
+    uploads = update(Photo).filter_by(uploader_id=uploader_id, owner_type=owner_type)
+    db.execute(uploads.values(owner_type=None, owner_id=None))
+
+
 def purge_unattached_photos(db: Session, storage: FileStorage, now: datetime) -> None:
     purge = delete(Photo).where(
         Photo.owner_id.is_(None), Photo.created_at <= now - UNATTACHED_LIFETIME

@@ -2,19 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, delete, exists, or_, select
 from sqlalchemy.orm import Session
 
 from gatepost.core.excerpts import build_excerpt
 from gatepost.models.blocks import Block
-from gatepost.models.notifications import Notification, NotificationCategory, PendingBroadcast
+from gatepost.models.notifications import NotificationCategory
 from gatepost.models.polls import Poll
 from gatepost.models.topics import Post, Reply, Topic
 from gatepost.models.users import Role, User
-from gatepost.services.notifications import NotificationDraft
+from gatepost.services.notifications import NotificationDraft, withdraw_notifications
 
 FORUM_ROLES = [Role.RESIDENT, Role.MANAGER]
-
+NOTIFICATION_CATEGORIES: dict[type[Post], NotificationCategory] = {
+    Topic: NotificationCategory.ANNOUNCEMENTS,
+    Reply: NotificationCategory.FORUM,
+}
 
 # Announcements and polls come from the estate, so neither a block nor reports hide them.
 IS_OFFICIAL_TOPIC = or_(
@@ -44,10 +47,9 @@ def get_topic_id(post: Post) -> UUID:
     return post.topic_id if isinstance(post, Reply) else post.id
 
 
-def build_post_notification(
-    post: Post, category: NotificationCategory, title: str, quoted_text: str
-) -> NotificationDraft:
+def build_post_notification(post: Post, title: str, quoted_text: str) -> NotificationDraft:
     """Return a notification that `withdraw_post_notifications` can find again."""
+    category = NOTIFICATION_CATEGORIES[type(post)]
     excerpt = build_excerpt(quoted_text)
     link = f"/topics/{get_topic_id(post)}"
     return NotificationDraft(
@@ -59,11 +61,7 @@ def withdraw_post_notifications(
     db: Session, model: type[Post], condition: ColumnElement[bool]
 ) -> None:
     """Delete the notifications that quote the posts that match `condition`."""
-    # A client chooses a post's id, so the id alone could match another author's record.
-    sources = select(model.id, model.author_id).where(condition)
-    # The broadcast goes first: its row lock waits for a fan-out that is in progress.
-    for table in (PendingBroadcast, Notification):
-        db.execute(delete(table).where(tuple_(table.source_id, table.actor_id).in_(sources)))
+    withdraw_notifications(db, NOTIFICATION_CATEGORIES[model], select(model.id).where(condition))
 
 
 def delete_posts(db: Session, model: type[Post], condition: ColumnElement[bool]) -> None:

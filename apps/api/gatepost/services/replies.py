@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.blocks import Block
-from gatepost.models.notifications import NotificationCategory
 from gatepost.models.topics import Reply, Topic
 from gatepost.models.users import User
 from gatepost.schemas.base import PageQuery
@@ -50,7 +49,7 @@ def create_reply(
         return CreatedReply(reply)
     # The text omits the topic's title, because reports can hide the topic later.
     title = f"{author.name} replied to your topic"
-    draft = posts.build_post_notification(reply, NotificationCategory.FORUM, title, reply.body)
+    draft = posts.build_post_notification(reply, title, reply.body)
     notify_users(db, Audience(user_ids=[topic.author_id]), draft, now)
     return CreatedReply(reply, topic.author_id)
 

@@ -9,7 +9,6 @@ from gatepost.core.errors import CommonErrorCode, ForbiddenError, NotFoundError
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.core.search_keys import build_search_key
 from gatepost.models.blocks import Block
-from gatepost.models.notifications import NotificationCategory
 from gatepost.models.polls import Poll, Vote
 from gatepost.models.topics import Reply, Topic, TopicLike
 from gatepost.models.users import Role, User
@@ -106,7 +105,7 @@ def add_topic(db: Session, author: User, topic_id: UUID, now: datetime) -> Topic
 
 
 def broadcast_topic(db: Session, topic: Topic, title: str, body: str) -> None:
-    draft = posts.build_post_notification(topic, NotificationCategory.ANNOUNCEMENTS, title, body)
+    draft = posts.build_post_notification(topic, title, body)
     queue_broadcast(db, topic.estate_id, draft, topic.created_at)
 
 

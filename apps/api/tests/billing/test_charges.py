@@ -139,6 +139,24 @@ def test_batch_void_skips_the_charges_of_another_batch(manager_client, charge):
     assert get_charge_status(manager_client, charge) == "unpaid"
 
 
+def test_retried_batch_void_is_audited_once(manager_client, charge):
+    manager_client.post(f"/charge-batches/{charge.batch_id}/void", json=REASON)
+
+    response = manager_client.post(f"/charge-batches/{charge.batch_id}/void", json=REASON)
+
+    assert response.status_code == 200
+    assert get_item_values(manager_client.get("/audit-events"), "action") == ["chargeBatchVoided"]
+
+
+def test_second_batch_void_is_audited_when_it_voids_a_charge(manager_client):
+    batch = ChargeBatchFactory(void_reason="Issued in error")
+    ChargeFactory(batch=batch)
+
+    manager_client.post(f"/charge-batches/{batch.id}/void", json=REASON)
+
+    assert get_item_values(manager_client.get("/audit-events"), "action") == ["chargeBatchVoided"]
+
+
 def test_outstanding_charges_are_listed_oldest_first(resident_client, resident):
     ChargeFactory(resident=resident, title="January")
     ChargeFactory(resident=resident, title="December", due_date=date(2026, 12, 31))

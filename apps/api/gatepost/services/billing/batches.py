@@ -104,12 +104,16 @@ def void_batch(
 ) -> ChargeBatch:
     """Void the batch's outstanding charges. Paid ones stay paid."""
     batch = lock_record(db, ChargeBatch, batch_id, ChargeBatch.estate_id == manager.estate_id)
-    db.execute(
+    voided_ids = db.scalars(
         update(Charge)
         .where(Charge.batch_id == batch_id, Charge.status.in_(OUTSTANDING_STATUSES))
         .values(status=ChargeStatus.VOID, void_reason=reason)
-    )
-    batch.void_reason = reason
+        .returning(Charge.id)
+    ).all()
     db.expire(batch, ["outstanding_count", "void_count"])
+    # A second void is a retry, unless a reversal has made a charge outstanding again.
+    if batch.void_reason is not None and not voided_ids:
+        return batch
+    batch.void_reason = reason
     record_audit_event(db, manager, AuditAction.CHARGE_BATCH_VOIDED, now, detail=batch.title)
     return batch

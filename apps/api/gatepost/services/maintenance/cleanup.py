@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
 from gatepost.models.maintenance import (
+    MAINTENANCE_RECORD_TYPE,
     WORK_STATUSES,
     MaintenanceAction,
     MaintenanceMessage,
@@ -43,7 +44,7 @@ def transition_requests(
 
 def erase_maintenance_content(db: Session, user_id: UUID) -> None:
     """Erase the user's descriptions, photos, messages and reasons. Status changes remain."""
-    photos.detach_photos(db, select(MaintenanceRequest.id).filter_by(reporter_id=user_id))
+    photos.detach_user_photos(db, user_id, MAINTENANCE_RECORD_TYPE)
     db.execute(update(MaintenanceRequest).filter_by(reporter_id=user_id).values(description=""))
     db.execute(delete(MaintenanceMessage).filter_by(author_id=user_id, action=None))
     db.execute(update(MaintenanceMessage).filter_by(author_id=user_id).values(body=""))
