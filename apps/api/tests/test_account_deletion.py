@@ -6,19 +6,25 @@ from sqlalchemy import select
 
 from dev.api.prepare import seed_empty_database
 from dev.api.seed.estate import TEST_LOGINS
+from gatepost.models.direct_messages import Conversation
+from gatepost.models.notifications import MutedCategory
 from gatepost.models.units import Household
 from gatepost.models.users import User, UserStatus
+from gatepost.services.photos import attach_photos
 from tests.factories.billing import ChargeFactory
+from tests.factories.direct_messages import DirectMessageFactory
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.forum import TopicFactory
-from tests.factories.invites import EntryFactory
+from tests.factories.invites import EntryFactory, InviteFactory
 from tests.factories.maintenance import MaintenanceRequestFactory
+from tests.factories.outbox import OutboxMessageFactory
+from tests.factories.parcels import ParcelFactory
 from tests.factories.users import ApplicantFactory, ManagerFactory, SignInIdentifierFactory
 from tests.support.billing import report_transfer
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.invites import build_invite_body
-from tests.support.photos import encode_image, post_photo
+from tests.support.photos import encode_image, post_photo, upload_photo
 from tests.support.registration import build_registration_body
 from tests.support.responses import get_error, get_item_values
 from tests.support.sign_in import create_session, request_code
@@ -163,3 +169,42 @@ def test_managers_who_delete_at_once_leave_one_active(create_client, db):
     run_concurrently([partial(create_client(manager).delete, "/me") for manager in managers])
 
     assert sorted(db.scalars(select(User.status))) == ["deleted", "verified"]
+
+
+def test_deletion_removes_the_muted_categories(resident_client, db):
+    resident_client.patch(
+        "/me/notification-settings", json={"category": "forum", "isEnabled": False}
+    )
+
+    resident_client.delete("/me")
+
+    assert db.scalars(select(MutedCategory)).all() == []
+
+
+def test_deletion_removes_only_the_users_side_of_a_conversation(
+    resident_client, resident, manager, db
+):
+    DirectMessageFactory(author=resident, recipient=manager)
+
+    resident_client.delete("/me")
+
+    assert db.scalars(select(Conversation.owner_id)).all() == [manager.id]
+
+
+def test_deletion_keeps_another_hosts_sms_to_the_same_guest(resident_client, resident, db):
+    invite = InviteFactory(resident=resident, guest_phone="+2348035550111")
+    OutboxMessageFactory(recipient=invite.guest_phone, body="Another host's invite")
+
+    resident_client.delete("/me")
+
+    assert find_tables_matching(db, "Another host") == {"outbox_messages"}
+
+
+def test_parcels_photo_stays_after_the_guards_deletion(guard_client, guard, manager_client, db):
+    photo_id = upload_photo(guard_client)
+    attach_photos(db, guard, [photo_id], "parcel", ParcelFactory().id)
+    db.commit()
+
+    guard_client.delete("/me")
+
+    assert manager_client.get(f"/photos/{photo_id}").status_code == 200

@@ -166,3 +166,19 @@ def test_lower_capacity_affects_the_latest_booking(manager_client):
     response = update_amenity(manager_client, amenity.id, slotCapacity=1)
 
     assert get_update_outcome(response) == (False, [str(latest_booking.id)])
+
+
+def test_change_affects_no_cancelled_booking(manager_client):
+    booking = BookingFactory(cancelled_at=NOW)
+
+    response = update_amenity(manager_client, booking.amenity_id, isBookable=False)
+
+    assert get_update_outcome(response) == (True, [])
+
+
+def test_change_affects_no_booking_of_another_amenity(manager_client):
+    BookingFactory()
+
+    response = update_amenity(manager_client, AmenityFactory().id, isBookable=False)
+
+    assert get_update_outcome(response) == (True, [])

@@ -4,11 +4,12 @@ from uuid import uuid4
 
 import pytest
 
+from gatepost.models.users import UserStatus
 from gatepost.services.announcements import find_latest_announcement
 from gatepost.tasks.broadcasts import expand_broadcasts
 from gatepost.tasks.outbox import deliver_outbox
 from tests.factories.blocks import BlockFactory
-from tests.factories.estates import HouseholdFactory
+from tests.factories.estates import HouseholdFactory, OtherEstateFactory
 from tests.factories.forum import AnnouncementFactory, TopicFactory
 from tests.factories.users import AuthSessionFactory, HouseholdMemberFactory, ResidentFactory
 from tests.support.clock import NOW
@@ -139,3 +140,29 @@ def test_latest_announcement_is_the_newest_one(db, resident):
     TopicFactory()
 
     assert find_latest_announcement(db, resident).title == "Newer"
+
+
+def test_announcement_of_another_estate_cannot_be_edited(manager_client):
+    topic = AnnouncementFactory(estate=OtherEstateFactory())
+
+    assert manager_client.patch(f"/topics/{topic.id}", json={"pinned": False}).status_code == 404
+
+
+def test_read_count_of_another_estate_is_not_found(manager_client):
+    topic = AnnouncementFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get(f"/topics/{topic.id}/read-count").status_code == 404
+
+
+def test_announcement_of_another_estate_cannot_be_marked_read(resident_client):
+    topic = AnnouncementFactory(estate=OtherEstateFactory())
+
+    assert resident_client.post(f"/topics/{topic.id}/read").status_code == 404
+
+
+def test_read_count_omits_a_household_without_a_verified_member(manager_client):
+    ResidentFactory(status=UserStatus.SUSPENDED)
+
+    response = manager_client.get(f"/topics/{AnnouncementFactory().id}/read-count")
+
+    assert response.json["householdCount"] == 0

@@ -84,3 +84,29 @@ def test_deleted_user_leaves_the_block_list(db, resident_client, resident, neigh
     db.commit()
 
     assert list_blocked_names(resident_client) == []
+
+
+def test_unblocking_keeps_the_other_blocks(resident_client, resident, neighbor):
+    BlockFactory(blocker=resident, blocked=neighbor)
+
+    resident_client.delete(f"/blocks/{ResidentFactory().id}")
+
+    assert list_blocked_names(resident_client) == ["Kunle Balogun"]
+
+
+def test_unblocking_keeps_another_users_block(resident_client, resident, neighbor, manager_client):
+    BlockFactory(blocker=resident, blocked=neighbor)
+
+    manager_client.delete(f"/blocks/{neighbor.id}")
+
+    assert list_blocked_names(resident_client) == ["Kunle Balogun"]
+
+
+@pytest.mark.parametrize("side", ["blocker", "blocked"])
+def test_blocks_with_third_users_do_not_restrict_a_conversation(
+    resident_client, resident, neighbor, side
+):
+    BlockFactory(**{side: resident})
+    BlockFactory(**{side: neighbor})
+
+    assert get_send_restriction(resident_client, neighbor) is None

@@ -222,3 +222,42 @@ def test_account_deletion_keeps_only_past_bookings_without_the_name(
 
     response = guard_client.get("/bookings/schedule?date=2027-01-09")
     assert get_item_values(response, "residentName") == ["Deleted account"]
+
+
+def test_booking_of_another_amenity_uses_no_capacity(resident_client):
+    BookingFactory()
+
+    assert post_booking(resident_client, AmenityFactory()).status_code == 201
+
+
+def test_slot_list_counts_only_the_amenitys_uncancelled_bookings(resident_client):
+    amenity = AmenityFactory()
+    BookingFactory(amenity=amenity, cancelled_at=NOW)
+    BookingFactory()
+
+    response = resident_client.get(f"/amenities/{amenity.id}/slots?date=2027-01-10")
+
+    assert set(get_item_values(response, "status")) == {"available"}
+
+
+def test_limit_counts_only_the_households_upcoming_bookings_of_the_amenity(
+    resident_client, resident
+):
+    amenity = AmenityFactory(max_upcoming_bookings=1)
+    BookingFactory(amenity=amenity)
+    BookingFactory(resident=resident)
+    BookingFactory(amenity=amenity, resident=resident, cancelled_at=NOW)
+
+    assert post_booking(resident_client, amenity, SLOT_START + HOUR).status_code == 201
+
+
+def test_household_list_omits_another_households_bookings(resident_client):
+    BookingFactory()
+
+    assert resident_client.get("/bookings").json["items"] == []
+
+
+def test_schedule_omits_an_earlier_days_bookings(guard_client):
+    BookingFactory()
+
+    assert guard_client.get("/bookings/schedule?date=2027-01-11").json["items"] == []

@@ -122,3 +122,43 @@ def test_list_takes_two_statements(resident_client, resident, runtime):
         resident_client.get("/conversations")
 
     assert len(statements) == 2
+
+
+def test_unread_count_omits_messages_to_others(resident_client):
+    DirectMessageFactory()
+
+    assert count_unread_messages(resident_client) == 0
+
+
+def test_reading_keeps_the_peers_messages_to_others_unread(
+    resident_client, manager, guard_client, guard
+):
+    DirectMessageFactory(author=manager, recipient=guard)
+
+    resident_client.post(f"{get_conversation_path(manager)}/read")
+
+    assert count_unread_messages(guard_client) == 1
+
+
+def test_reading_keeps_the_inbox_item_of_another_conversation_unread(
+    resident_client, resident, manager_client, guard
+):
+    send_message(manager_client, resident)
+
+    resident_client.post(f"{get_conversation_path(guard)}/read")
+
+    assert get_item_values(resident_client.get("/notifications"), "readAt") == [None]
+
+
+def test_hidden_residents_conversation_with_another_user_does_not_expose_them(resident_client):
+    hidden_resident = ResidentFactory(directory_visible=False)
+    DirectMessageFactory(author=hidden_resident)
+
+    assert resident_client.get(get_conversation_path(hidden_resident)).status_code == 404
+
+
+@pytest.mark.usefixtures("guard")
+def test_conversation_describes_the_requested_peer(manager_client, worker):
+    response = manager_client.get(get_conversation_path(worker))
+
+    assert response.json["peer"]["name"] == "Tunde Bakare"

@@ -155,3 +155,15 @@ def test_messages_to_one_peer_count_as_one_conversation(resident_client, neighbo
     responses = [send_message(resident_client, neighbor) for _ in range(21)]
 
     assert sort_status_codes(responses) == [201] * 21
+
+
+def test_id_of_another_authors_message_to_the_same_recipient_conflicts(resident_client, neighbor):
+    message = DirectMessageFactory(recipient=neighbor)
+
+    assert get_error(send_message(resident_client, neighbor, id=message.id)) == (409, "idConflict")
+
+
+def test_id_of_an_own_message_to_another_recipient_conflicts(resident_client, resident, neighbor):
+    message = DirectMessageFactory(author=resident)
+
+    assert get_error(send_message(resident_client, neighbor, id=message.id)) == (409, "idConflict")

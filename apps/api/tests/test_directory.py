@@ -4,6 +4,7 @@ from gatepost.models.users import UserStatus
 from tests.factories.estates import OtherEstateFactory
 from tests.factories.shifts import ShiftFactory
 from tests.factories.users import GuardFactory, ManagerFactory, ResidentFactory
+from tests.support.clock import NOW
 from tests.support.responses import get_error, get_item_values
 
 
@@ -112,3 +113,17 @@ def test_recipients_depend_on_the_role(request, guard, client_name, expected):
     create_listed_resident()
 
     assert list_names(request.getfixturevalue(client_name), "/message-recipients") == expected
+
+
+@pytest.mark.parametrize("role", ["resident", "guard"])
+def test_recipients_omit_suspended_managers_and_those_of_another_estate(request, role):
+    ManagerFactory(estate=OtherEstateFactory())
+    ManagerFactory(status=UserStatus.SUSPENDED)
+
+    assert list_names(request.getfixturevalue(f"{role}_client"), "/message-recipients") == []
+
+
+def test_recipients_omit_a_guard_whose_shift_has_ended(resident_client):
+    ShiftFactory(ended_at=NOW)
+
+    assert list_names(resident_client, "/message-recipients") == []

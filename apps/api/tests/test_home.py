@@ -1,5 +1,6 @@
 import pytest
 
+from gatepost.models.maintenance import MaintenanceStatus
 from tests.factories.billing import ChargeFactory
 from tests.factories.entry_requests import EntryRequestFactory
 from tests.factories.estates import OtherEstateFactory
@@ -7,8 +8,9 @@ from tests.factories.forum import AnnouncementFactory
 from tests.factories.maintenance import MaintenanceRequestFactory
 from tests.factories.parcels import ParcelFactory
 from tests.factories.shifts import ShiftFactory
-from tests.factories.users import GuardFactory
+from tests.factories.users import GuardFactory, WorkerFactory
 from tests.factories.vehicles import VehicleFactory
+from tests.support.clock import NOW
 
 
 @pytest.mark.parametrize(
@@ -58,3 +60,21 @@ def test_service_count_covers_only_the_household(resident_client, resident, fact
     factory()
 
     assert resident_client.get("/service-counts").json[field] == 1
+
+
+def test_home_omits_a_guard_whose_shift_has_ended(resident_client):
+    ShiftFactory(ended_at=NOW)
+
+    assert resident_client.get("/home").json["onDutyGuardNames"] == []
+
+
+def test_service_count_omits_closed_requests(resident_client, resident):
+    MaintenanceRequestFactory(resident=resident, status=MaintenanceStatus.CLOSED)
+
+    assert resident_client.get("/service-counts").json["maintenanceRequestCount"] == 0
+
+
+def test_service_count_omits_another_estates_workers(resident_client):
+    WorkerFactory(estate=OtherEstateFactory())
+
+    assert resident_client.get("/service-counts").json["workerCount"] == 0

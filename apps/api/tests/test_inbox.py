@@ -1,9 +1,13 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from gatepost.models.notifications import NotificationCategory
+from tests.factories.emergency_alerts import EmergencyAlertFactory
 from tests.factories.forum import ReplyFactory
 from tests.factories.notifications import NotificationFactory
+from tests.factories.users import ResidentFactory
 from tests.support.clock import NOW
+from tests.support.emergency_alerts import post_alert_action, send_alert
 from tests.support.responses import get_item_values
 
 
@@ -67,3 +71,35 @@ def test_marking_a_topic_marks_only_its_own_replies(resident_client, resident):
     resident_client.post("/notifications/read", json={"sourceId": reply.topic_id})
 
     assert get_unread_count(resident_client) == 1
+
+
+def test_acknowledging_an_alert_keeps_the_notification_of_another_unread(
+    resident_client, resident, guard_client
+):
+    NotificationFactory(user=resident, category=NotificationCategory.EMERGENCY, source_id=uuid4())
+
+    post_alert_action(guard_client, EmergencyAlertFactory(), "acknowledge")
+
+    assert get_unread_count(resident_client) == 1
+
+
+def test_resending_an_alert_keeps_the_notification_of_another_unread(
+    resident_client, resident, create_client
+):
+    NotificationFactory(user=resident, category=NotificationCategory.EMERGENCY, source_id=uuid4())
+    neighbor_client = create_client(ResidentFactory())
+    send_alert(neighbor_client)
+
+    send_alert(neighbor_client)
+
+    assert get_unread_count(resident_client) == 1
+
+
+def test_marking_the_inbox_keeps_an_earlier_read_time(resident_client, resident):
+    NotificationFactory(user=resident, read_at=NOW - timedelta(hours=1))
+
+    resident_client.post("/notifications/read", json={})
+
+    assert get_item_values(resident_client.get("/notifications"), "readAt") == [
+        "2027-01-09T12:05:00Z"
+    ]

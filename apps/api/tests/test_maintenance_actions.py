@@ -262,3 +262,14 @@ def test_assign_response_describes_the_new_worker(manager_client, create_request
 
     worker_fields = [response.json[name] for name in ("workerName", "workerTrade", "workerPhone")]
     assert worker_fields == [worker.name, worker.trade, worker.phone]
+
+
+def test_retry_succeeds_after_later_messages_and_other_requests_changes(
+    worker_client, worker, manager_client
+):
+    request = MaintenanceRequestFactory(worker=worker)
+    post_action(worker_client, request.id, "start")
+    post_message(worker_client, request.id)
+    post_action(manager_client, MaintenanceRequestFactory().id, "close")
+
+    assert post_action(worker_client, request.id, "start").status_code == 200

@@ -46,3 +46,11 @@ def test_account_deletion_keeps_only_status_changes_in_the_thread(
 
     [message] = get_thread(manager_client, request.id).json["items"]
     assert (message["action"], message["body"]) == ("unassign", "")
+
+
+def test_move_out_does_not_close_a_closed_request_again(manager_client, resident):
+    request = MaintenanceRequestFactory(resident=resident, status=MaintenanceStatus.CLOSED)
+
+    manager_client.post(f"/units/{resident.unit_id}/move-out")
+
+    assert get_thread(manager_client, request.id).json["items"] == []

@@ -100,3 +100,52 @@ def test_message_notifies_a_manager_who_wrote_in_the_thread(
     post_message(worker_client, request.id)
 
     assert list_notification_titles(db, manager) == ["Tunde Bakare · Plumbing request"]
+
+
+def test_thread_omits_the_messages_of_another_request(manager_client):
+    post_message(manager_client, MaintenanceRequestFactory().id)
+
+    assert get_thread(manager_client, MaintenanceRequestFactory().id).json["items"] == []
+
+
+def test_id_of_another_authors_message_conflicts(manager_client, resident_client, resident):
+    request = MaintenanceRequestFactory(resident=resident)
+    message_id = post_message(manager_client, request.id).json["id"]
+
+    assert get_error(post_message(resident_client, request.id, id=message_id)) == (
+        409,
+        "idConflict",
+    )
+
+
+def test_id_of_an_own_message_in_another_thread_conflicts(manager_client):
+    first_request, second_request = MaintenanceRequestFactory.create_batch(2)
+    message_id = post_message(manager_client, first_request.id).json["id"]
+
+    response = post_message(manager_client, second_request.id, id=message_id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_message_does_not_notify_a_manager_who_only_assigned_the_request(
+    db, manager, manager_client, worker, worker_client
+):
+    request = MaintenanceRequestFactory()
+    post_message(manager_client, MaintenanceRequestFactory().id)
+    assign_worker(manager_client, request.id, worker)
+
+    post_message(worker_client, request.id)
+
+    assert list_notification_titles(db, manager) == []
+
+
+def test_message_does_not_notify_a_previous_worker_who_wrote_in_the_thread(
+    db, manager_client, worker, worker_client
+):
+    request = MaintenanceRequestFactory(worker=worker)
+    post_message(worker_client, request.id)
+    assign_worker(manager_client, request.id, WorkerFactory())
+
+    post_message(manager_client, request.id)
+
+    assert list_notification_titles(db, worker) == ["This job is no longer yours"]

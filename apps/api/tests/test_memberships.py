@@ -181,7 +181,7 @@ def test_account_in_another_estate_has_only_the_proved_identifier(former_client)
 
 
 @pytest.mark.usefixtures("former_client")
-def test_replaced_identifier_cannot_open_a_new_account(create_client, resident):
+def test_replaced_identifier_cannot_register_a_new_account(create_client, resident):
     stale_client = create_client(resident, identifier="+2348035550199")
 
     response = stale_client.post(

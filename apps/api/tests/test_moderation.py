@@ -210,3 +210,34 @@ def test_removing_a_direct_message_refreshes_both_conversations(
 
     rooms = {room for event_name, room in emitted_events if event_name == "conversation.changed"}
     assert rooms == {f"user:{message.author_id}", f"user:{message.recipient_id}"}
+
+
+def test_report_of_another_target_does_not_expose_a_direct_message(
+    resident_client, manager_client, message, reply
+):
+    post_report(resident_client, reply)
+
+    assert review_target(manager_client, "remove", message).status_code == 404
+
+
+def test_kept_direct_message_cannot_be_removed(resident_client, manager_client, message):
+    post_report(resident_client, message)
+    review_target(manager_client, "restore", message)
+
+    assert review_target(manager_client, "remove", message).status_code == 404
+
+
+def test_restore_keeps_the_reports_of_another_post(resident_client, manager_client, reply):
+    other_reply = ReplyFactory()
+    post_report(resident_client, reply)
+    post_report(resident_client, other_reply)
+
+    review_target(manager_client, "restore", other_reply)
+
+    assert list_queue_bodies(manager_client) == ["Cheap loans!"]
+
+
+def test_removed_direct_message_cannot_be_reported(resident, resident_client):
+    message = DirectMessageFactory(recipient=resident, removed_at=NOW)
+
+    assert post_report(resident_client, message).status_code == 404

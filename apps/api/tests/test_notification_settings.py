@@ -61,3 +61,11 @@ def test_emergency_alerts_cannot_be_disabled(guard_client):
     response = set_category(guard_client, "emergency", is_enabled=False)
 
     assert get_error(response) == (422, "invalidInput")
+
+
+def test_settings_ignore_another_users_muted_category(worker_client, resident_client):
+    set_category(resident_client, "messages", is_enabled=False)
+
+    categories = worker_client.get("/me/notification-settings").json["categories"]
+
+    assert [category["isEnabled"] for category in categories] == [True, True]

@@ -69,3 +69,21 @@ def test_queue_counts_only_the_estates_items(manager_client, factory, field):
     factory(estate=OtherEstateFactory())
 
     assert manager_client.get("/overview").json["queues"][field] == 1
+
+
+def test_setup_ignores_another_estates_records(manager_client):
+    ChargeFactory(estate=OtherEstateFactory())
+
+    assert set(manager_client.get("/overview").json["setup"].values()) == {False}
+
+
+def test_setup_does_not_count_an_applicant_as_a_resident(manager_client):
+    ApplicantFactory()
+
+    assert manager_client.get("/overview").json["setup"]["hasResidents"] is False
+
+
+def test_assigned_request_is_not_counted_as_unassigned(manager_client, worker):
+    MaintenanceRequestFactory(worker=worker)
+
+    assert manager_client.get("/overview").json["queues"]["unassignedRequestCount"] == 0

@@ -8,7 +8,7 @@ from gatepost.models.polls import ChoiceType, VoterType
 from gatepost.tasks.broadcasts import expand_broadcasts
 from tests.factories.blocks import BlockFactory
 from tests.factories.estates import OtherEstateFactory
-from tests.factories.forum import PollFactory
+from tests.factories.forum import PollFactory, TopicFactory
 from tests.factories.users import HouseholdMemberFactory, ResidentFactory
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
@@ -247,3 +247,13 @@ def test_poll_of_another_estate_is_not_found(resident_client, manager_client):
     ]
 
     assert sort_status_codes(responses) == [404, 404, 404]
+
+
+def test_id_of_another_authors_poll_conflicts(manager_client):
+    assert get_error(post_poll(manager_client, id=PollFactory().topic_id)) == (409, "idConflict")
+
+
+def test_topic_without_a_poll_has_no_poll(resident_client):
+    PollFactory()
+
+    assert resident_client.get(f"/polls/{TopicFactory().id}").status_code == 404

@@ -12,7 +12,7 @@ from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.forum import post_reply, post_topic
 from tests.support.notifications import list_notification_titles
-from tests.support.responses import get_item_values, sort_status_codes
+from tests.support.responses import get_error, get_item_values, sort_status_codes
 
 
 @pytest.fixture
@@ -148,3 +148,48 @@ def test_topics_author_cannot_delete_another_authors_reply(create_client, topic,
     reply = ReplyFactory(topic=topic)
 
     assert create_client(topic_author).delete(f"/replies/{reply.id}").status_code == 404
+
+
+def test_list_omits_the_replies_of_another_topic(resident_client, topic):
+    ReplyFactory()
+
+    assert resident_client.get(f"/topics/{topic.id}/replies").json["items"] == []
+
+
+def test_replies_of_a_hidden_topic_are_not_found(resident_client):
+    reply = ReplyFactory(topic__hidden=True)
+
+    assert resident_client.get(f"/topics/{reply.topic_id}/replies").status_code == 404
+
+
+def test_id_of_another_authors_reply_conflicts(resident_client, topic):
+    response = post_reply(resident_client, topic, id=ReplyFactory(topic=topic).id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_id_of_an_own_reply_to_another_topic_conflicts(resident, resident_client, topic):
+    response = post_reply(resident_client, topic, id=ReplyFactory(author=resident).id)
+
+    assert get_error(response) == (409, "idConflict")
+
+
+def test_blocks_with_third_users_do_not_prevent_the_notification(
+    db, resident, resident_client, topic, topic_author
+):
+    BlockFactory(blocker=topic_author)
+    BlockFactory(blocked=resident)
+
+    post_reply(resident_client, topic)
+
+    assert list_notification_titles(db, topic_author) == ["Ada Okafor replied to your topic"]
+
+
+def test_deleting_a_topic_keeps_the_notifications_of_other_topics(
+    db, resident, resident_client, topic, topic_author
+):
+    post_reply(resident_client, topic)
+
+    resident_client.delete(f"/topics/{TopicFactory(author=resident).id}")
+
+    assert list_notification_titles(db, topic_author) == ["Ada Okafor replied to your topic"]

@@ -185,3 +185,12 @@ def test_only_the_recipient_can_report_a_direct_message(create_client, resident,
     responses = [post_report(create_client(user), message) for user in users]
 
     assert [response.status_code for response in responses] == [404, 404, 404, 201]
+
+
+def test_reports_of_other_topics_do_not_count_towards_hiding(create_client, resident_client):
+    other_topic, topic = TopicFactory.create_batch(2)
+    report_as_new_residents(create_client, other_topic, 2)
+
+    report_as_new_residents(create_client, topic, 1)
+
+    assert resident_client.get(f"/topics/{topic.id}").status_code == 200

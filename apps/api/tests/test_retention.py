@@ -22,6 +22,8 @@ from tests.factories.notifications import NotificationFactory
 from tests.factories.parcels import ParcelFactory
 from tests.factories.shifts import ShiftFactory
 from tests.factories.users import ResidentFactory
+from tests.support.clock import NOW
+from tests.support.maintenance import post_request
 from tests.support.photos import upload_photo
 from tests.support.table_scan import find_tables_matching
 
@@ -136,3 +138,55 @@ def test_resident_reads_the_estates_policy(manager_client, resident_client):
     policy = resident_client.get("/retention-policy").json
 
     assert policy == {"entryRetentionDays": 365, "visitorDataRetentionDays": 90}
+
+
+def test_limit_keeps_newer_records(enforce_retention_after, manager_client, db):
+    set_entry_limit(manager_client, 365)
+    InviteFactory()
+    EntryRequestFactory()
+    NotificationFactory(category=NotificationCategory.VISITORS)
+
+    enforce_retention_after(364)
+
+    assert [count_rows(db, model) for model in (Invite, EntryRequest, Notification)] == [1, 1, 1]
+
+
+def test_limit_keeps_notifications_that_are_not_about_visits(
+    enforce_retention_after, manager_client, db
+):
+    set_entry_limit(manager_client, 90)
+    NotificationFactory(category=NotificationCategory.PAYMENTS)
+
+    enforce_retention_after(91)
+
+    assert count_rows(db, Notification) == 1
+
+
+def test_limit_keeps_only_the_invite_and_request_of_a_newer_entry(
+    enforce_retention_after, manager_client, db
+):
+    set_entry_limit(manager_client, 90)
+    invites, entry_requests = InviteFactory.create_batch(2), EntryRequestFactory.create_batch(2)
+    EntryFactory(invite_id=invites[0].id, in_at=NOW + timedelta(days=2))
+    EntryFactory(request_id=entry_requests[0].id, in_at=NOW + timedelta(days=2))
+
+    enforce_retention_after(91)
+
+    assert [count_rows(db, model) for model in (Invite, EntryRequest)] == [1, 1]
+
+
+def test_policy_of_another_estate_is_not_returned(manager_client, create_client):
+    set_entry_limit(manager_client, 365)
+    other_client = create_client(ResidentFactory(estate=OtherEstateFactory()))
+
+    assert other_client.get("/retention-policy").json["entryRetentionDays"] is None
+
+
+def test_photo_of_a_maintenance_request_outlives_the_gates_photos(
+    enforce_retention_after, resident_client, db
+):
+    post_request(resident_client, photoIds=[upload_photo(resident_client)])
+
+    enforce_retention_after(90)
+
+    assert count_rows(db, Photo) == 1

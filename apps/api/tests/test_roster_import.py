@@ -2,8 +2,9 @@ from functools import partial
 
 import pytest
 
+from tests.factories.billing import ChargeFactory
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory, UnitFactory
-from tests.factories.users import ResidentFactory, SignInIdentifierFactory
+from tests.factories.users import ManagerFactory, ResidentFactory, SignInIdentifierFactory
 from tests.support.billing import build_batch_body
 from tests.support.concurrency import run_concurrently
 from tests.support.roster import export_rows, list_row_codes, post_roster, post_rows
@@ -178,3 +179,49 @@ def test_imported_resident_inherits_vacancy_charges_only_on_request(
 
     create_session(client, message_log, PHONE)
     assert client.get("/billing/balance").json["outstandingCount"] == expected
+
+
+def test_export_omits_another_estates_residents(manager_client):
+    ResidentFactory(estate=OtherEstateFactory())
+
+    assert export_rows(manager_client) == []
+
+
+def test_account_in_a_unit_with_the_same_label_in_another_estate_is_an_error(manager_client):
+    other_resident = ResidentFactory(estate=OtherEstateFactory(), household__unit__label="B12")
+    SignInIdentifierFactory(value=PHONE, user_id=other_resident.id)
+
+    assert list_row_codes(post_rows(manager_client, ROW)) == [(2, "accountExists")]
+
+
+def test_import_ignores_another_estates_former_members(manager_client, create_client):
+    namesake = ResidentFactory(
+        estate=OtherEstateFactory(), name="Temi Afolabi", household__unit__label="B12"
+    )
+    other_client = create_client(ManagerFactory(estate=OtherEstateFactory()))
+    other_client.post(f"/units/{namesake.unit_id}/move-out")
+
+    assert post_rows(manager_client, ROW).json["residentCount"] == 1
+
+
+def test_import_keeps_the_vacancy_of_another_estates_unit(manager_client, db):
+    household = HouseholdFactory(estate=OtherEstateFactory(), unit__label="B12")
+    ChargeFactory(estate=OtherEstateFactory(), household_id=household.id, unit_id=household.unit_id)
+
+    response = post_rows(manager_client, ROW)
+
+    db.refresh(household)
+    assert (household.ended_at, response.json["rowWarnings"]) == (None, [])
+
+
+def test_import_reports_no_vacancy_charges_for_an_occupied_unit(manager_client, resident):
+    ChargeFactory(resident=resident)
+
+    assert list_row_codes(post_rows(manager_client, ROW), "rowWarnings") == [(2, "unitOccupied")]
+
+
+def test_import_reports_no_vacancy_charges_that_are_void(manager_client):
+    household = HouseholdFactory(unit__label="B12")
+    ChargeFactory(household_id=household.id, unit_id=household.unit_id, void=True)
+
+    assert post_rows(manager_client, ROW).json["rowWarnings"] == []

@@ -93,3 +93,12 @@ def test_account_deletion_keeps_the_photo_of_another_members_transfer(
     resident_client.delete("/me")
 
     assert manager_client.get(f"/photos/{photo_id}").status_code == 200
+
+
+def test_report_of_a_topic_does_not_expose_a_direct_message(resident_client, manager_client):
+    post_report(resident_client, TopicFactory(id=SHARED_ID))
+    message = DirectMessageFactory(id=SHARED_ID)
+
+    response = manager_client.post("/moderation/remove", json=build_target_body(message))
+
+    assert response.status_code == 404

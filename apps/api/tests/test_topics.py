@@ -185,3 +185,17 @@ def test_new_topic_is_emitted_to_residents_and_managers_only(
         ("topic.changed", f"estate:{estate.id}:resident"),
         ("topic.changed", f"estate:{estate.id}:manager"),
     }
+
+
+def test_deleting_a_topic_keeps_the_others(resident, resident_client):
+    TopicFactory(title="Lost keys")
+
+    resident_client.delete(f"/topics/{TopicFactory(author=resident).id}")
+
+    assert get_item_values(resident_client.get("/topics"), "title") == ["Lost keys"]
+
+
+def test_unknown_topic_is_not_found(resident_client):
+    TopicFactory()
+
+    assert resident_client.get(f"/topics/{uuid4()}").status_code == 404

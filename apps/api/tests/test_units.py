@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.estates import HouseholdFactory, OtherEstateFactory, UnitFactory
+from tests.factories.users import ResidentFactory
 from tests.support.responses import get_error, get_item_values
 
 
@@ -69,3 +70,24 @@ def test_members_see_the_new_label(manager_client, resident_client, resident):
     manager_client.patch(f"/units/{resident.unit_id}", json={"label": "Villa 3"})
 
     assert resident_client.get("/me").json["unitLabel"] == "Villa 3"
+
+
+def test_label_of_another_estates_unit_is_available(manager_client):
+    UnitFactory(estate=OtherEstateFactory(), label="B12")
+
+    assert manager_client.post("/units", json={"id": uuid4(), "label": "B12"}).status_code == 201
+
+
+@pytest.mark.usefixtures("resident")
+def test_search_lists_only_the_matching_units(guard_client):
+    UnitFactory(label="C4")
+
+    assert get_item_values(guard_client.get("/units?search=c4"), "label") == ["C4"]
+
+
+def test_detail_lists_only_the_units_members(manager_client, resident):
+    ResidentFactory()
+
+    members = manager_client.get(f"/units/{resident.unit_id}").json["members"]
+
+    assert [member["name"] for member in members] == ["Ada Okafor"]

@@ -5,9 +5,10 @@ import pytest
 from sqlalchemy import select
 
 from gatepost.models.users import User, UserStatus
-from tests.factories.estates import OtherEstateFactory
+from tests.factories.estates import OtherEstateFactory, UnitFactory
 from tests.factories.invites import InviteFactory
 from tests.factories.users import (
+    GuardFactory,
     HouseholdMemberFactory,
     ManagerFactory,
     ResidentFactory,
@@ -45,7 +46,7 @@ def test_id_of_another_estates_user_conflicts(manager_client):
     assert get_error(manager_client.post("/users", json=body)) == (409, "idConflict")
 
 
-def test_create_rejects_a_phone_number_that_opens_an_account(manager_client, resident):
+def test_create_rejects_a_phone_number_that_is_a_sign_in_identifier(manager_client, resident):
     SignInIdentifierFactory(value="+2348035550102", user_id=resident.id)
 
     response = manager_client.post("/users", json=build_guard_body())
@@ -128,3 +129,30 @@ def test_managers_who_suspend_each_other_leave_one_active(create_client, db, man
         select(User.status).where(User.id.in_([first_manager.id, second_manager.id]))
     )
     assert sorted(statuses) == ["suspended", "verified"]
+
+
+@pytest.mark.usefixtures("guard")
+def test_guard_does_not_count_as_another_manager(manager_client, manager):
+    assert get_error(manager_client.post(f"/users/{manager.id}/suspend")) == (409, "lastManager")
+
+
+@pytest.mark.usefixtures("guard", "resident")
+@pytest.mark.parametrize(
+    ("query", "expected"), [("role=guard", ["Musa Ibrahim"]), ("isStaff=false", ["Ada Okafor"])]
+)
+def test_list_filters_by_role(manager_client, query, expected):
+    assert get_item_values(manager_client.get(f"/users?{query}"), "name") == expected
+
+
+@pytest.mark.usefixtures("resident")
+def test_search_ignores_another_estates_unit_with_the_same_label(manager_client):
+    UnitFactory(estate=OtherEstateFactory(), label="B12")
+
+    assert get_item_values(manager_client.get("/users?search=B12"), "name") == ["Ada Okafor"]
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/suspend")])
+def test_deleted_user_is_not_found(manager_client, method, suffix):
+    user = GuardFactory(status=UserStatus.DELETED)
+
+    assert manager_client.open(f"/users/{user.id}{suffix}", method=method).status_code == 404

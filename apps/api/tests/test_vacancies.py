@@ -47,3 +47,19 @@ def test_added_member_keeps_an_occupied_units_charges(manager_client, resident):
     manager_client.post("/users", json=body | {"unitId": str(resident.unit_id)})
 
     assert get_outstanding_amount(manager_client, resident.unit_id) == 2_500_000
+
+
+def test_vacant_unit_lists_no_void_charge_and_none_of_another_unit(manager_client):
+    household = HouseholdFactory()
+    ChargeFactory(household_id=household.id, unit_id=household.unit_id, void=True)
+    ChargeFactory()
+
+    assert manager_client.get(f"/units/{household.unit_id}").json["vacancyCharges"] == []
+
+
+def test_first_resident_of_another_unit_leaves_the_vacancys_charges(manager_client, vacant_unit_id):
+    body = {"unitId": HouseholdFactory().unit_id}
+
+    manager_client.post(f"/users/{ApplicantFactory().id}/verify", json=body)
+
+    assert get_outstanding_amount(manager_client, vacant_unit_id) == 2_500_000

@@ -106,3 +106,10 @@ def test_managers_are_notified_of_an_applicant_once(create_client, manager, esta
         applicant_client.post("/auth/register", json=build_registration_body(estate))
 
     assert list_notification_titles(db, manager) == ["Ada Okafor asked to join"]
+
+
+def test_total_count_is_of_the_estates_applicants(manager_client):
+    ApplicantFactory()
+    ApplicantFactory(estate=OtherEstateFactory())
+
+    assert manager_client.get("/applicants").json["totalCount"] == 1

@@ -70,7 +70,7 @@ class User(EstateRecord):
     status: Mapped[UserStatus]
     name: Mapped[str]
     name_key: Mapped[str]
-    # A contact number. Only a SignInIdentifier opens the account.
+    # A contact number. Only a SignInIdentifier signs the user in.
     phone: Mapped[str | None]
     trade: Mapped[Trade | None]
     household_id: Mapped[UUID | None] = mapped_column(ForeignKey("households.id"), index=True)

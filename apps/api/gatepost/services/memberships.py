@@ -83,7 +83,7 @@ def end_membership(db: Session, change: AccessChange, user: User, now: datetime)
     release_membership(db, change, user, now)
     forum_cleanup.anonymize_votes(db, user.id)
     if user.role is not Role.RESIDENT:
-        # A session that a staff code opened proves no identifier, so it must never register.
+        # A session from a staff code proves no identifier, so it must never register.
         change.socket_ids += credentials.revoke_user_sessions(db, user)
     user.status = UserStatus.REMOVED
     user.household_id = user.unit_id = None

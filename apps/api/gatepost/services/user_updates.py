@@ -20,7 +20,7 @@ def update_user(
     """Return the updated user, and the socket ids of the sessions that the update revoked.
 
     Only a guard's or worker's identifiers change. A manager who could add one to another role's
-    account could open that account.
+    account could sign in as that user.
     """
     countries = [manager.estate.country]
     phone = request.phone and normalize_phone(request.phone, countries, field="phone")

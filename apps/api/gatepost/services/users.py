@@ -36,7 +36,7 @@ MEMBERSHIP_LOCK = (
 
 
 def create_user(db: Session, manager: User, request: CreateUserRequest, now: datetime) -> User:
-    """Create a verified user whose phone number and e-mail address both open the account."""
+    """Create a verified user with the phone number and e-mail address as sign-in identifiers."""
     if user := find_repeated_create(db, User, request.id, User.estate_id == manager.estate_id):
         return user
     phone = normalize_phone(request.phone, [manager.estate.country], field="phone")
@@ -87,7 +87,7 @@ def attach_identifier(db: Session, user: User, identifier: str, *, field: str) -
     acquire_advisory_lock(db, identifier)
     if db.get(SignInIdentifier, identifier) is not None:
         raise ConflictError(
-            UserErrorCode.IDENTIFIER_TAKEN, f"{field} already opens an account", field=field
+            UserErrorCode.IDENTIFIER_TAKEN, f"{field} is already a sign-in identifier", field=field
         )
     db.add(SignInIdentifier(value=identifier, user_id=user.id))
 

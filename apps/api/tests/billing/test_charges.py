@@ -189,3 +189,32 @@ def test_charge_turns_overdue_at_the_estates_midnight(create_client, clock, inst
     response = create_client(resident).get(f"/charges/{charge.id}")
 
     assert (response.json["dueDate"], response.json["isOverdue"]) == ("2027-03-31", expected)
+
+
+@pytest.mark.parametrize(
+    ("parameter", "field"), [("batchId", "batch_id"), ("householdId", "household_id")]
+)
+def test_charges_can_be_limited_to_a_batch_or_household(manager_client, charge, parameter, field):
+    ChargeFactory()
+
+    response = manager_client.get("/charges", query_string={parameter: getattr(charge, field)})
+
+    assert get_item_values(response, "id") == [str(charge.id)]
+
+
+@pytest.mark.usefixtures("charge")
+def test_charges_can_be_limited_to_a_status(manager_client):
+    ChargeFactory(paid=True)
+
+    assert get_item_values(manager_client.get("/charges?status=paid"), "status") == ["paid"]
+
+
+@pytest.mark.usefixtures("charge")
+def test_unknown_charge_is_not_found(resident_client):
+    assert resident_client.get(f"/charges/{uuid4()}").status_code == 404
+
+
+def test_second_batch_for_one_unit_is_created(manager_client, charge):
+    body = build_batch_body(scope="unit", unitId=charge.unit_id)
+
+    assert manager_client.post("/charge-batches", json=body).status_code == 201

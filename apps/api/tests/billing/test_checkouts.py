@@ -5,6 +5,7 @@ import pytest
 
 from gatepost.runtime.rooms import get_household_room
 from tests.factories.billing import ChargeFactory
+from tests.factories.estates import HouseholdFactory
 from tests.factories.users import HouseholdMemberFactory
 from tests.support.billing import build_payment_body, get_charge_status, raise_connection_error
 from tests.support.concurrency import run_concurrently
@@ -214,3 +215,11 @@ def test_history_can_omit_abandoned_checkouts(checkout, resident_client):
     checkout.close_checkout()
 
     assert resident_client.get("/payments?includesAbandoned=false").json["items"] == []
+
+
+def test_payer_who_moved_cannot_close_the_former_households_checkout(
+    checkout, resident, manager_client
+):
+    manager_client.post(f"/users/{resident.id}/move", json={"unitId": HouseholdFactory().unit_id})
+
+    assert checkout.close_checkout().status_code == 404

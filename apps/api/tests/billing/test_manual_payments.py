@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from gatepost.models.audit_events import AuditEvent
 from gatepost.services.billing.checkouts import CHECKOUT_TIMEOUT
+from tests.factories.billing import ChargeFactory
 from tests.factories.users import ManagerFactory, ResidentFactory
 from tests.support.billing import (
     REASON,
@@ -16,7 +17,7 @@ from tests.support.billing import (
 from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_notification_titles
 from tests.support.photos import upload_photo
-from tests.support.responses import get_error, sort_status_codes
+from tests.support.responses import get_error, get_item_values, sort_status_codes
 
 
 @pytest.fixture
@@ -159,3 +160,33 @@ def test_checkout_that_succeeds_after_a_cash_payment_goes_to_review(
     checkout.deliver_outcome("success")
 
     assert checkout.get_payment()["reviewReason"] == "chargeAlreadyPaid"
+
+
+@pytest.mark.parametrize(
+    ("parameter", "field"), [("chargeId", "id"), ("householdId", "household_id")]
+)
+def test_payments_can_be_limited_to_a_charge_or_household(manager_client, charge, parameter, field):
+    record_cash_payment(manager_client, charge)
+    record_cash_payment(manager_client, ChargeFactory())
+
+    response = manager_client.get("/payments", query_string={parameter: getattr(charge, field)})
+
+    assert get_item_values(response, "chargeId") == [str(charge.id)]
+
+
+@pytest.mark.usefixtures("checkout")
+def test_reversal_ignores_the_open_attempt_of_another_charge(manager_client):
+    paid_charge = ChargeFactory()
+    payment_id = record_cash_payment(manager_client, paid_charge).json["id"]
+
+    manager_client.post(f"/payments/{payment_id}/reverse", json=REASON)
+
+    assert get_charge_status(manager_client, paid_charge) == "unpaid"
+
+
+def test_checkout_with_the_id_of_a_transfer_conflicts(resident_client, charge):
+    payment_id = report_transfer(resident_client, charge).json["id"]
+
+    response = resident_client.post("/payments", json=build_payment_body(charge, id=payment_id))
+
+    assert get_error(response) == (409, "idConflict")

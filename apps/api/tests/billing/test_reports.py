@@ -165,3 +165,9 @@ def test_export_can_be_limited_to_one_household(manager_client, charge):
 )
 def test_money_is_formatted_with_the_stored_exponent(arguments, expected):
     assert format_money(*arguments) == expected
+
+
+def test_summary_omits_an_earlier_months_charges(manager_client):
+    ChargeFactory(due_date=date(2026, 12, 31))
+
+    assert manager_client.get("/billing/summary").json["currentMonth"]["billedCount"] == 0

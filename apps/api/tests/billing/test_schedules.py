@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 
 from gatepost.tasks.billing import issue_scheduled_charges
+from tests.factories.estates import OtherEstateFactory
 from tests.support.billing import build_batch_body
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, get_item_values
@@ -60,3 +61,23 @@ def test_schedule_lists_its_next_due_date(create_schedule, manager_client):
 
 def test_schedule_cannot_start_in_the_past(create_schedule):
     assert get_error(create_schedule(dueDate="2027-01-08")) == (422, "scheduleStartsInPast")
+
+
+def test_cancelled_schedule_is_not_listed(create_schedule, manager_client):
+    schedule_id = create_schedule().json["scheduleId"]
+
+    manager_client.post(f"/charge-schedules/{schedule_id}/cancel")
+
+    assert manager_client.get("/charge-schedules").json["items"] == []
+
+
+def test_schedule_waits_for_nine_in_its_own_estate(
+    create_schedule, resident_client, clock, run_task
+):
+    OtherEstateFactory(timezone="Asia/Tokyo")
+    create_schedule()
+    clock.move_to(datetime.fromisoformat("2027-02-14T08:59+01:00"))
+
+    run_task(issue_scheduled_charges)
+
+    assert list_due_dates(resident_client) == ["2027-01-31"]

@@ -13,3 +13,9 @@ def find_tables_matching(db, pattern):
             {"pattern": pattern},
         )
     }
+
+
+def dump_rows(db):
+    """Return every row of every table, as `(table_name, row_text)`."""
+    selects = [f"SELECT '{name}', {name}::text FROM {name}" for name in Base.metadata.tables]
+    return set(db.execute(text(" UNION ALL ".join(selects))))

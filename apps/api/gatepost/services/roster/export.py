@@ -17,7 +17,7 @@ def build_template() -> bytes:
 
 
 def export_roster(db: Session, estate_id: UUID) -> bytes:
-    """Write only sign-in identifiers: an import would let a contact number open an account."""
+    """Omit contact numbers, which an import would store as sign-in identifiers."""
     statement = (
         select(Unit.label, User.name, User.sign_in_identifiers)
         .select_from(Unit)
