@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { ConfirmButton } from "@/components/confirm-button";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ReasonSheet } from "@/components/ui/reason-sheet";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { usePhoneCall } from "@/hooks/use-phone-call";
@@ -33,24 +33,14 @@ export function CallSenderButton({
 
 export function CancelAlertButton({ alertId }: { alertId: string }) {
   const { t } = useTranslation();
-  const confirmation = useDisclosure();
-  const cancelMutation = useCancelAlertMutation();
-  const label = t("emergencyAlerts.cancel");
   return (
-    <>
-      <Button label={label} variant="dangerLink" size="small" onPress={confirmation.open} />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("emergencyAlerts.cancelTitle")}
-          description={t("emergencyAlerts.cancelDescription")}
-          confirmLabel={label}
-          closeLabel={t("emergencyAlerts.keep")}
-          isBusy={cancelMutation.isPending}
-          onConfirm={() => cancelMutation.mutate(alertId)}
-          onClose={confirmation.close}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label={t("emergencyAlerts.cancel")}
+      title={t("emergencyAlerts.cancelTitle")}
+      description={t("emergencyAlerts.cancelDescription")}
+      closeLabel={t("emergencyAlerts.keep")}
+      mutation={useCancelAlertMutation(alertId)}
+    />
   );
 }
 

@@ -77,10 +77,10 @@ export function useAcknowledgeAlertMutation(handlers: MutationHandlers<Emergency
   });
 }
 
-export function useCancelAlertMutation() {
+export function useCancelAlertMutation(alertId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (alertId: string) => cancelEmergencyAlert({ path: { alert_id: alertId } }),
+    sendRequest: () => cancelEmergencyAlert({ path: { alert_id: alertId } }),
     failureMessage: t("emergencyAlerts.cancelFailed"),
     invalidates: ALERT_OPERATIONS,
     onSuccess: useCacheAlert(),

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ConfirmButton } from "@/components/confirm-button";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useDisclosure } from "@/hooks/use-disclosure";
 import type { EntryRequestResponse } from "@/lib/api/types";
 import { formatCountdown } from "@/lib/estate-time";
 import { joinDetails } from "@/lib/text-format";
@@ -24,7 +23,6 @@ interface WaitingCardProps {
 /** The guard's card for a pending request. */
 export function WaitingCard({ request, now, onOpen }: WaitingCardProps) {
   const { t } = useTranslation();
-  const confirmation = useDisclosure();
   const cancelMutation = useCancelRequestMutation(request.id);
   const { visitorName, unitLabel } = request;
   return (
@@ -43,12 +41,15 @@ export function WaitingCard({ request, now, onOpen }: WaitingCardProps) {
         </View>
       </Touchable>
       <ButtonRow>
-        <Button
+        <ConfirmButton
           label={t("entryRequests.cancel")}
           accessibilityLabel={t("entryRequests.cancelNamed", { name: visitorName })}
           variant="secondary"
-          size="small"
-          onPress={confirmation.open}
+          title={t("entryRequests.cancelTitle")}
+          description={t("entryRequests.cancelDescription", { name: visitorName, unit: unitLabel })}
+          confirmLabel={t("entryRequests.cancelConfirm")}
+          closeLabel={t("entryRequests.keepWaiting")}
+          mutation={cancelMutation}
         />
         {isCallable(request, now) && (
           <Button
@@ -59,17 +60,6 @@ export function WaitingCard({ request, now, onOpen }: WaitingCardProps) {
           />
         )}
       </ButtonRow>
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("entryRequests.cancelTitle")}
-          description={t("entryRequests.cancelDescription", { name: visitorName, unit: unitLabel })}
-          confirmLabel={t("entryRequests.cancelConfirm")}
-          closeLabel={t("entryRequests.keepWaiting")}
-          isBusy={cancelMutation.isPending}
-          onConfirm={cancelMutation.mutate}
-          onClose={confirmation.close}
-        />
-      )}
     </Card>
   );
 }

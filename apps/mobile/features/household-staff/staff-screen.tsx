@@ -3,17 +3,15 @@ import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
+import { ConfirmButton } from "@/components/confirm-button";
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
 import { GateCredentials, Ticket, TicketNotice } from "@/components/ticket";
-import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { DetailRow } from "@/components/ui/detail-row";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { ShareTicketButton } from "@/features/invites/share-ticket-button";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useDisclosure } from "@/hooks/use-disclosure";
 import type { HouseholdStaffResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -58,7 +56,6 @@ function StaffTicket({ staff, ticketRef }: StaffTicketProps) {
 function StaffActions({ staff, ticketRef }: StaffTicketProps) {
   const { t } = useTranslation();
   const { estate } = useCurrentUser();
-  const confirmation = useDisclosure();
   const revokeMutation = useRevokeStaffMutation(staff.id);
   const message = t("householdStaff.shareMessage", {
     estate: estate.name,
@@ -71,22 +68,12 @@ function StaffActions({ staff, ticketRef }: StaffTicketProps) {
       {staff.qrToken !== null && (
         <ShareTicketButton message={message} qrToken={staff.qrToken} ticketRef={ticketRef} />
       )}
-      <Button
+      <ConfirmButton
         label={t("householdStaff.revoke")}
-        variant="dangerLink"
-        size="small"
-        onPress={confirmation.open}
+        title={t("householdStaff.revokeTitle")}
+        description={t("householdStaff.revokeDescription", { name: staff.name })}
+        mutation={revokeMutation}
       />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("householdStaff.revokeTitle")}
-          description={t("householdStaff.revokeDescription", { name: staff.name })}
-          confirmLabel={t("householdStaff.revoke")}
-          isBusy={revokeMutation.isPending}
-          onConfirm={revokeMutation.mutate}
-          onClose={confirmation.close}
-        />
-      )}
     </>
   );
 }

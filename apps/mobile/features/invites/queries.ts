@@ -47,12 +47,12 @@ export function useCreateInviteMutation(handlers: MutationHandlers<InviteRespons
   });
 }
 
-export function useCancelInviteMutation(handlers: MutationHandlers<InviteResponse>) {
+export function useCancelInviteMutation(inviteId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (inviteId: string) => cancelInvite({ path: { invite_id: inviteId } }),
+    sendRequest: () => cancelInvite({ path: { invite_id: inviteId } }),
     failureMessage: t("invites.cancelFailed"),
     invalidates: INVITE_OPERATIONS,
-    ...handlers,
+    onSuccess: useCacheInvite(),
   });
 }

@@ -60,10 +60,10 @@ export function useStartShiftMutation() {
   });
 }
 
-export function useEndShiftMutation() {
+export function useEndShiftMutation(shiftId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (shiftId: string) => endShift({ path: { shift_id: shiftId } }),
+    sendRequest: () => endShift({ path: { shift_id: shiftId } }),
     failureMessage: t("shifts.endFailed"),
     successMessage: t("shifts.endSucceeded"),
     invalidates: SHIFT_OPERATIONS,

@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next";
 
+import { ConfirmButton } from "@/components/confirm-button";
 import { ProfileCard } from "@/components/profile-card";
 import { QueryBody } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { StackHeader } from "@/components/stack-header";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { DetailRow } from "@/components/ui/detail-row";
 import { GroupTitle } from "@/components/ui/section-title";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useDisclosure } from "@/hooks/use-disclosure";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useRecordId } from "@/hooks/use-record-id";
 import type { ShiftResponse } from "@/lib/api/types";
@@ -36,26 +35,19 @@ function StartShiftButton() {
 
 function EndShiftButton({ shiftId }: { shiftId: string }) {
   const { t } = useTranslation();
-  const confirmation = useDisclosure();
-  const endMutation = useEndShiftMutation();
   return (
-    <>
-      <Button label={t("shifts.end")} variant="secondary" onPress={confirmation.open} />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("shifts.endTitle")}
-          description={t("shifts.endDescription")}
-          confirmLabel={t("shifts.end")}
-          confirmVariant="primary"
-          closeLabel={t("shifts.stayOnDuty")}
-          isBusy={endMutation.isPending}
-          onConfirm={() => endMutation.mutate(shiftId)}
-          onClose={confirmation.close}
-        >
-          <HandoverSummary />
-        </ConfirmSheet>
-      )}
-    </>
+    <ConfirmButton
+      label={t("shifts.end")}
+      variant="secondary"
+      size="medium"
+      title={t("shifts.endTitle")}
+      description={t("shifts.endDescription")}
+      confirmVariant="primary"
+      closeLabel={t("shifts.stayOnDuty")}
+      mutation={useEndShiftMutation(shiftId)}
+    >
+      <HandoverSummary />
+    </ConfirmButton>
   );
 }
 
