@@ -8,6 +8,7 @@ import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useSearchText } from "@/hooks/use-search-text";
 import { MAX_PLATE_LENGTH } from "@/lib/validation";
 
@@ -19,6 +20,7 @@ export function EntryLog() {
   const { t } = useTranslation();
   const isResident = useCurrentUser().role === "resident";
   const estateTime = useEstateTime();
+  const isLargeText = useIsLargeText();
   const plateSearch = useSearchText();
   const [dateRange, setDateRange] = useState<DateRange | null>(null);
   const entriesQuery = useEntriesQuery({ plate: plateSearch.term, ...dateRange });
@@ -30,15 +32,15 @@ export function EntryLog() {
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-5 pb-3">
-        <View className="flex-1">
+      <View className={`gap-2 px-5 pb-3 ${isLargeText ? "" : "flex-row items-center"}`}>
+        <View className={isLargeText ? "" : "flex-1"}>
           <SearchField
             label={t("fields.plate")}
             search={plateSearch}
             maxLength={MAX_PLATE_LENGTH}
           />
         </View>
-        <View className="max-w-[50%]">
+        <View className={isLargeText ? "" : "max-w-[50%]"}>
           <DateRangeFilter range={dateRange} onChange={setDateRange} />
         </View>
       </View>
