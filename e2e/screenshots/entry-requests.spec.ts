@@ -84,6 +84,13 @@ captureScreen({
   states: STATIC_STATES,
 });
 captureScreen({
+  name: "guard/request-overlay-on-form",
+  getUser: getActiveGuard,
+  path: "/entry-requests/new",
+  interact: waitForText("Approved"),
+  states: STATIC_STATES,
+});
+captureScreen({
   name: "resident/request-prompt",
   getUser: getPromptedResident,
   path: "/",

@@ -22,19 +22,23 @@ import {
 // The card covers part of the screen. Afterwards, the badge of the Requests tab counts it.
 export const OUTCOME_CARD_DURATION_MS = 15_000;
 const TAB_BAR_HEIGHT = 65;
+const HEADER_HEIGHT = 68;
 
-/** Positions the card above the tab bar, or at the top while the bottom edge is in use. */
+/** Positions the card above the tab bar, or below the header while the bottom edge is in use. */
 function OverlayFrame({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const segments: string[] = useSegments();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasErrorToast = useToastStore((state) => state.toast?.tone === "danger");
   const isAboveTabBar = segments.includes("(tabs)") && !isKeyboardVisible && !hasErrorToast;
+  // Below the header, the card would hide a check's result or the input that has focus.
+  const isBelowHeader = !segments.includes("check-result") && !isKeyboardVisible;
+  const top = insets.top + (isBelowHeader ? HEADER_HEIGHT : 0);
   return (
     // The background separates the card from a check result of the same color.
     <View
       className="absolute inset-x-0 bg-background px-5 py-3"
-      style={isAboveTabBar ? { bottom: insets.bottom + TAB_BAR_HEIGHT } : { top: insets.top }}
+      style={isAboveTabBar ? { bottom: insets.bottom + TAB_BAR_HEIGHT } : { top }}
     >
       {children}
     </View>
