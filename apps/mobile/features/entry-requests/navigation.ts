@@ -17,6 +17,7 @@ export function buildVisitorParams(visitor: VisitorDetails): Record<string, stri
   return { visitorKind, visitorName, unitId, unitLabel, plate: plate ?? "" };
 }
 
-export function openParcelForm({ unitId, unitLabel }: EntryRequestResponse): void {
-  router.push({ pathname: "/parcels/new", params: { unitId, unitLabel } });
+/** The parcel takes the id of its request, so that the server stores at most one for it. */
+export function openParcelForm({ id, unitId, unitLabel }: EntryRequestResponse): void {
+  router.push({ pathname: "/parcels/new", params: { parcelId: id, unitId, unitLabel } });
 }

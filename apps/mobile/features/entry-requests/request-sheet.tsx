@@ -8,9 +8,10 @@ import type { EntryRequestResponse } from "@/lib/api/types";
 
 import { GuardOutcomeCard } from "./guard-outcome-card";
 import { HouseholdContacts } from "./household-contacts";
-import { buildVisitorParams, openParcelForm } from "./navigation";
+import { buildVisitorParams } from "./navigation";
 import { useCancelRequestMutation } from "./queries";
 import { RequestDetails } from "./request-details";
+import { RequestParcelButton } from "./request-parcel-button";
 import { getOutcome, isCallable, isUnanswered } from "./request-state";
 
 interface RequestSheetProps {
@@ -45,15 +46,7 @@ export function RequestSheet({ request, now, onClose }: RequestSheetProps) {
         <RequestDetails request={request} />
       )}
       {request.photoId ? <PhotoGallery photoIds={[request.photoId]} /> : null}
-      {outcome === "leaveAtGate" && (
-        <Button
-          label={t("entryRequests.recordParcel")}
-          onPress={() => {
-            onClose();
-            openParcelForm(request);
-          }}
-        />
-      )}
+      {outcome === "leaveAtGate" && <RequestParcelButton request={request} onNavigate={onClose} />}
       {(outcome === "timedOut" || outcome === "cancelled") && (
         <Button
           label={t("entryRequests.askAgain")}

@@ -21,7 +21,11 @@ import { useCreateParcelMutation } from "./queries";
 
 const MAX_DESCRIPTION_LENGTH = 80;
 
-const prefillSchema = z.object({ unitId: z.string().catch(""), unitLabel: z.string().catch("") });
+const prefillSchema = z.object({
+  parcelId: z.string().optional(),
+  unitId: z.string().catch(""),
+  unitLabel: z.string().catch(""),
+});
 const parcelSchema = z.object({
   unitId: z.string().min(1, i18n.t("parcels.unitRequired")),
   description: buildOptionalText(MAX_DESCRIPTION_LENGTH),
@@ -29,9 +33,10 @@ const parcelSchema = z.object({
 
 export function ParcelFormScreen() {
   const { t } = useTranslation();
-  const parcelId = useRecordId();
+  const newParcelId = useRecordId();
   const photoDrafts = usePhotoDrafts();
   const prefill = prefillSchema.parse(useLocalSearchParams());
+  const parcelId = prefill.parcelId ?? newParcelId;
   const [unitLabel, setUnitLabel] = useState(prefill.unitLabel);
   const form = useForm({
     resolver: zodResolver(parcelSchema),

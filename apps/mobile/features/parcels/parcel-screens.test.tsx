@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { ParcelResponse } from "@/lib/api/types";
+import { APPROVAL, buildEntryRequest, mockEntryRequests } from "@/testing/entry-requests";
 import { NOW } from "@/testing/factories";
 import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
@@ -41,6 +42,19 @@ test("records a parcel for the unit in the URL", async () => {
 
   await waitFor(() =>
     expect(onCreate).toHaveBeenCalledWith(expect.objectContaining({ unitId: "unit-1" })),
+  );
+});
+
+test("records the parcel of an entry request under that request's id", async () => {
+  const onCreate = mockResponse("post", "/parcels", HELD_PARCEL);
+  mockResponse("post", "/notifications/read", null);
+  mockEntryRequests(buildEntryRequest({ ...APPROVAL, status: "declined", leaveAtGate: true }));
+  const user = await renderRoute("/gate", { id: "guard-1", role: "guard" });
+
+  await user.press(await screen.findByRole("button", { name: "Record and notify" }));
+
+  await waitFor(() =>
+    expect(onCreate).toHaveBeenCalledWith(expect.objectContaining({ id: "request-1" })),
   );
 });
 
