@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { CreateEntryRequestBody, EntryRequestResponse } from "@/lib/api/types";
 
-import type { Account } from "./api";
+import { type Account, devApi } from "./api";
 
 export function createEntryRequest(
   guard: Account,
@@ -16,4 +16,8 @@ export function createEntryRequest(
     visitorKind: "delivery",
     ...fields,
   });
+}
+
+export async function backdateEntryRequest(requestId: string, seconds: number): Promise<void> {
+  await devApi.post(`/dev/entry-requests/${requestId}/backdate`, { seconds });
 }
