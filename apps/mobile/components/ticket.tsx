@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useThemeColors } from "@/hooks/use-theme";
 import type { IllustrationName } from "@/lib/illustrations";
 
@@ -48,6 +49,7 @@ interface TicketProps extends PropsWithChildren {
 
 /** The card of something that a person shows, such as an invite. */
 export function Ticket({ caption, title, illustration, details, ref, children }: TicketProps) {
+  const isLargeText = useIsLargeText();
   return (
     // Android would flatten the view, and a flattened view cannot be captured.
     <View ref={ref} collapsable={false} className="overflow-hidden rounded-sheet bg-surface">
@@ -58,7 +60,7 @@ export function Ticket({ caption, title, illustration, details, ref, children }:
           </Text>
           <NameText name={title} variant="title" color="accent-foreground" />
         </View>
-        <Illustration name={illustration} size={56} />
+        {!isLargeText && <Illustration name={illustration} size={56} />}
       </AccentGradient>
       <View className="items-center px-5 pt-5">{children}</View>
       <Perforation />

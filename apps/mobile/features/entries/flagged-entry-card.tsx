@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { Illustration } from "@/components/ui/illustration";
+import { ListRow } from "@/components/ui/list-row";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useEstateTime } from "@/hooks/use-estate-time";
@@ -29,15 +30,18 @@ export function FlaggedEntryCard({ entry }: { entry: EntryResponse }) {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Illustration name={entry.visitorKind} />
-        <View className="flex-1">
-          <Text variant="rowTitle">{entry.visitorName}</Text>
-          <Text variant="secondary">{joinDetails(entry.unitLabel, entry.plate)}</Text>
-        </View>
-        <StatusPill
-          label={t(`flaggedEntries.reasons.${flagReason}`)}
-          tone={reviewedAt ? "neutral" : "danger"}
+      {/* The margins cancel the row's padding, which the card already has. */}
+      <View className="-mx-4 -my-3.5">
+        <ListRow
+          leading={<Illustration name={entry.visitorKind} />}
+          title={entry.visitorName}
+          subtitle={joinDetails(entry.unitLabel, entry.plate)}
+          trailing={
+            <StatusPill
+              label={t(`flaggedEntries.reasons.${flagReason}`)}
+              tone={reviewedAt ? "neutral" : "danger"}
+            />
+          }
         />
       </View>
       <Text>{t(`flaggedEntries.explanations.${flagReason}`, { reason: entry.reason })}</Text>

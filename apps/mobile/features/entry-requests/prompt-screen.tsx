@@ -16,6 +16,7 @@ import { PhotoViewer } from "@/features/photos/photo-viewer";
 import { StoredPhoto } from "@/features/photos/stored-photo";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useNow } from "@/hooks/use-now";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 import type { EntryRequestResponse } from "@/lib/api/types";
@@ -61,7 +62,8 @@ function VisitorPhoto({ photoId }: { photoId: string }) {
 function PromptBody({ request, now }: PromptProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactScreen() || isLargeText;
   const outcome = getOutcome(request, now);
   const name = request.answeredBy === user.id ? t("entryRequests.you") : request.answeredByName;
   return (

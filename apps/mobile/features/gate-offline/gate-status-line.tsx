@@ -80,7 +80,7 @@ export function GateStatusLine({ isChecking = false }: { isChecking?: boolean })
       aria-label={message}
       onPress={() => router.push("/gate-queue")}
       containerStyle={{ marginTop: -12 }}
-      className="min-h-11 flex-row items-center justify-center gap-1.5 px-5"
+      className="min-h-11 flex-row items-center justify-center gap-1.5 px-5 py-2"
     >
       <Icon name={icon} size={18} color={tone} />
       <Text

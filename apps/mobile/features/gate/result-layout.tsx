@@ -8,6 +8,7 @@ import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 import { useIsCompactScreen } from "./use-is-compact-screen";
 
@@ -46,7 +47,8 @@ interface ResultLayoutProps extends PropsWithChildren {
 export function ResultLayout({ outcome, title, description, footer, children }: ResultLayoutProps) {
   const { backgroundClassName, circleClassName, icon, color, textColor } = APPEARANCES[outcome];
   const isFocused = useIsFocused();
-  const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactScreen() || isLargeText;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
@@ -61,7 +63,7 @@ export function ResultLayout({ outcome, title, description, footer, children }: 
           {!isKeyboardVisible && (
             <View className="items-center gap-1">
               <View
-                className={`items-center justify-center rounded-full ${isCompact ? "h-16 w-16" : "mb-4 h-28 w-28"} ${circleClassName}`}
+                className={`items-center justify-center rounded-full ${isCompact ? "mb-1 h-16 w-16" : "mb-4 h-28 w-28"} ${circleClassName}`}
               >
                 <Icon name={icon} size={isCompact ? 44 : 76} color={color} />
               </View>

@@ -7,6 +7,7 @@ import { DateTimeField } from "@/components/date-time-field";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { Field, FieldError } from "@/components/ui/field";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 import { buildPresetWindow, type InviteFormValues, type VisitWindow } from "./invite-form";
 
@@ -16,6 +17,8 @@ type Preset = (typeof PRESETS)[number];
 export function VisitWindowFields({ form }: { form: UseFormReturn<InviteFormValues> }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
+  const isLargeText = useIsLargeText();
+  const columnClassName = isLargeText ? "" : "flex-1";
   const [preset, setPreset] = useState<Preset>("nextHours");
   const [validFrom, validTo] = useWatch({ control: form.control, name: ["validFrom", "validTo"] });
   const { errors } = useFormState({ control: form.control });
@@ -52,8 +55,8 @@ export function VisitWindowFields({ form }: { form: UseFormReturn<InviteFormValu
           onChange={selectPreset}
         />
       </Field>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className={`gap-3 ${isLargeText ? "" : "flex-row"}`}>
+        <View className={columnClassName}>
           <DateTimeField
             label={t("time.from")}
             mode="datetime"
@@ -61,7 +64,7 @@ export function VisitWindowFields({ form }: { form: UseFormReturn<InviteFormValu
             onChange={moveWindow}
           />
         </View>
-        <View className="flex-1">
+        <View className={columnClassName}>
           <DateTimeField
             label={t("time.until")}
             mode="datetime"
