@@ -73,6 +73,7 @@ export function VehicleLookupScreen() {
   const [text, setText] = useState("");
   const [submittedPlate, setSubmittedPlate] = useState("");
   const plate = text.trim().toUpperCase();
+  const isSubmitted = plate !== "" && plate === submittedPlate;
 
   function submitPlate(): void {
     Keyboard.dismiss();
@@ -96,15 +97,17 @@ export function VehicleLookupScreen() {
         />
       }
       footer={
-        <Button
-          label={t("vehicles.lookUp")}
-          icon="search"
-          isDisabled={!plate}
-          onPress={submitPlate}
-        />
+        !isSubmitted && (
+          <Button
+            label={t("vehicles.lookUp")}
+            icon="search"
+            isDisabled={!plate}
+            onPress={submitPlate}
+          />
+        )
       }
     >
-      {plate && plate === submittedPlate ? (
+      {isSubmitted ? (
         <LookupResult plate={plate} />
       ) : (
         <ScrollBody>

@@ -51,3 +51,11 @@ test("removes the result when the plate is edited", async () => {
 
   expect(screen.queryByText("B12")).toBeNull();
 });
+
+test("has no Look up button while the plate's result is shown", async () => {
+  await lookUpPlate([VEHICLE]);
+
+  await screen.findByText("B12");
+
+  expect(screen.queryByRole("button", { name: "Look up" })).toBeNull();
+});
