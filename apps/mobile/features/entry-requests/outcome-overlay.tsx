@@ -22,7 +22,8 @@ import {
 // The card covers part of the screen. Afterwards, the badge of the Requests tab counts it.
 export const OUTCOME_CARD_DURATION_MS = 15_000;
 const TAB_BAR_HEIGHT = 65;
-const HEADER_HEIGHT = 68;
+// This excludes the bottom padding of the header, because the frame has its own.
+const HEADER_HEIGHT = 56;
 
 /** Positions the card above the tab bar, or below the header while the bottom edge is in use. */
 function OverlayFrame({ children }: PropsWithChildren) {
