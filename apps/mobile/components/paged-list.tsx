@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useRefreshControl } from "@/hooks/use-refresh-control";
+import { useScreenRefetch } from "@/hooks/use-screen-refetch";
 import { flattenPages, type ListSource } from "@/lib/api/paging";
 
 import { NextPageStatus } from "./next-page-status";
@@ -32,7 +33,7 @@ export function PagedList<Item extends { id: string }>({
   getSectionTitle,
   header,
 }: PagedListProps<Item>) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(useScreenRefetch(query));
   const hasData = query.data !== undefined && !isQueryRejected(query);
   const items = hasData ? flattenPages(query.data) : [];
   const skeleton = layout === "rows" ? <RowsSkeleton /> : <CardsSkeleton />;

@@ -2,13 +2,14 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useScreenRefetch } from "@/hooks/use-screen-refetch";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
 
 import { ScrollBody } from "./scroll-body";
 import { EmptyState } from "./ui/empty-state";
 import { CardsSkeleton } from "./ui/skeleton";
 
-interface QueryState {
+export interface QueryState {
   error: unknown;
   isPaused: boolean;
   refetch: () => Promise<unknown>;
@@ -22,6 +23,7 @@ export function isQueryRejected(query: QueryState): boolean {
 /** The offline, error or loading state of a query that has no data to show. */
 export function QueryFallback({ query, skeleton }: { query: QueryState; skeleton: ReactNode }) {
   const { t } = useTranslation();
+  const refetchScreen = useScreenRefetch(query);
   if (query.isPaused) {
     return (
       <EmptyState
@@ -38,7 +40,7 @@ export function QueryFallback({ query, skeleton }: { query: QueryState; skeleton
         title={t("common.loadFailed")}
         description={formatApiError(query.error)}
         actionLabel={t("common.retry")}
-        onAction={query.refetch}
+        onAction={refetchScreen}
       />
     );
   }
@@ -64,8 +66,9 @@ export function QueryContent<Data>({
 
 /** A screen's scrolling body for one query, with pull to refresh. */
 export function QueryBody<Data>(props: QueryBodyProps<Data>) {
+  const refetchScreen = useScreenRefetch(props.query);
   return (
-    <ScrollBody onRefresh={props.query.refetch}>
+    <ScrollBody onRefresh={refetchScreen}>
       <QueryContent {...props} />
     </ScrollBody>
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useEstateTime } from "@/hooks/use-estate-time";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
+import { useScreenRefetch } from "@/hooks/use-screen-refetch";
 import { flattenPages, type PagedQuery } from "@/lib/api/paging";
 
 import { isQueryRejected, QueryFallback } from "../query-body";
@@ -31,13 +32,12 @@ interface MessageThreadProps<Item> {
   emptyState: ReactNode;
   /** Scrolls above the messages. A thread opens at its header, or without one at its end. */
   header?: ReactNode;
-  /** Replaces `query.refetch` on a pull, for a header that has its own query. */
-  onRefresh?: () => Promise<unknown>;
 }
 
 /** A screen's body of messages, oldest first. Put a `MessageComposer` in the screen's footer. */
 export function MessageThread<Item extends ThreadItem>(props: MessageThreadProps<Item>) {
-  const { query, emptyState, header, onRefresh = query.refetch } = props;
+  const { query, emptyState, header } = props;
+  const onRefresh = useScreenRefetch(query);
   const data = isQueryRejected(query) ? undefined : query.data;
   const items = useMemo(() => flattenPages(data).reverse(), [data]);
   const placeholder = data ? (
@@ -59,7 +59,7 @@ function MessageList<Item extends ThreadItem>({
   emptyState,
   header,
   onRefresh,
-}: MessageThreadProps<Item> & { items: Item[] }) {
+}: MessageThreadProps<Item> & { items: Item[]; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
   const listRef = useRef<FlashListRef<Item>>(null);

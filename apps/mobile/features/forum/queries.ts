@@ -68,19 +68,13 @@ export function useTopicQuery(topicId: string) {
   return useQuery(getTopicOptions({ path: { topic_id: topicId } }));
 }
 
-/** Returns a function that refetches everything on a topic's screen. */
-export function useRefreshThread(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => invalidateOperations(queryClient, THREAD_OPERATIONS);
-}
-
 /** Lists a topic's replies, and keeps them, the topic and its poll up to date. */
 export function useRepliesQuery(topicId: string) {
-  const refreshThread = useRefreshThread();
+  const queryClient = useQueryClient();
   useRecordRoom("topic", topicId, THREAD_OPERATIONS);
   useRealtimeInvalidation("reply.created", REPLY_OPERATIONS);
   useRealtimeEvent("topic.changed", (event) => {
-    if (event.topicId === topicId) void refreshThread();
+    if (event.topicId === topicId) void invalidateOperations(queryClient, THREAD_OPERATIONS);
   });
   return usePagedQuery(listRepliesInfiniteOptions({ path: { topic_id: topicId } }));
 }

@@ -1,12 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { QueryFallback } from "@/components/query-body";
-import { Screen } from "@/components/screen";
-import { ScrollBody } from "@/components/scroll-body";
-import { StackHeader } from "@/components/stack-header";
+import { FormLoader } from "@/components/form-loader";
 import { Banner } from "@/components/ui/banner";
-import { CardsSkeleton } from "@/components/ui/skeleton";
 import { useRecordId } from "@/hooks/use-record-id";
 import { closeScreen } from "@/lib/navigation";
 
@@ -57,26 +53,20 @@ export function EditAnnouncementScreen() {
   const topicQuery = useTopicQuery(topicId);
   const updateMutation = useUpdateAnnouncementMutation(topicId, { onSuccess: closeScreen });
 
-  if (!topicQuery.data) {
-    return (
-      <Screen header={<StackHeader title={t("forum.editAnnouncement")} navigation="close" />}>
-        <ScrollBody>
-          <QueryFallback query={topicQuery} skeleton={<CardsSkeleton heights={[300]} />} />
-        </ScrollBody>
-      </Screen>
-    );
-  }
-  const { title, body, pinned } = topicQuery.data;
   return (
-    <TopicEditor
-      kind="announcement"
-      title={t("forum.editAnnouncement")}
-      submitLabel={t("common.save")}
-      defaultValues={{ title, body, pinned }}
-      mutation={updateMutation}
-      onSubmit={updateMutation.mutate}
-    >
-      <Banner tone="neutral" icon="notifications-off" message={t("forum.editHint")} />
-    </TopicEditor>
+    <FormLoader title={t("forum.editAnnouncement")} query={topicQuery}>
+      {({ title, body, pinned }) => (
+        <TopicEditor
+          kind="announcement"
+          title={t("forum.editAnnouncement")}
+          submitLabel={t("common.save")}
+          defaultValues={{ title, body, pinned }}
+          mutation={updateMutation}
+          onSubmit={updateMutation.mutate}
+        >
+          <Banner tone="neutral" icon="notifications-off" message={t("forum.editHint")} />
+        </TopicEditor>
+      )}
+    </FormLoader>
   );
 }

@@ -16,13 +16,7 @@ import { joinDetails } from "@/lib/text-format";
 
 import { getAuthorTag, getTopicKind, isTopic, type Post } from "./post";
 import { PostMenu } from "./post-menu";
-import {
-  REPLY_OPERATIONS,
-  sendReply,
-  useRefreshThread,
-  useRepliesQuery,
-  useTopicQuery,
-} from "./queries";
+import { REPLY_OPERATIONS, sendReply, useRepliesQuery, useTopicQuery } from "./queries";
 import { TopicDetail } from "./topic-detail";
 import { MAX_BODY_LENGTH } from "./topic-form";
 
@@ -32,7 +26,6 @@ export function TopicScreen() {
   const user = useCurrentUser();
   const topicQuery = useTopicQuery(topicId);
   const repliesQuery = useRepliesQuery(topicId);
-  const refreshThread = useRefreshThread();
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   const topic = isQueryRejected(topicQuery) ? undefined : topicQuery.data;
 
@@ -69,12 +62,10 @@ export function TopicScreen() {
           buildMessage={buildMessage}
           header={<TopicDetail topic={topic} onOpenMenu={() => setMenuPost(topic)} />}
           emptyState={<ThreadNotice message={t("forum.noReplies")} />}
-          onRefresh={refreshThread}
         />
       ) : (
         <ThreadFallback
           query={topicQuery}
-          onRetry={refreshThread}
           notFoundState={{
             illustration: "chat",
             title: t("forum.notFoundTitle"),

@@ -53,10 +53,6 @@ export function RequestScreen() {
   const audience = currentUser.role === "worker" ? "worker" : "other";
   useMarkSourceRead(request?.id);
 
-  function refetchRequest(): Promise<unknown> {
-    return Promise.all([requestQuery.refetch(), messagesQuery.refetch()]);
-  }
-
   return (
     <Screen
       header={
@@ -71,7 +67,6 @@ export function RequestScreen() {
         <MessageThread
           query={messagesQuery}
           buildMessage={(message) => buildThreadMessage(message, currentUser.id)}
-          onRefresh={refetchRequest}
           emptyState={<ThreadNotice message={t("maintenance.thread.empty")} />}
           header={
             <>
@@ -84,7 +79,6 @@ export function RequestScreen() {
       ) : (
         <ThreadFallback
           query={requestQuery}
-          onRetry={refetchRequest}
           notFoundState={{
             illustration: "tools",
             title: t(`maintenance.notFound.${audience}.title`),
