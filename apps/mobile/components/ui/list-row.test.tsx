@@ -15,3 +15,14 @@ test.each([
 
   expect(screen.queryAllByTestId("picture")).toHaveLength(expectedCount);
 });
+
+test.each([
+  [1.49, 2],
+  [1.5, 4],
+])("at font scale %d a title with maxTitleLines=2 has %i lines", (fontScale, expectedCount) => {
+  setFontScale(fontScale);
+
+  render(<ListRow title="Kitchen sink leak" maxTitleLines={2} />);
+
+  expect(screen.getByText("Kitchen sink leak")).toHaveProp("numberOfLines", expectedCount);
+});

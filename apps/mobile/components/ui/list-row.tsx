@@ -11,6 +11,8 @@ import { Touchable } from "./touchable";
 
 interface ListRowProps {
   title: string;
+  /** Truncates a title of any length, such as a description. Large text gets twice the lines. */
+  maxTitleLines?: number;
   subtitle?: string | null;
   /** A decorative picture. Large text takes its space. */
   leading?: ReactNode;
@@ -21,14 +23,25 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, children, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  maxTitleLines,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  onPress,
+}: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const titleLineCount = maxTitleLines && maxTitleLines * (isLargeText ? 2 : 1);
   const rowClasses = `min-h-control flex-row items-center gap-x-3 gap-y-1 px-4 py-3.5 ${isLargeText ? "flex-wrap" : ""}`;
   const content = (
     <>
       {!isLargeText && leading}
       <View className={isLargeText ? "grow basis-3/4" : "flex-1"}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
       </View>

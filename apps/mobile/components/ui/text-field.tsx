@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import {
   type Control,
   type FieldPathByValue,
@@ -13,9 +13,11 @@ import { TextInput, type TextInputProps } from "./text-input";
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "onFocus" | "onBlur"> {
   icon?: IconName;
+  /** An icon button at the end of the box. */
+  trailing?: ReactNode;
 }
 
-export function TextField({ label, error, hint, icon, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, hint, icon, trailing, ...inputProps }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const focusClass = isFocused ? "border-accent" : "border-border-strong";
   return (
@@ -30,6 +32,7 @@ export function TextField({ label, error, hint, icon, ...inputProps }: TextField
           onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
+        {trailing ? <View className="-mr-2.5">{trailing}</View> : null}
       </View>
     </Field>
   );

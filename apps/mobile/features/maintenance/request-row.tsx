@@ -1,11 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Illustration } from "@/components/ui/illustration";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
+import { ListRow } from "@/components/ui/list-row";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { MaintenanceRequestResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
@@ -28,24 +26,17 @@ export function RequestRow({
 }: RequestRowProps) {
   const cacheRequest = useCacheRequest();
   return (
-    <Touchable
-      className="flex-row items-center gap-3 px-4 py-3.5"
+    <ListRow
+      leading={<Illustration name={CATEGORY_ILLUSTRATIONS[request.category]} />}
+      title={formatDescription(request)}
+      maxTitleLines={2}
+      subtitle={subtitle}
+      trailing={trailing}
       onPress={() => {
         cacheRequest(request);
         router.push(`/maintenance-requests/${request.id}`);
       }}
-    >
-      <Illustration name={CATEGORY_ILLUSTRATIONS[request.category]} />
-      <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={2}>
-          {formatDescription(request)}
-        </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
-      </View>
-      {trailing}
-    </Touchable>
+    />
   );
 }
 

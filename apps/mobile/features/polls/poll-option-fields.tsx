@@ -1,6 +1,5 @@
 import { type Control, useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -14,24 +13,22 @@ export function PollOptionFields({ control }: { control: Control<PollFormValues>
   return (
     <>
       {fields.map((field, index) => (
-        <View key={field.id} className="flex-row gap-2">
-          <View className="flex-1">
-            <FormTextField
-              control={control}
-              name={`options.${index}.label`}
-              label={t("polls.option", { number: index + 1 })}
-            />
-          </View>
-          {fields.length > MIN_OPTION_COUNT && (
-            <View className="pt-[30px]">
+        <FormTextField
+          key={field.id}
+          control={control}
+          name={`options.${index}.label`}
+          label={t("polls.option", { number: index + 1 })}
+          trailing={
+            fields.length > MIN_OPTION_COUNT && (
               <IconButton
-                icon="remove"
+                icon="remove-circle-outline"
+                variant="plain"
                 label={t("polls.removeOption", { number: index + 1 })}
                 onPress={() => remove(index)}
               />
-            </View>
-          )}
-        </View>
+            )
+          }
+        />
       ))}
       {fields.length < MAX_OPTION_COUNT && (
         <Button

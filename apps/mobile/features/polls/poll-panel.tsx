@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ConfirmButton } from "@/components/confirm-button";
 import { QueryContent } from "@/components/query-body";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Illustration } from "@/components/ui/illustration";
 import { CardsSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -19,27 +19,15 @@ import { VoteForm } from "./vote-form";
 
 function ClosePollButton({ topicId }: { topicId: string }) {
   const { t } = useTranslation();
-  const confirmation = useDisclosure();
-  const closeMutation = useClosePollMutation({ onSuccess: confirmation.close });
+  const closeMutation = useClosePollMutation(topicId);
   return (
-    <>
-      <Button
-        label={t("polls.close")}
-        variant="secondary"
-        size="small"
-        onPress={confirmation.open}
-      />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t("polls.closeTitle")}
-          description={t("polls.closeDescription")}
-          confirmLabel={t("polls.close")}
-          isBusy={closeMutation.isPending}
-          onConfirm={() => closeMutation.mutate(topicId)}
-          onClose={confirmation.close}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label={t("polls.close")}
+      variant="secondary"
+      title={t("polls.closeTitle")}
+      description={t("polls.closeDescription")}
+      mutation={closeMutation}
+    />
   );
 }
 

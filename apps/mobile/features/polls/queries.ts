@@ -53,12 +53,11 @@ export function useVoteMutation(topicId: string, onSuccess: () => void) {
   });
 }
 
-export function useClosePollMutation(handlers: MutationHandlers<PollResponse>) {
+export function useClosePollMutation(topicId: string) {
   const { t } = useTranslation();
   return useApiMutation({
-    sendRequest: (topicId: string) => closePoll({ path: { topic_id: topicId } }),
+    sendRequest: () => closePoll({ path: { topic_id: topicId } }),
     failureMessage: t("polls.closeFailed"),
     invalidates: POLL_OPERATIONS,
-    ...handlers,
   });
 }
