@@ -50,3 +50,8 @@ captureScreen({
   getUser: selectSeedUser("ngozi"),
   path: "/conversations",
 });
+captureScreen({
+  name: "worker/conversations",
+  getUser: selectSeedUser("tunde"),
+  path: "/messages",
+});

@@ -1,0 +1,1 @@
+export { ConversationsTabScreen as default } from "@/features/messages/conversations-screen";
