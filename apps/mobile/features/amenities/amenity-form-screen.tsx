@@ -1,8 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/components/form-loader";
 import { FormScreen } from "@/components/form-screen";
 import { RowGroup } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -16,8 +18,7 @@ import { presentToast } from "@/stores/toast-store";
 
 import { AmenityFormFields } from "./amenity-fields";
 import { type AmenityFields, amenitySchema, buildFormValues, NEW_AMENITY } from "./amenity-form";
-import { AmenityLoader } from "./amenity-loader";
-import { useCreateAmenityMutation, useUpdateAmenityMutation } from "./queries";
+import { useAmenityQuery, useCreateAmenityMutation, useUpdateAmenityMutation } from "./queries";
 
 interface AmenityFormProps {
   title: string;
@@ -114,5 +115,12 @@ function AmenityEditor({ amenity }: { amenity: AmenityResponse }) {
 }
 
 export function EditAmenityScreen() {
-  return <AmenityLoader>{(amenity) => <AmenityEditor amenity={amenity} />}</AmenityLoader>;
+  const { t } = useTranslation();
+  const { amenityId } = useLocalSearchParams<{ amenityId: string }>();
+  const amenityQuery = useAmenityQuery(amenityId);
+  return (
+    <FormLoader title={t("amenities.edit")} query={amenityQuery}>
+      {(amenity) => <AmenityEditor amenity={amenity} />}
+    </FormLoader>
+  );
 }

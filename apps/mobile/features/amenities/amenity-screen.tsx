@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { QueryContent } from "@/components/query-body";
+import { isQueryRejected, QueryContent, QueryFallback } from "@/components/query-body";
 import { Screen } from "@/components/screen";
 import { ScrollBody } from "@/components/scroll-body";
 import { StackHeader } from "@/components/stack-header";
@@ -18,8 +18,12 @@ import { Text } from "@/components/ui/text";
 import { useEstateTime } from "@/hooks/use-estate-time";
 import type { AmenityResponse, CreateBookingRequest, SlotResponse } from "@/lib/api/types";
 
-import { AmenityLoader } from "./amenity-loader";
-import { useCacheBooking, useCreateBookingMutation, useSlotsQuery } from "./queries";
+import {
+  useAmenityQuery,
+  useCacheBooking,
+  useCreateBookingMutation,
+  useSlotsQuery,
+} from "./queries";
 import { formatLongDate, formatSlotDuration, formatSlotTimes, listBookableDays } from "./schedule";
 import { DayStrip, SlotGrid } from "./slot-pickers";
 
@@ -108,5 +112,16 @@ function BookingForm({ amenity }: { amenity: AmenityResponse }) {
 }
 
 export function AmenityScreen() {
-  return <AmenityLoader>{(amenity) => <BookingForm amenity={amenity} />}</AmenityLoader>;
+  const { t } = useTranslation();
+  const { amenityId } = useLocalSearchParams<{ amenityId: string }>();
+  const amenityQuery = useAmenityQuery(amenityId);
+  if (amenityQuery.data && !isQueryRejected(amenityQuery))
+    return <BookingForm amenity={amenityQuery.data} />;
+  return (
+    <Screen header={<StackHeader title={t("amenities.title")} />}>
+      <ScrollBody>
+        <QueryFallback query={amenityQuery} skeleton={<CardsSkeleton heights={[72, 72, 260]} />} />
+      </ScrollBody>
+    </Screen>
+  );
 }
