@@ -34,7 +34,10 @@ export function Banner({ tone, icon, message, actionLabel, onAction }: BannerPro
           {message}
         </Text>
         {onAction && (
-          <Touchable onPress={() => onAction()} className="min-h-11 min-w-11 justify-center">
+          <Touchable
+            onPress={() => onAction()}
+            className={`min-h-11 min-w-11 justify-center ${isLargeText ? "pb-2.5" : ""}`}
+          >
             <Text variant="label" color={foreground} className="underline">
               {actionLabel}
             </Text>

@@ -28,6 +28,8 @@ export function SearchField({ label, search, maxLength = MAX_SEARCH_LENGTH }: Se
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        // A larger placeholder would be clipped.
+        maxFontSizeMultiplier={1.5}
       />
       {search.text !== "" && (
         <IconButton

@@ -7,6 +7,7 @@ import { PagedList } from "@/components/paged-list";
 import { Button } from "@/components/ui/button";
 import { EmptyState, NoMatchesState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useSearchText } from "@/hooks/use-search-text";
 import type { TopicResponse } from "@/lib/api/types";
 
@@ -20,14 +21,15 @@ function openTopicForm(): void {
 
 export function TopicList({ header }: { header?: ReactNode }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const search = useSearchText();
   const topicsQuery = useTopicsQuery(search.term);
   const [menuTopic, setMenuTopic] = useState<TopicResponse | null>(null);
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-2 px-5 pb-3">
-        <View className="min-w-32 flex-1">
+      <View className={`gap-2 px-5 pb-3 ${isLargeText ? "" : "flex-row flex-wrap items-center"}`}>
+        <View className={isLargeText ? "" : "min-w-32 flex-1"}>
           <SearchField label={t("forum.search")} search={search} />
         </View>
         {search.text === "" && (

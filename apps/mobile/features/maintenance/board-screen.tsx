@@ -14,6 +14,7 @@ import { Chevron } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/features/shell/tab-header";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { MaintenanceRequestResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 
@@ -31,6 +32,7 @@ interface BoardCardProps {
 
 function BoardCard({ request, onAssign }: BoardCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const subtitle = joinDetails(
     request.unitLabel,
     t(`maintenance.categories.${request.category}`),
@@ -39,7 +41,7 @@ function BoardCard({ request, onAssign }: BoardCardProps) {
   return (
     <View className="rounded-card bg-surface">
       <RequestRow request={request} subtitle={subtitle} trailing={<Chevron />} />
-      <View className="flex-row items-center gap-2 px-4 pb-4">
+      <View className={`flex-row items-center gap-2 px-4 pb-4 ${isLargeText ? "flex-wrap" : ""}`}>
         <Icon
           name={request.workerId ? "engineering" : "photo-camera"}
           size={18}
@@ -49,7 +51,7 @@ function BoardCard({ request, onAssign }: BoardCardProps) {
           {request.workerName ?? t("maintenance.photoCount", { count: request.photoIds.length })}
         </Text>
         {request.allowedActions.includes("assign") && (
-          <View className="max-w-[60%]">
+          <View className={isLargeText ? "w-full" : "max-w-[60%]"}>
             <Button
               label={formatAssignLabel(request)}
               variant={request.workerId ? "secondary" : "primary"}

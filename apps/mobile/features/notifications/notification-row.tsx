@@ -5,6 +5,7 @@ import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { NotificationCategory, NotificationResponse } from "@/lib/api/types";
 import type { IllustrationName } from "@/lib/illustrations";
 
@@ -30,15 +31,16 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
   const estateTime = useEstateTime();
+  const isLargeText = useIsLargeText();
   const isUnread = notification.readAt === null;
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 px-4 py-3.5">
-      <Illustration name={CATEGORY_ILLUSTRATIONS[notification.category]} />
+      {!isLargeText && <Illustration name={CATEGORY_ILLUSTRATIONS[notification.category]} />}
       <View className="flex-1">
-        <Text variant={isUnread ? "rowTitle" : "body"} numberOfLines={2}>
+        <Text variant={isUnread ? "rowTitle" : "body"} numberOfLines={isLargeText ? 4 : 2}>
           {notification.title}
         </Text>
-        <Text variant="secondary" numberOfLines={3}>
+        <Text variant="secondary" numberOfLines={isLargeText ? 6 : 3}>
           {notification.body}
         </Text>
         <Text variant="caption" className="pt-0.5">

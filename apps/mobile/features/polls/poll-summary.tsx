@@ -6,6 +6,7 @@ import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useNow } from "@/hooks/use-now";
 
 export function ClosingTime({ closesAt, isClosed }: { closesAt: string; isClosed: boolean }) {
@@ -30,11 +31,14 @@ function VotePill({ isClosed, hasVoted }: { isClosed: boolean; hasVoted: boolean
 /** Marks a topic in the forum's list as a poll. */
 export function PollSummary({ closesAt, hasVoted }: { closesAt: string; hasVoted: boolean }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isClosed = useNow() >= Date.parse(closesAt);
   return (
-    <View className="mt-2 flex-row items-center gap-3 rounded-input bg-background p-3">
-      <Illustration name="ballot" size={36} />
-      <View className="flex-1">
+    <View
+      className={`mt-2 gap-x-3 gap-y-1 rounded-input bg-background p-3 ${isLargeText ? "items-start" : "flex-row items-center"}`}
+    >
+      {!isLargeText && <Illustration name="ballot" size={36} />}
+      <View className={isLargeText ? "self-stretch" : "flex-1"}>
         <Text variant="label" color="foreground">
           {t("forum.kinds.poll")}
         </Text>

@@ -22,7 +22,7 @@ function ReasonList({ item }: { item: ModerationItemResponse }) {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <Text variant="overline">
           {t("moderation.reportCount", { count: item.reasons.length })}
         </Text>
@@ -38,7 +38,7 @@ function ReasonList({ item }: { item: ModerationItemResponse }) {
         )}
       </View>
       {item.reasons.map((reason, index) => (
-        <View key={index} className="flex-row gap-2">
+        <View key={index} className="flex-row items-center gap-2">
           <Icon name="flag" size={20} color="danger" />
           <Text className="flex-1">{reason || t("moderation.erasedReason")}</Text>
         </View>

@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 
 const CONTENT_CLASSES = "flex-row items-center gap-3 py-3.5";
@@ -21,10 +22,11 @@ interface ContactRowProps {
 /** A person with a call button. */
 export function ContactRow({ name, subtitle, phone, hasVerifiedBadge, onPress }: ContactRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const callPhone = usePhoneCall();
   const content = (
     <>
-      <Avatar name={name} />
+      {!isLargeText && <Avatar name={name} />}
       <View className="flex-1">
         <Text variant="rowTitle" numberOfLines={2}>
           {name}
