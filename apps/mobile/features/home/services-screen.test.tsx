@@ -14,3 +14,9 @@ test("the rules tile shows the date of newly published rules", async () => {
 
   expect(await screen.findByText("Updated 9 Jan")).toBeOnTheScreen();
 });
+
+test("the parcels tile states no count when the counts are unavailable", async () => {
+  await renderRoute("/services", { role: "resident" });
+
+  expect(await screen.findByText("Collect a delivery")).toBeOnTheScreen();
+});

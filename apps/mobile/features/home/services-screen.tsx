@@ -23,7 +23,7 @@ const SERVICES = [
   { name: "emergencyAlerts", href: "/emergency-alerts", illustration: "alarm" },
 ] as const;
 
-/** Each tile works without its figure, so this screen has no loading or error state. */
+/** Has no loading or error state. An unknown count shows the text for 0, a plain hint. */
 export function ServicesScreen() {
   const { t } = useTranslation();
   const rulesUpdatedAt = useRulesUpdatedAt();
