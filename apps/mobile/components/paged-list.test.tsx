@@ -52,7 +52,8 @@ test("a pull also refetches the header's query", async () => {
   await screen.findByText("₦100.00");
   mockPayments(250_00);
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  // Home, beneath this screen, has the first control.
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[1], "refresh");
 
   expect(await screen.findByText("₦250.00")).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ async function renderSelectedSlot(fields: Partial<AmenityResponse> = {}): Promis
 async function renderEditor(): Promise<TestUser> {
   mockResponse("get", AMENITY_PATH, AMENITY);
   const user = await renderRoute(`${AMENITY_PATH}/edit`, { role: "manager" });
-  await screen.findByText("Edit amenity");
+  await screen.findByDisplayValue("Tennis court");
   return user;
 }
 

@@ -27,7 +27,7 @@ export function RequestRow({
   const cacheRequest = useCacheRequest();
   return (
     <ListRow
-      leading={<Illustration name={CATEGORY_ILLUSTRATIONS[request.category]} size={44} />}
+      leading={<Illustration name={CATEGORY_ILLUSTRATIONS[request.category]} />}
       title={formatDescription(request)}
       maxTitleLines={2}
       subtitle={subtitle}
