@@ -52,8 +52,7 @@ test("a pull also refetches the header's query", async () => {
   await screen.findByText("₦100.00");
   mockPayments(250_00);
 
-  // Home, beneath this screen, has the first control.
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[1], "refresh");
+  fireEvent(screen.UNSAFE_getByType(PagedList).findByType(RefreshControl), "refresh");
 
   expect(await screen.findByText("₦250.00")).toBeOnTheScreen();
 });
