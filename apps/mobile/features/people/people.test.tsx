@@ -106,6 +106,27 @@ test("requires a unit for a new resident", async () => {
   expect(await screen.findByText("Choose a unit.")).toBeOnTheScreen();
 });
 
+test("requires a new resident's e-mail address when the server has no SMS", async () => {
+  mockResponse("get", "/capabilities", { sms: false });
+  const user = await renderRoute("/users/new?role=resident&unitId=unit-1", MANAGER);
+  await screen.findByText(/they need an address to sign in/);
+
+  await submitUserForm(user, "Add resident");
+
+  expect(await screen.findByText(/can't sign in without one/)).toBeOnTheScreen();
+});
+
+test("adds a guard without an e-mail address when the server has no SMS", async () => {
+  mockResponse("get", "/capabilities", { sms: false });
+  mockResponse("post", "/users", buildUser({ role: "guard" }));
+  const user = await renderRoute("/users/new?role=guard", MANAGER);
+  await screen.findByText(/give them a sign-in code/);
+
+  await submitUserForm(user, "Add guard");
+
+  expect(await screen.findByText("Added. They can sign in now.")).toBeOnTheScreen();
+});
+
 test("shows a taken phone number beside its field", async () => {
   mockApiError("post", "/users", 409, "identifierTaken", "phone");
 

@@ -19,7 +19,8 @@ export function UserFields({ control, setsIdentifiers }: UserFieldsProps) {
   const role = useWatch({ control, name: "role" });
   const { field: trade } = useController({ control, name: "trade" });
   const hasSms = useHasSms();
-  const hintWithoutSms = t(isManagedRole(role) ? "people.staffCodeHint" : "people.emailOnlyHint");
+  const requiresEmail = !hasSms && !isManagedRole(role);
+  const hintWithoutSms = t(requiresEmail ? "people.emailOnlyHint" : "people.staffCodeHint");
   return (
     <>
       <FormTextField {...NAME_FIELD} control={control} name="name" label={t("fields.fullName")} />
@@ -35,7 +36,7 @@ export function UserFields({ control, setsIdentifiers }: UserFieldsProps) {
           {...EMAIL_FIELD}
           control={control}
           name="email"
-          label={t("fields.optionalEmail")}
+          label={t(requiresEmail ? "fields.email" : "fields.optionalEmail")}
           hint={hasSms ? t("people.signInHint") : hintWithoutSms}
         />
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/form-screen";
 import { Field } from "@/components/ui/field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useHasSms } from "@/features/auth/queries";
 import { UnitPickerField } from "@/features/units/unit-picker-field";
 import { useUnitAssignment } from "@/features/units/use-unit-assignment";
 import { useRecordId } from "@/hooks/use-record-id";
@@ -16,15 +17,16 @@ import { closeScreen } from "@/lib/navigation";
 
 import { useCreateUserMutation } from "./queries";
 import { UserFields } from "./user-fields";
-import { ROLES, type UserFormValues, userSchema } from "./user-form";
+import { ROLES, type UserFormValues, userSchema, userSchemaWithoutSms } from "./user-form";
 
 export function UserFormScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ role?: string; unitId?: string; unitLabel?: string }>();
   const userId = useRecordId();
+  const hasSms = useHasSms();
   const [unitLabel, setUnitLabel] = useState(params.unitLabel ?? "");
   const form = useForm<UserFormValues>({
-    resolver: zodResolver(userSchema),
+    resolver: zodResolver(hasSms ? userSchema : userSchemaWithoutSms),
     defaultValues: {
       role: ROLES.find((role) => role === params.role) ?? "guard",
       name: "",

@@ -30,6 +30,12 @@ export const userSchema = optionalPhoneUserSchema
     error: i18n.t("errors.unitRequired"),
   });
 
+/** Without SMS, a user who cannot be given a staff code can sign in only by e-mail. */
+export const userSchemaWithoutSms = userSchema.refine(
+  ({ role, email }) => isManagedRole(role) || email !== "",
+  { path: ["email"], error: i18n.t("people.emailRequired") },
+);
+
 export type UserFormValues = z.infer<typeof userSchema>;
 
 /** Returns whether a manager can issue codes for accounts of `role` and change their identifiers. */
