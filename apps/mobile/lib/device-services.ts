@@ -32,7 +32,7 @@ export interface DateTimePickerProps {
 export interface CheckoutViewProps {
   url: string;
   returnUrl: string;
-  /** Called when the checkout navigates to an address that starts with `returnUrl`. */
+  /** Called once, when the checkout navigates to an address that starts with `returnUrl`. */
   onReturn: () => void;
 }
 

@@ -49,6 +49,15 @@ test.each([
   expect(onReturn).toHaveBeenCalledTimes(expectedCount);
 });
 
+test("reports one return when Android loads the return address despite the refusal", () => {
+  const onReturn = renderCheckout();
+  requestNavigation(RETURN_URL);
+
+  fireEvent(screen.root, "loadStart", { nativeEvent: { url: RETURN_URL } });
+
+  expect(onReturn).toHaveBeenCalledTimes(1);
+});
+
 test.each(["https://bank.example.com/3ds", "about:blank"])("loads %s in the view", (url) => {
   renderCheckout();
 

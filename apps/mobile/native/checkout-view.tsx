@@ -1,5 +1,5 @@
 import { openURL } from "expo-linking";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { WebView } from "react-native-webview";
@@ -23,9 +23,16 @@ export function CheckoutView({ url, returnUrl, onReturn }: CheckoutViewProps) {
   // `reload` does nothing after a failed first load or a killed renderer, so the view remounts.
   const restartPage = () => setLoadCount((count) => count + 1);
 
+  const hasReturned = useRef(false);
+
+  function reportReturn(): void {
+    if (!hasReturned.current) onReturn();
+    hasReturned.current = true;
+  }
+
   function handleNavigation(request: { url: string }): boolean {
     if (request.url.startsWith(returnUrl)) {
-      onReturn();
+      reportReturn();
       return false;
     }
     if (PAGE_URL_PATTERN.test(request.url)) return true;
@@ -44,9 +51,9 @@ export function CheckoutView({ url, returnUrl, onReturn }: CheckoutViewProps) {
       // The default list sends other schemes through canOpenURL, which rejects undeclared apps.
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={handleNavigation}
-      // Android skips the callback above for a POST, and when JavaScript takes over 250 ms to answer.
+      // Android skips the callback above for a POST, and ignores an answer that takes over 250 ms.
       onLoadStart={({ nativeEvent }) => {
-        if (nativeEvent.url.startsWith(returnUrl)) onReturn();
+        if (nativeEvent.url.startsWith(returnUrl)) reportReturn();
       }}
       onContentProcessDidTerminate={restartPage}
       onRenderProcessGone={restartPage}
