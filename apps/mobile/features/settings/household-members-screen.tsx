@@ -13,6 +13,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 import { useSharing } from "@/hooks/use-sharing";
 import type { HouseholdContact } from "@/lib/api/types";
@@ -39,12 +40,13 @@ function MemberAction({ id, name, phone }: HouseholdContact) {
 function JoinInstructionsCard() {
   const { t } = useTranslation();
   const { estate, unitLabel } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   const { shareText } = useSharing();
   const message = t("householdMembers.joinMessage", { estate: estate.name, unit: unitLabel });
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Illustration name="key" size={52} />
+        {!isLargeText && <Illustration name="key" size={52} />}
         <View className="flex-1">
           <Text variant="rowTitle">{t("householdMembers.addTitle")}</Text>
           <Text variant="secondary">{t("householdMembers.addDescription")}</Text>

@@ -7,7 +7,7 @@ import { ListRow, MenuRow } from "@/components/ui/list-row";
 import { GroupTitle } from "@/components/ui/section-title";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { ConversationsMenuRow } from "@/features/messages/conversations-menu-row";
+import { useHasSms } from "@/features/auth/queries";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePhoneCall } from "@/hooks/use-phone-call";
 import { formatIdentifier } from "@/lib/phone";
@@ -92,18 +92,21 @@ export function ThemeGroup() {
 export function SignInGroup() {
   const { t } = useTranslation();
   const { email, signInIdentifiers } = useCurrentUser();
+  const hasSms = useHasSms();
   const phone = signInIdentifiers.find((identifier) => identifier !== email);
   return (
     <>
       <GroupTitle title={t("settings.signIn")} />
       <RowGroup>
-        <MenuRow
-          icon="smartphone"
-          tone="info"
-          title={t("fields.phone")}
-          subtitle={phone ? formatIdentifier(phone) : t("settings.notAdded")}
-          onPress={() => router.push("/settings/identifier/edit?kind=phone")}
-        />
+        {hasSms && (
+          <MenuRow
+            icon="smartphone"
+            tone="info"
+            title={t("fields.phone")}
+            subtitle={phone ? formatIdentifier(phone) : t("settings.notAdded")}
+            onPress={() => router.push("/settings/identifier/edit?kind=phone")}
+          />
+        )}
         <MenuRow
           icon="mail-outline"
           tone="info"
@@ -130,13 +133,12 @@ function CallRow({ title, phone }: { title: string; phone: string }) {
 
 export function EstateGroup() {
   const { t } = useTranslation();
-  const { estate, role } = useCurrentUser();
+  const { estate } = useCurrentUser();
   const { gatePhone, officePhone } = estate;
   return (
     <>
       <GroupTitle title={estate.name} />
       <RowGroup>
-        {role === "worker" && <ConversationsMenuRow />}
         <MenuRow icon="menu-book" title={t("rules.title")} onPress={() => router.push("/rules")} />
         {gatePhone ? <CallRow title={t("settings.callGate")} phone={gatePhone} /> : null}
         {officePhone ? <CallRow title={t("settings.callOffice")} phone={officePhone} /> : null}

@@ -57,7 +57,7 @@ export function SettingsScreen() {
 export function SettingsTabScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<TabHeader title={t("settings.title")} />}>
+    <Screen header={<TabHeader title={t("settings.title")} hasSettingsButton={false} />}>
       <SettingsBody />
     </Screen>
   );

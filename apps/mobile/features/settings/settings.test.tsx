@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeDeviceServices } from "@/testing/device-services";
 import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
@@ -13,6 +13,23 @@ test.each(["guard", "manager", "worker"] as const)(
     expect(screen.queryByText("Show me in the directory")).toBeNull();
   },
 );
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("a server with sms=%s offers %i rows for a sign-in number", async (sms, expectedCount) => {
+  mockResponse("get", "/capabilities", { sms });
+
+  await renderRoute("/settings", { role: "resident" });
+
+  await waitFor(() => expect(screen.queryAllByText("Phone number")).toHaveLength(expectedCount));
+});
+
+test("a worker's Settings tab has no button that opens Settings again", async () => {
+  await renderRoute("/worker-settings", { role: "worker" });
+
+  expect(screen.queryByRole("button", { name: "Settings" })).toBeNull();
+});
 
 test("the directory switch reverts when the write fails", async () => {
   mockNetworkError("patch", "/me");

@@ -17,9 +17,10 @@ interface TabHeaderProps {
   title: string;
   /** A line of context above the title. */
   caption?: string;
+  hasSettingsButton?: boolean;
 }
 
-export function TabHeader({ title, caption }: TabHeaderProps) {
+export function TabHeader({ title, caption, hasSettingsButton = true }: TabHeaderProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
@@ -35,9 +36,11 @@ export function TabHeader({ title, caption }: TabHeaderProps) {
         </Text>
       </View>
       <NotificationBell />
-      <Touchable aria-label={t("settings.title")} onPress={() => router.push("/settings")}>
-        <Avatar name={user.name} tone="accent" />
-      </Touchable>
+      {hasSettingsButton && (
+        <Touchable aria-label={t("settings.title")} onPress={() => router.push("/settings")}>
+          <Avatar name={user.name} tone="accent" />
+        </Touchable>
+      )}
     </View>
   );
 }
