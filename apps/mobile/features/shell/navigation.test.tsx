@@ -1,7 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { ScreenStackItem } from "react-native-screens";
 
+import { mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
 
 async function pushRoute(href: Href): Promise<void> {
@@ -45,3 +46,14 @@ test.each(["/announcements/new", "/polls/new", "/amenities/new", "/amenities/ame
     expect(await screen.findByText("Expecting someone?")).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ["guard", "/guard-more"],
+  ["manager", "/manager-more"],
+] as const)("shows a %s's unread messages on the More tab", async (role, path) => {
+  mockResponse("get", "/conversations/unread-count", { unreadCount: 3 });
+
+  await renderRoute(path, { role });
+
+  expect(await within(screen.getByRole("tab", { name: "More" })).findByText("3")).toBeOnTheScreen();
+});
