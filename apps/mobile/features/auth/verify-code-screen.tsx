@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { CodeInput } from "@/components/ui/code-input";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
 import { formatIdentifier } from "@/lib/phone";
 import { CODE_LENGTH } from "@/lib/validation";
@@ -21,6 +22,7 @@ import { ResendCodeButton } from "./resend-code-button";
 export function VerifyCodeScreen() {
   const { t } = useTranslation();
   const identifier = useSessionStore((state) => state.identifier);
+  const isLargeText = useIsLargeText();
   const [code, setCode] = useState("");
   const [errorText, setErrorText] = useState<string>();
   const verifyMutation = useVerifyCodeMutation(identifier, {
@@ -54,7 +56,7 @@ export function VerifyCodeScreen() {
     >
       <ScrollBody>
         <View className="flex-row items-center gap-4 py-4">
-          <Illustration name="envelope" size={64} />
+          {!isLargeText && <Illustration name="envelope" size={64} />}
           <View className="flex-1">
             <Text>{t("signIn.codeSentTo")}</Text>
             <Text variant="heading">{formatIdentifier(identifier)}</Text>

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useMoney } from "@/hooks/use-money";
 import type { DebtorResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
@@ -27,21 +28,24 @@ function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
     overdueDayCount > 0
       ? t("charges.daysOverdue", { count: overdueDayCount })
       : t("charges.due", { date: estateTime.formatDate(debtor.earliestDueDate) });
-  const isLabelInBadge = debtor.unitLabel.length <= MAX_BADGE_LABEL_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isLabelInBadge = !isLargeText && debtor.unitLabel.length <= MAX_BADGE_LABEL_LENGTH;
   return (
     <Touchable
       className="flex-row items-center gap-3 px-4 py-3.5"
       onPress={() => router.push(`/statements/${debtor.id}`)}
     >
-      <View className="h-11 w-11 items-center justify-center rounded-full bg-surface-raised">
-        {isLabelInBadge ? (
-          <Text variant="label" maxFontSizeMultiplier={1}>
-            {debtor.unitLabel}
-          </Text>
-        ) : (
-          <Icon name="home" color="foreground-secondary" />
-        )}
-      </View>
+      {!isLargeText && (
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-surface-raised">
+          {isLabelInBadge ? (
+            <Text variant="label" maxFontSizeMultiplier={1}>
+              {debtor.unitLabel}
+            </Text>
+          ) : (
+            <Icon name="home" color="foreground-secondary" />
+          )}
+        </View>
+      )}
       <View className="flex-1">
         <View className="flex-row flex-wrap gap-x-3">
           <Text variant="rowTitle" numberOfLines={2} className="max-w-full">
@@ -50,7 +54,7 @@ function DebtorRow({ debtor }: { debtor: DebtorResponse }) {
           <Text
             variant="rowTitle"
             color={overdueDayCount > 0 ? "danger" : undefined}
-            className="ml-auto"
+            className={isLargeText ? "" : "ml-auto"}
           >
             {money.formatAmount(debtor.outstandingAmountMinor)}
           </Text>

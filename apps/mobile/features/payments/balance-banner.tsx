@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AccentGradient } from "@/components/ui/accent-gradient";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useMoney } from "@/hooks/use-money";
 import type { BalanceResponse } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
@@ -21,6 +22,8 @@ export function BalanceBanner({ unitLabel, balance }: BalanceBannerProps) {
   const { t } = useTranslation();
   const { outstandingAmountMinor, outstandingCount, overdueCount } = balance;
   const amountLength = useMoney().formatAmount(outstandingAmountMinor).length;
+  const hasIllustration =
+    !useIsLargeText() && amountLength <= MAX_AMOUNT_LENGTH_BESIDE_ILLUSTRATION;
   const countText = joinDetails(
     t("charges.count", { count: outstandingCount }),
     overdueCount > 0 && t("payments.overdueCount", { count: overdueCount }),
@@ -40,9 +43,7 @@ export function BalanceBanner({ unitLabel, balance }: BalanceBannerProps) {
           {outstandingCount > 0 ? countText : t("payments.nothingDue")}
         </Text>
       </View>
-      {amountLength <= MAX_AMOUNT_LENGTH_BESIDE_ILLUSTRATION && (
-        <Illustration name="card" size={60} />
-      )}
+      {hasIllustration && <Illustration name="card" size={60} />}
     </AccentGradient>
   );
 }

@@ -7,6 +7,7 @@ import { Card, RowGroup } from "@/components/ui/card";
 import { Illustration } from "@/components/ui/illustration";
 import { Chevron, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useMoney } from "@/hooks/use-money";
 import type { BalanceResponse } from "@/lib/api/types";
 
@@ -20,6 +21,7 @@ function openPayments(): void {
 export function BalanceCard({ balance }: { balance: BalanceResponse }) {
   const { t } = useTranslation();
   const money = useMoney();
+  const isLargeText = useIsLargeText();
   if (balance.outstandingCount === 0) {
     return (
       <RowGroup>
@@ -34,8 +36,8 @@ export function BalanceCard({ balance }: { balance: BalanceResponse }) {
     );
   }
   return (
-    <Card className="flex-row items-center">
-      <View className="flex-1">
+    <Card className={isLargeText ? "" : "flex-row items-center"}>
+      <View className={isLargeText ? "" : "flex-1"}>
         <Text variant="secondary">
           {t("payments.unpaidCount", { count: balance.outstandingCount })}
         </Text>

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { useEstateTime } from "@/hooks/use-estate-time";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { ChargeResponse, ChargeStatus } from "@/lib/api/types";
 import { joinDetails } from "@/lib/text-format";
 import type { Tone } from "@/lib/theme";
@@ -17,6 +18,11 @@ const STATUS_TONES: Record<ChargeStatus, Tone> = {
   pending: "warning",
   paid: "success",
   void: "neutral",
+};
+
+const LAYOUTS = {
+  sideBySide: { heading: "flex-row items-center", amount: "flex-row items-center", text: "flex-1" },
+  stacked: { heading: "items-start", amount: "", text: "self-stretch" },
 };
 
 export function isOutstanding({ status }: ChargeResponse): boolean {
@@ -43,7 +49,7 @@ export function ChargeStatusPill({ charge }: { charge: ChargeResponse }) {
 
 interface ChargeSummaryProps extends PropsWithChildren {
   charge: ChargeResponse;
-  /** Shown beside the amount. */
+  /** Shown beside the amount, or below it with large text. */
   action?: ReactNode;
 }
 
@@ -52,17 +58,18 @@ export function ChargeSummary({ charge, action, children }: ChargeSummaryProps) 
   const date = useEstateTime().formatDate(charge.dueDate);
   const isOverdue = useOverdueDayCount(charge) > 0;
   const dueText = t(isOverdue ? "charges.wasDue" : "charges.due", { date });
+  const classes = useIsLargeText() ? LAYOUTS.stacked : LAYOUTS.sideBySide;
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className={`gap-3 ${classes.heading}`}>
+        <View className={classes.text}>
           <Text variant="rowTitle">{charge.title}</Text>
           <Text variant="secondary">{joinDetails(t(`charges.kinds.${charge.kind}`), dueText)}</Text>
         </View>
         <ChargeStatusPill charge={charge} />
       </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className={`gap-3 ${classes.amount}`}>
+        <View className={classes.text}>
           <LargeAmount amountMinor={charge.amountMinor} color={isOverdue ? "danger" : undefined} />
         </View>
         {action}
