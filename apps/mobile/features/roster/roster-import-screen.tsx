@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { useHasSms } from "@/features/auth/queries";
 import { useDeviceServices } from "@/hooks/use-device-services";
 import { formatApiError, isTransientError } from "@/lib/api/errors";
 import { closeScreen } from "@/lib/navigation";
@@ -22,6 +23,7 @@ import { RosterPreview } from "./roster-preview";
 export function RosterImportScreen() {
   const { t } = useTranslation();
   const { filePicker } = useDeviceServices();
+  const hasSms = useHasSms();
   const previewMutation = usePreviewRosterMutation();
   const [inheritsVacancyCharges, setInheritsVacancyCharges] = useState(false);
   const importMutation = useImportRosterMutation(inheritsVacancyCharges);
@@ -42,7 +44,7 @@ export function RosterImportScreen() {
           <EmptyState
             illustration="party"
             title={t("roster.importedTitle")}
-            description={t("roster.importedDescription")}
+            description={t(hasSms ? "roster.importedDescription" : "roster.importedWithoutSms")}
           />
           {errorCount > 0 && (
             <Banner

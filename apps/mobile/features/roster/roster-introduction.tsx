@@ -16,16 +16,17 @@ export function RosterIntroduction({ errorText }: { errorText: string | null }) 
   const exportMutation = useRosterExportMutation();
   return (
     <ScrollBody>
-      {errorText !== null && (
+      {errorText === null ? (
+        <EmptyState
+          illustration="clipboard"
+          title={t("roster.introTitle")}
+          description={t("roster.introDescription")}
+        />
+      ) : (
         <View role="alert">
           <Banner tone="danger" icon="error-outline" message={errorText} />
         </View>
       )}
-      <EmptyState
-        illustration="clipboard"
-        title={t("roster.introTitle")}
-        description={t("roster.introDescription")}
-      />
       <Card>
         <Text variant="rowTitle">{t("roster.formatTitle")}</Text>
         <Text>{t("roster.formatDescription")}</Text>
