@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
+import type { Page, Request } from "@playwright/test";
 
 import { type Account, createAccount, devApi } from "./api";
 import { expect, type Session, test } from "./fixtures";
@@ -52,12 +52,27 @@ export function openSheetWith(name: string | RegExp): (page: Page) => Promise<vo
   };
 }
 
-async function waitForState(page: Page, state: ScreenState): Promise<void> {
+/** Returns a set that holds the unfinished requests of `page`. */
+function trackPendingRequests(page: Page): Set<Request> {
+  const pendingRequests = new Set<Request>();
+  page.on("request", (request) => pendingRequests.add(request));
+  page.on("requestfinished", (request) => pendingRequests.delete(request));
+  page.on("requestfailed", (request) => pendingRequests.delete(request));
+  return pendingRequests;
+}
+
+async function waitForState(
+  page: Page,
+  state: ScreenState,
+  pendingRequests: Set<Request>,
+): Promise<void> {
   const skeletons = page.getByRole("progressbar", { name: "Loading" });
   if (state === "loading") return skeletons.first().waitFor();
   await page.waitForLoadState("networkidle");
   await expect(skeletons).toHaveCount(0);
   if (state === "offline") {
+    // "networkidle" occurs once per navigation, so it misses data and images that load later.
+    await expect.poll(() => pendingRequests.size).toBe(0);
     await page.context().setOffline(true);
     await page
       .getByText(/offline/i)
@@ -79,11 +94,12 @@ export function captureScreen<User extends Session | null>({
     test(`${name} ${state}`, async ({ createPhone }) => {
       const user = await getUser();
       const page = await createPhone(user);
+      const pendingRequests = trackPendingRequests(page);
       await simulateState(page, state);
       await page.goto(typeof path === "string" ? path : await path(user));
       await page.getByRole("heading").first().waitFor();
       await interact?.(page, user);
-      await waitForState(page, state);
+      await waitForState(page, state, pendingRequests);
 
       for (const colorScheme of ["dark", "light"] as const) {
         await page.emulateMedia({ colorScheme });

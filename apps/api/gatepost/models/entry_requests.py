@@ -25,6 +25,8 @@ class EntryRequestStatus(StrEnum):
 
 
 class EntryRequest(PhotoOwner, HouseholdRecord):
+    record_type = "entryRequest"
+
     __tablename__ = "entry_requests"
     __table_args__ = (
         Index(None, "estate_id", "created_at", "id"),

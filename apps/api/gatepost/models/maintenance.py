@@ -37,6 +37,8 @@ FINISHED_STATUSES = (MaintenanceStatus.RESOLVED, MaintenanceStatus.CLOSED)
 
 
 class MaintenanceRequest(PhotoOwner, HouseholdRecord):
+    record_type = MAINTENANCE_RECORD_TYPE
+
     __tablename__ = "maintenance_requests"
     __table_args__ = (
         Index(None, "estate_id", "is_active", "created_at", "id"),

@@ -18,6 +18,8 @@ class ParcelStatus(StrEnum):
 
 
 class Parcel(PhotoOwner, HouseholdRecord):
+    record_type = "parcel"
+
     __tablename__ = "parcels"
     __table_args__ = (
         Index(None, "estate_id", "is_held", "created_at", "id"),

@@ -43,6 +43,8 @@ class PaymentReviewReason(StrEnum):
 class Payment(PhotoOwner, HouseholdRecord):
     """One attempt to pay a charge. Its status changes only under the charge's row lock."""
 
+    record_type = "payment"
+
     __tablename__ = "payments"
     __table_args__ = (
         Index(

@@ -1,4 +1,4 @@
-from typing import TYPE_CHECKING
+from typing import TYPE_CHECKING, ClassVar
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, func, select
@@ -22,12 +22,16 @@ class Photo(EstateRecord):
 class PhotoOwner:
     """Mixin for a record that photos can be attached to."""
 
+    # Clients choose ids, so records of different types can share one.
+    record_type: ClassVar[str]
+
     if TYPE_CHECKING:
         id: Mapped[UUID]
 
     @declared_attr
     @classmethod
     def photo_ids(cls) -> Mapped[list[UUID]]:
-        ids = select(Photo.id).where(Photo.owner_id == cls.id).order_by(Photo.position)
+        is_attached = (Photo.owner_type == cls.record_type) & (Photo.owner_id == cls.id)
+        ids = select(Photo.id).where(is_attached).order_by(Photo.position)
         id_array = func.array(ids.correlate_except(Photo).scalar_subquery())
         return column_property(id_array, expire_on_flush=False)

@@ -34,7 +34,7 @@ def read_entry_request(db: Session, user: User, request_id: UUID) -> EntryReques
     return entry_requests.get_entry_request(db, user, request_id, datetime.now(UTC))
 
 
-register_record_reader(entry_requests.RECORD_TYPE, READER_ROLES, read_entry_request)
+register_record_reader(EntryRequest.record_type, READER_ROLES, read_entry_request)
 
 
 @blueprint.post("/entry-requests")

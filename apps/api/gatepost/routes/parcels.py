@@ -25,7 +25,7 @@ from gatepost.services import parcels
 READER_ROLES = [Role.RESIDENT, Role.GUARD, Role.MANAGER]
 
 blueprint = APIBlueprint("parcels", __name__)
-register_record_reader(parcels.RECORD_TYPE, READER_ROLES, parcels.get_parcel)
+register_record_reader(Parcel.record_type, READER_ROLES, parcels.get_parcel)
 
 
 def publish_parcel(parcel: Parcel) -> None:

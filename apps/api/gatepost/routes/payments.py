@@ -20,7 +20,7 @@ from gatepost.schemas.payments import (
 from gatepost.services.billing import checkouts, payments
 
 blueprint = APIBlueprint("payments", __name__)
-register_record_reader(payments.RECORD_TYPE, BILLING_ROLES, payments.get_payment)
+register_record_reader(Payment.record_type, BILLING_ROLES, payments.get_payment)
 
 
 def build_return_url(payment: Payment) -> str:

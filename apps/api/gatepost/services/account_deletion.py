@@ -24,7 +24,6 @@ from gatepost.services import (
 )
 from gatepost.services.access_changes import AccessChange, begin_access_change
 from gatepost.services.audit_events import record_audit_event
-from gatepost.services.billing import payments
 from gatepost.services.maintenance.cleanup import erase_maintenance_content
 from gatepost.services.records import lock_record
 
@@ -60,7 +59,7 @@ def erase_content(db: Session, user: User, now: datetime) -> None:
     vehicles.delete_user_vehicles(db, user.id)
     # The photo and the typed reference of a bank transfer can hold the payer's name.
     db.execute(update(Payment).filter_by(payer_id=user.id).values(external_reference=None))
-    photos.detach_user_photos(db, user.id, payments.RECORD_TYPE)
+    photos.detach_user_photos(db, user.id, Payment.record_type)
     uploads = update(Photo).filter_by(uploader_id=user.id)
     db.execute(uploads.values(download_name=ANONYMOUS_PHOTO_NAME))
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from gatepost.core.errors import ConflictError
 from gatepost.core.pagination import Page, fetch_page
 from gatepost.models.emergency_alerts import AlertStatus, EmergencyAlert
+from gatepost.models.notifications import NotificationCategory
 from gatepost.models.users import Role, User
 from gatepost.schemas.emergency_alerts import (
     CreateEmergencyAlertRequest,
@@ -88,7 +89,7 @@ def acknowledge_alert(
         alert.responder_id = responder.id
         alert.responder_name = responder.name
         alert.acknowledged_at = now
-        inbox.mark_source_read(db, alert.id, now)
+        inbox.mark_source_read(db, NotificationCategory.EMERGENCY, alert.id, now)
         alert_notifications.notify_alert_acknowledged(db, alert, responder, now)
     return alert
 
@@ -122,7 +123,7 @@ def close_alert(
             f"alert_id={alert_id} has status={alert.status}; expected sent or acknowledged",
         )
     # A retried push must not announce the emergency after its end.
-    inbox.mark_source_read(db, alert.id, now)
+    inbox.mark_source_read(db, NotificationCategory.EMERGENCY, alert.id, now)
     alert.status, alert.closed_at = status, now
     return alert
 

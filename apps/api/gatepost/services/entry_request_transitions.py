@@ -71,7 +71,7 @@ def remind_households(db: Session, now: datetime) -> Sequence[EntryRequest]:
     due_requests = lock_unresolved_requests(db, is_due & ~build_expiry_filter(now))
     for entry_request in due_requests:
         entry_request.reminded_at = now
-        inbox.mark_source_read(db, entry_request.id, now)
+        inbox.mark_source_read(db, NotificationCategory.ENTRY_REQUESTS, entry_request.id, now)
         notify_household(db, entry_request, f"{entry_request.visitor_name} is still waiting", now)
     return due_requests
 
@@ -108,7 +108,7 @@ def resolve_request(
     db: Session, entry_request: EntryRequest, outcome: EntryRequestStatus, now: datetime
 ) -> None:
     # This also drops the undelivered pushes. Deleting them would wait for a slow PushSender.
-    inbox.mark_source_read(db, entry_request.id, now)
+    inbox.mark_source_read(db, NotificationCategory.ENTRY_REQUESTS, entry_request.id, now)
     entry_request.outcome = outcome
     entry_request.resolved_at = now
 

@@ -23,7 +23,6 @@ from gatepost.services import photos, units
 from gatepost.services.notifications import Audience, NotificationDraft, notify_users
 from gatepost.services.records import find_repeated_create, get_record, lock_record
 
-RECORD_TYPE = "entryRequest"
 # A longer history would give guards the visitor log, which is private to each household.
 GUARD_HISTORY = timedelta(hours=24)
 UNANSWERED_STATUSES = (EntryRequestStatus.PENDING, EntryRequestStatus.TIMED_OUT)
@@ -52,7 +51,7 @@ def create_entry_request(
             field="unitId",
         )
     if body.photo_id:
-        photos.attach_photos(db, guard, [body.photo_id], RECORD_TYPE, body.id)
+        photos.attach_photos(db, guard, [body.photo_id], EntryRequest.record_type, body.id)
     entry_request = EntryRequest(
         id=body.id,
         estate_id=guard.estate_id,
@@ -95,8 +94,8 @@ def replace_photo(
     """Set the photo of a request that `guard` sent while the photo was still uploading."""
     is_own_request = build_read_scope(guard, now) & (EntryRequest.guard_id == guard.id)
     entry_request = lock_record(db, EntryRequest, request_id, is_own_request)
-    photos.detach_photos(db, select(EntryRequest.id).filter_by(id=request_id))
-    photos.attach_photos(db, guard, [photo_id], RECORD_TYPE, request_id)
+    photos.detach_photos(db, EntryRequest, EntryRequest.id == request_id)
+    photos.attach_photos(db, guard, [photo_id], EntryRequest.record_type, request_id)
     db.expire(entry_request, ["photo_ids"])
     return entry_request
 

@@ -14,13 +14,6 @@ from gatepost.models.users import User
 from gatepost.schemas.base import PageQuery
 from gatepost.services.records import get_record
 
-# The categories whose notifications ask for an action at the gate, which can become obsolete.
-ACTIONABLE_CATEGORIES = (
-    NotificationCategory.ENTRY_REQUESTS,
-    NotificationCategory.PARCELS,
-    NotificationCategory.EMERGENCY,
-)
-
 
 def list_notifications(db: Session, user: User, query: PageQuery) -> Page[Notification]:
     statement = select(Notification).filter_by(user_id=user.id)
@@ -50,10 +43,11 @@ def build_source_filter(source_id: UUID) -> ColumnElement[bool]:
     return (Notification.source_id == source_id) | Notification.source_id.in_(reply_ids)
 
 
-def mark_source_read(db: Session, source_id: UUID, now: datetime) -> None:
-    """Mark every recipient's notifications about an entry request, a parcel or an alert."""
-    is_actionable = Notification.category.in_(ACTIONABLE_CATEGORIES)
-    set_read_time(db, now, is_actionable, Notification.source_id == source_id)
+def mark_source_read(
+    db: Session, category: NotificationCategory, source_id: UUID, now: datetime
+) -> None:
+    """Mark every recipient's notifications of `category` about the record `source_id`."""
+    set_read_time(db, now, Notification.category == category, Notification.source_id == source_id)
 
 
 def supersede_notifications(db: Session, alert_id: UUID, now: datetime) -> None:

@@ -19,7 +19,6 @@ from gatepost.services.notifications import Audience, NotificationDraft, notify_
 from gatepost.services.rate_limits import RateLimit
 from gatepost.services.records import find_repeated_create, get_record, lock_record
 
-RECORD_TYPE = "parcel"
 WRONG_CODE_LIMIT = RateLimit(
     "wrong_collection_codes", 5, timedelta(minutes=15), ParcelErrorCode.COLLECTION_CODE_LOCKED
 )
@@ -59,7 +58,7 @@ def create_parcel(db: Session, guard: User, request: CreateParcelRequest, now: d
     )
     db.add(parcel)
     if request.photo_id:
-        photos.attach_photos(db, guard, [request.photo_id], RECORD_TYPE, parcel.id)
+        photos.attach_photos(db, guard, [request.photo_id], Parcel.record_type, parcel.id)
     body = f"Give the guard the code {parcel.code} to collect it."
     notify_household(db, parcel, "A parcel is waiting at the gate", body, now)
     return parcel
@@ -110,7 +109,7 @@ def record_release(
     db: Session, parcel: Parcel, status: ParcelStatus, releaser: User, now: datetime
 ) -> None:
     # A retried push must not report a released parcel as held.
-    inbox.mark_source_read(db, parcel.id, now)
+    inbox.mark_source_read(db, NotificationCategory.PARCELS, parcel.id, now)
     parcel.status, parcel.releaser_id, parcel.released_at = status, releaser.id, now
 
 
@@ -131,10 +130,10 @@ def notify_household(db: Session, parcel: Parcel, title: str, body: str, now: da
 
 
 def detach_released_parcel_photos(db: Session, cutoff: datetime) -> None:
-    photos.detach_photos(db, select(Parcel.id).where(Parcel.released_at <= cutoff))
+    photos.detach_photos(db, Parcel, Parcel.released_at <= cutoff)
 
 
 def delete_released_parcels(db: Session, estate_id: UUID, cutoff: datetime) -> None:
     is_expired = (Parcel.estate_id == estate_id) & (Parcel.released_at <= cutoff)
-    photos.detach_photos(db, select(Parcel.id).where(is_expired))
+    photos.detach_photos(db, Parcel, is_expired)
     db.execute(delete(Parcel).where(is_expired))

@@ -5,12 +5,12 @@ from datetime import datetime, timedelta
 from pathlib import PurePath
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, delete, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 from werkzeug.utils import secure_filename
 
 from gatepost.integrations.file_storage import FileStorage
-from gatepost.models.photos import Photo
+from gatepost.models.photos import Photo, PhotoOwner
 from gatepost.models.users import User
 from gatepost.schemas.photos import PhotoSize
 from gatepost.services.photo_encoding import encode_photo
@@ -57,17 +57,18 @@ def attach_photos(
     db: Session, user: User, photo_ids: Sequence[UUID], owner_type: str, owner_id: UUID
 ) -> None:
     """Attach the user's own uploads. `owner_type` is a type passed to `register_record_reader`."""
-    is_available = Photo.owner_id.is_(None) | (Photo.owner_id == owner_id)
+    is_attached = (Photo.owner_type == owner_type) & (Photo.owner_id == owner_id)
+    is_available = Photo.owner_id.is_(None) | is_attached
     for position, photo_id in enumerate(photo_ids):
         photo = lock_record(db, Photo, photo_id, Photo.uploader_id == user.id, is_available)
         photo.owner_type, photo.owner_id, photo.position = owner_type, owner_id, position
 
 
-def detach_photos(db: Session, owner_ids: Select[UUID]) -> None:
-    """Release the photos of `owner_ids`, so that `purge_unattached_photos` deletes them."""
-    db.execute(
-        update(Photo).where(Photo.owner_id.in_(owner_ids)).values(owner_type=None, owner_id=None)
-    )
+def detach_photos(db: Session, model: type[PhotoOwner], condition: ColumnElement[bool]) -> None:
+    """Release the matching records' photos, so that `purge_unattached_photos` deletes them."""
+    owner_ids = select(model.id).where(condition)
+    is_attached = (Photo.owner_type == model.record_type) & Photo.owner_id.in_(owner_ids)
+    db.execute(update(Photo).where(is_attached).values(owner_type=None, owner_id=None))
 
 
 def detach_user_photos(db: Session, uploader_id: UUID, owner_type: str) -> None:

@@ -44,7 +44,7 @@ def erase_visitor_data(db: Session, now: datetime) -> None:
     cutoff = now - timedelta(days=VISITOR_DATA_RETENTION_DAYS)
     old_invites = update(Invite).where(Invite.ends_at <= cutoff, Invite.guest_phone.is_not(None))
     db.execute(old_invites.values(guest_phone=None))
-    photos.detach_photos(db, select(EntryRequest.id).where(EntryRequest.created_at <= cutoff))
+    photos.detach_photos(db, EntryRequest, EntryRequest.created_at <= cutoff)
     parcels.detach_released_parcel_photos(db, cutoff)
 
 

@@ -15,6 +15,8 @@ MESSAGES = [
     ("ada", "ngozi", 1600, "Good morning. Can a truck come in on Saturday with our furniture?"),
     ("ngozi", "ada", 1550, "Yes, between 9:00 and 16:00. Send the driver a delivery pass."),
     ("ada", "ngozi", 1540, "Will do. Thank you."),
+    ("ngozi", "tunde", 300, "Please check the pump house when you are next in block C."),
+    ("tunde", "ngozi", 290, "I'll look at it this afternoon."),
     ("halima", "ngozi", 180, "Could I get a letter that confirms my address, for the bank?"),
     ("kunle", "ada", 55, "Hello Ada. Is the grey Corolla by block C yours?"),
     ("ada", "kunle", 50, "It's my brother's. Is it in your way?"),

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from dev.api.seed.estate import SeedEstate
 from gatepost.models.household_staff import Occupation
+from gatepost.models.notifications import NotificationCategory
 from gatepost.schemas.household_staff import RegisterHouseholdStaffRequest
 from gatepost.services import household_staff
 from gatepost.services.notifications import withdraw_notifications
@@ -32,4 +33,4 @@ def seed_feature(db: Session, seed: SeedEstate) -> None:
         staff = household_staff.register_staff(db, seed.users[host_key], request, registered_at)
         if is_approved:
             staff.is_approved = True
-            withdraw_notifications(db, staff.id)
+            withdraw_notifications(db, NotificationCategory.ACCOUNT, [staff.id])

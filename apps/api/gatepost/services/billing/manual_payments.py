@@ -30,7 +30,7 @@ def report_transfer(
     if payment := find_repeated_create(db, Payment, request.id, in_scope):
         return payment
     if request.photo_id:
-        photos.attach_photos(db, payer, [request.photo_id], payments.RECORD_TYPE, request.id)
+        photos.attach_photos(db, payer, [request.photo_id], Payment.record_type, request.id)
     payment = payments.initiate_payment(db, payer, request, PaymentMethod.BANK_TRANSFER, now)
     payment.external_reference = request.external_reference
     payment.needs_manager = True

@@ -14,7 +14,6 @@ from gatepost.schemas.payments import CreatePaymentRequest, PaymentQuery
 from gatepost.services.billing.charges import build_billing_scope, lock_charge
 from gatepost.services.records import get_record
 
-RECORD_TYPE = "payment"
 # Crockford's Base32, which omits the letters that are read as digits.
 REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 
