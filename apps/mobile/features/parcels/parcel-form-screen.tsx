@@ -36,7 +36,6 @@ export function ParcelFormScreen() {
   const newParcelId = useRecordId();
   const photoDrafts = usePhotoDrafts();
   const prefill = prefillSchema.parse(useLocalSearchParams());
-  const parcelId = prefill.parcelId ?? newParcelId;
   const [unitLabel, setUnitLabel] = useState(prefill.unitLabel);
   const form = useForm({
     resolver: zodResolver(parcelSchema),
@@ -46,12 +45,17 @@ export function ParcelFormScreen() {
     onSuccess: closeScreen,
     handleError: createFieldErrorHandler(form),
   });
+  const submitForm = form.handleSubmit((values) => {
+    // `prefill.parcelId` is an entry request's id, which another unit's parcel must not take.
+    const prefilledId = values.unitId === prefill.unitId ? prefill.parcelId : undefined;
+    createMutation.mutate({ id: prefilledId ?? newParcelId, ...values });
+  });
 
   return (
     <FormScreen
       title={t("parcels.record")}
       submitLabel={t("parcels.submit")}
-      onSubmit={form.handleSubmit((values) => createMutation.mutate({ id: parcelId, ...values }))}
+      onSubmit={submitForm}
       isDirty={form.formState.isDirty || photoDrafts.files.length > 0}
       mutation={createMutation}
     >

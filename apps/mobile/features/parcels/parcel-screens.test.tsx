@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { ParcelResponse } from "@/lib/api/types";
 import { APPROVAL, buildEntryRequest, mockEntryRequests } from "@/testing/entry-requests";
 import { NOW } from "@/testing/factories";
+import { buildSnapshot } from "@/testing/gate-factories";
 import { mockApiError, mockNetworkError, mockResponse } from "@/testing/mock-server";
 import { renderRoute } from "@/testing/render-route";
 
@@ -55,6 +56,20 @@ test("records the parcel of an entry request under that request's id", async () 
 
   await waitFor(() =>
     expect(onCreate).toHaveBeenCalledWith(expect.objectContaining({ id: "request-1" })),
+  );
+});
+
+test("does not record another unit's parcel under the entry request's id", async () => {
+  const onCreate = mockResponse("post", "/parcels", HELD_PARCEL);
+  mockResponse("get", "/gate/cache", buildSnapshot({ units: [{ id: "unit-2", label: "C4" }] }));
+  const user = await renderRoute(`${PREFILLED_FORM_URL}&parcelId=request-1`, { role: "guard" });
+  await user.press(screen.getByRole("button", { name: "Unit: B12" }));
+  await user.press(await screen.findByText("C4"));
+
+  await user.press(screen.getByRole("button", { name: "Record and notify" }));
+
+  await waitFor(() =>
+    expect(onCreate).toHaveBeenCalledWith(expect.not.objectContaining({ id: "request-1" })),
   );
 });
 
